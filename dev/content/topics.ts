@@ -1,0 +1,9 @@
+export type TopicKey =
+  | 'network'
+  | 'wellbeing'
+  | 'health'
+  | 'rights'
+  | 'skills'
+  | 'family'
+  | 'school'
+  | 'work';
