@@ -1,0 +1,135 @@
+import type {FoldedText} from '../foldedText';
+import {
+  createAlternation,
+  findMatches,
+  getTextBefore,
+  LETTER,
+  type Match,
+  WORD_END,
+  WORD_START,
+} from '../patterns';
+import type {IdentifyingDetail} from '../types';
+import {isAmbiguousName, isFirstName} from '../vocabulary/names';
+import {isCommonWord, isOrdinaryWord} from '../vocabulary/ordinaryWords';
+import {
+  findNameEnd,
+  isAtClauseEnd,
+  isBeforeBiography,
+  isProperNoun,
+  isSpelledAsAli,
+  readNextWord,
+  type Word,
+} from './personalNames';
+
+/** The less a cue implies a name, the more evidence its isName requires. */
+type IntroductionRule = {
+  cuePattern: RegExp;
+  isName: (folded: FoldedText, word: Word, cue: Match) => boolean;
+};
+
+const LATIN_NAME_CUE = [
+  "my (?:(?:real|full|first|last|family) |nick|sur)?name(?: is|'?s| ?:)(?: actually| really| just)?",
+  "(?<![a-z] )name ?:|the name's|je m'appelle",
+  '(?:ana )?(?:[ie]ss?m(?:i|y|ee)|smi+y?t[iy])',
+].join('|');
+const ARABIC_NAME_CUE =
+  '[وف]?(?:(?:انا|اني) )?(?:اسمي|سميتي|الاسم(?= ?:))(?: (?:الحقيقي|الكامل|الاول|الثلاثي|بالكامل))?(?: (?:هو|هي))?';
+const NICKNAME_CUE = createAlternation(`
+  call me, calls me, i'm called, im called, i am called, i go by, named me
+  know me as, knows me as, i'm known as, i am known as
+  أدعى، أنا أدعى، ينادونني، ينادوني، بينادوني، نادوني، يسمونني، يسموني، سموني
+  بيقولولي، بيقولوا لي، يقولولي، يصيحولي، كيعيطو ليا، يعيطولي
+  معكم، معاكم، وياكم، أخوكم، أختكم، خوكم، ختكم، محسوبكم، صديقتكم، صديقكم
+`);
+const PRONOUN_CUE = createAlternation(`
+  i am, i'm, im, this is, it's me, ana, أنا، آني، آنه
+`);
+const OPENER = createAlternation(`
+  مرحبا، أهلا، هلا، سلام، عليكم، هاي، الخير، جميعا، جماعة، بالمناسبة، فكرة، المهم
+`);
+const CLAUSE_START = new RegExp(
+  `(?:^|(?!${LETTER})[^ ]|${WORD_START}${OPENER}) ?$`,
+);
+
+function isNameAfterLatinCue(folded: FoldedText, word: Word): boolean {
+  return (
+    isProperNoun(folded, word) ||
+    (isAtClauseEnd(folded.text, word) &&
+      (isAmbiguousName(word.text) || !isOrdinaryWord(word.text)))
+  );
+}
+
+/** Inside a clause, اسمي is usually an object: «نادى المعلم اسمي أمام الصف». */
+function isNameAfterArabicCue(
+  folded: FoldedText,
+  word: Word,
+  cue: Match,
+): boolean {
+  const {text} = folded;
+  const isSubject =
+    /^[وف]?ان[اي] /.test(cue.text) ||
+    CLAUSE_START.test(getTextBefore(text, cue.start));
+  if (isAmbiguousName(word.text)) {
+    return (
+      isAtClauseEnd(text, word) ||
+      (isSubject && (!isCommonWord(word.text) || isSpelledAsAli(folded, word)))
+    );
+  }
+  if (
+    isBeforeBiography(text, word) ||
+    (isSubject && isAtClauseEnd(text, word))
+  ) {
+    return !isCommonWord(word.text);
+  }
+  return isSubject && !isOrdinaryWord(word.text) && !word.text.startsWith('ال');
+}
+
+function isNameAfterNicknameCue(folded: FoldedText, word: Word): boolean {
+  return (
+    isProperNoun(folded, word) ||
+    (isAmbiguousName(word.text) && isAtClauseEnd(folded.text, word))
+  );
+}
+
+/** "I am Jordanian" and «أنا سعيد» are not introductions. */
+function isNameAfterPronoun(folded: FoldedText, word: Word): boolean {
+  return (
+    isAmbiguousName(word.text) &&
+    (isProperNoun(folded, word) || isBeforeBiography(folded.text, word))
+  );
+}
+
+function createCuePattern(cue: string): RegExp {
+  return new RegExp(`${WORD_START}(?:${cue})${WORD_END}`, 'g');
+}
+
+const RULES: IntroductionRule[] = [
+  {cuePattern: createCuePattern(LATIN_NAME_CUE), isName: isNameAfterLatinCue},
+  {cuePattern: createCuePattern(ARABIC_NAME_CUE), isName: isNameAfterArabicCue},
+  {
+    cuePattern: createCuePattern(`و?${NICKNAME_CUE}`),
+    isName: isNameAfterNicknameCue,
+  },
+  {
+    cuePattern: createCuePattern(`و?${PRONOUN_CUE}`),
+    isName: isNameAfterPronoun,
+  },
+];
+
+/** Each span covers the cue and the name, so removing it leaves no fragment. */
+export function findIntroductions(folded: FoldedText): IdentifyingDetail[] {
+  return RULES.flatMap(({cuePattern, isName}) =>
+    findMatches(folded.text, cuePattern).flatMap((cue): IdentifyingDetail[] => {
+      const word = readNextWord(folded.text, cue.end);
+      return word && (isFirstName(word.text) || isName(folded, word, cue))
+        ? [
+            {
+              kind: 'introduction',
+              start: cue.start,
+              end: findNameEnd(folded, word),
+            },
+          ]
+        : [];
+    }),
+  );
+}
