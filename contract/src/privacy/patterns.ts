@@ -37,6 +37,11 @@ export function findMatches(text: string, pattern: RegExp): Match[] {
   }));
 }
 
+/** The span of the last capture group, which must end the match. */
+export function getTrailingGroupSpan({groups, end}: Match): Span {
+  return {start: end - (groups.at(-1)?.length ?? 0), end};
+}
+
 export function getTextBefore(text: string, offset: number): string {
   return text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset);
 }

@@ -1,5 +1,10 @@
 import type {FoldedText} from '../foldedText';
-import {createAlternation, findMatches, WORD_END} from '../patterns';
+import {
+  createAlternation,
+  findMatches,
+  getTrailingGroupSpan,
+  WORD_END,
+} from '../patterns';
 import type {IdentifyingDetail} from '../types';
 
 const PROVIDER = createAlternation(`
@@ -30,10 +35,15 @@ const EMAIL = new RegExp(
   'g',
 );
 
+// After "my email is", "at" is enough even with a literal dot.
+const ANNOUNCED_EMAIL = new RegExp(
+  `(?:mail(?: is| me)?|ايميلي|بريدي)[ :]{1,3}(?!me )(${LOCAL_PART}${AT_WORD}(?:${LABEL}${ANY_DOT}){1,3}${COMMON_SUFFIX})${WORD_END}`,
+  'g',
+);
+
 export function findEmails({text}: FoldedText): IdentifyingDetail[] {
-  return findMatches(text, EMAIL).map(({start, end}) => ({
-    kind: 'email',
-    start,
-    end,
-  }));
+  return [
+    ...findMatches(text, EMAIL),
+    ...findMatches(text, ANNOUNCED_EMAIL).map(getTrailingGroupSpan),
+  ].map(({start, end}) => ({kind: 'email', start, end}));
 }

@@ -5,30 +5,24 @@ import {
   findMatches,
   getTextAfter,
   getTextBefore,
+  getTrailingGroupSpan,
   type Match,
   WORD_END,
   WORD_START,
 } from '../patterns';
 import type {IdentifyingDetail, Span} from '../types';
+import {isFirstName} from '../vocabulary/names';
 import {isOrdinaryWord} from '../vocabulary/ordinaryWords';
+import {ARABIC_PLATFORM, LATIN_PLATFORM} from '../vocabulary/platforms';
+import {findNameEnd, readNextWord} from './personalNames';
 
-const LATIN_PLATFORM = createAlternation(`
-  instagram, insta, ig, snapchat, snap, sc, tiktok, tik tok, telegram, twitter
-  facebook, fb, messenger, discord, whatsapp, youtube, reddit, on x
-  username, user name, my handle, gamertag
-`);
-const ARABIC_PLATFORM = createAlternation(`
-  إنستا، إنستغرام، إنستجرام، إنستقرام، إنستاغرام، إنستاجرام، إنسطا
-  سناب، سناب شات، سنابشات، تيك توك، تيكتوك، تويتر، ديسكورد، يوتيوب
-  تلغرام، تلجرام، تلقرام، تليغرام، تليجرام، تيليغرام، تيليجرام، تيليقرام، تلي
-  فيس، فيسبوك، فيس بوك، فايسبوك، ماسنجر، واتس، واتساب
-  يوزر، حسابي، أكونت، معرفي، قناتي، صفحتي، اسم المستخدم
-`);
 const CONNECTOR = createAlternation(`
   is, it's, its, 's, at, as, under, name, account, handle, id, page, channel, i'm
   هو، هي، اسمه، اسمها، باسم، تبعي، بتاعي، حقي، مالي، مالتي، ديالي، الخاص بي
 `);
 const PLATFORM = `(?:${LATIN_PLATFORM}|و?(?:[بع]?ال|لل|ب)?${ARABIC_PLATFORM}ي?)`;
+// The surrogate range admits an emoji between the platform and the username.
+const SEPARATOR = '[\\s:="«“(>\\uD800-\\uDFFF-]{1,6}';
 const USERNAME = '\\w(?:[\\w.-]{0,30}\\w)?(?:#\\d{4})?';
 
 const MENTION = new RegExp(
@@ -36,18 +30,31 @@ const MENTION = new RegExp(
   'g',
 );
 const PLATFORM_USERNAME = new RegExp(
-  `${WORD_START}(${PLATFORM}${WORD_END}(?:,? ?${CONNECTOR}${WORD_END}){0,3}[\\s:="«“(>-]{1,4})(?!${LATIN_PLATFORM}\\b)(${USERNAME})`,
+  `${WORD_START}(${PLATFORM}${WORD_END}(?:,? ?${CONNECTOR}${WORD_END}){0,3}${SEPARATOR})(?!${LATIN_PLATFORM}\\b)(${USERNAME})`,
+  'g',
+);
+const USERNAME_BEFORE_PLATFORM = new RegExp(
+  `(?<![\\w.-])${USERNAME}(?= (?:on|علي|ع|في) ${PLATFORM}${WORD_END})`,
+  'g',
+);
+const PROFILE_NAME_CUE = new RegExp(
+  `${WORD_START}و?(?:اسمي (?:(?:علي|ع|في) )?${PLATFORM}(?: هو)?|${PLATFORM} (?:باسم|اسمه|اسمها))${WORD_END}`,
   'g',
 );
 // "@" also abbreviates "at".
 const AT_ABBREVIATION =
   /^@(?:home|work|school|uni|night|least|all|everyone|[a-z]|[\d.-]{1,5}(?:[ap]m)?)$/;
-const QUANTITY = /^[\d.-]+(?:[ap]m|k|m|h|x|hrs?|mins?|st|nd|rd|th)?$/;
+const QUANTITY = /^[\d.-]+(?:[ap]m|[kmhpsx]|hrs?|mins?|st|nd|rd|th)?$/;
 const CLAUSE_END =
   /^ ?(?:$|[^a-z0-9 '-]|(?:if|and my|add me|follow me|dm me)\b)/;
 const OWNER = /\b(?:my|his|her|our) $/;
 const ENDS_WITH_COPULA = /(?:\bis|'s|\bas)\W+$/;
-const HAS_ARABIC = new RegExp(ARABIC_LETTER);
+const ARABIC_OWNER = new RegExp(
+  `${ARABIC_PLATFORM}ي|${createAlternation(`
+    حسابي، يوزر، معرفي، قناتي، صفحتي، اسم المستخدم، تبعي، بتاعي، حقي، مالي، مالتي
+    ديالي، ضيفوني، أضيفوني، ضيفني، تابعوني، راسلوني، كلموني
+  `)}`,
+);
 
 function hasUsernameSyntax(word: string): boolean {
   // An ordinary word beside a dot is a sentence boundary with no space.
@@ -65,10 +72,11 @@ function isUsername(text: string, {groups, start, end}: Match): boolean {
   if (hasUsernameSyntax(word)) {
     return true;
   }
+  const before = getTextBefore(text, start);
   const isDeclared =
-    HAS_ARABIC.test(cue) ||
+    ARABIC_OWNER.test(before + cue) ||
     /[:=]/.test(cue) ||
-    (OWNER.test(getTextBefore(text, start)) && ENDS_WITH_COPULA.test(cue));
+    (OWNER.test(before) && ENDS_WITH_COPULA.test(cue));
   return (
     isDeclared &&
     !word.split(/[.-]/).some(isOrdinaryWord) &&
@@ -76,17 +84,28 @@ function isUsername(text: string, {groups, start, end}: Match): boolean {
   );
 }
 
-function getUsernameSpan({groups: [, username = ''], end}: Match): Span {
-  return {start: end - username.length, end};
+/** A profile can be named in ordinary words: «اسمي على الفيس سارة». */
+function findProfileNames(folded: FoldedText): Span[] {
+  return findMatches(folded.text, PROFILE_NAME_CUE).flatMap(cue => {
+    const word = readNextWord(folded.text, cue.end);
+    return word && (isFirstName(word.text) || !isOrdinaryWord(word.text))
+      ? [{start: word.start, end: findNameEnd(folded, word)}]
+      : [];
+  });
 }
 
-export function findHandles({text}: FoldedText): IdentifyingDetail[] {
+export function findHandles(folded: FoldedText): IdentifyingDetail[] {
+  const {text} = folded;
   return [
     ...findMatches(text, MENTION).filter(
       match => !AT_ABBREVIATION.test(match.text),
     ),
     ...findMatches(text, PLATFORM_USERNAME)
       .filter(match => isUsername(text, match))
-      .map(getUsernameSpan),
+      .map(getTrailingGroupSpan),
+    ...findMatches(text, USERNAME_BEFORE_PLATFORM).filter(
+      match => hasUsernameSyntax(match.text) && !QUANTITY.test(match.text),
+    ),
+    ...findProfileNames(folded),
   ].map(({start, end}) => ({kind: 'handle', start, end}));
 }

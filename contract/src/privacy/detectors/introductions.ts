@@ -1,4 +1,4 @@
-import type {FoldedText} from '../foldedText';
+import {type FoldedText, getSourceText} from '../foldedText';
 import {
   createAlternation,
   findMatches,
@@ -8,13 +8,14 @@ import {
   WORD_END,
   WORD_START,
 } from '../patterns';
-import type {IdentifyingDetail} from '../types';
+import type {IdentifyingDetail, Span} from '../types';
 import {isAmbiguousName, isFirstName} from '../vocabulary/names';
 import {isCommonWord, isOrdinaryWord} from '../vocabulary/ordinaryWords';
 import {
   findNameEnd,
   isAtClauseEnd,
   isBeforeBiography,
+  isBeforePunctuation,
   isProperNoun,
   isSpelledAsAli,
   readNextWord,
@@ -32,14 +33,18 @@ const LATIN_NAME_CUE = [
   "(?<![a-z] )name ?:|the name's|je m'appelle",
   '(?:ana )?(?:[ie]ss?m(?:i|y|ee)|smi+y?t[iy])',
 ].join('|');
-const ARABIC_NAME_CUE =
-  '[وف]?(?:(?:انا|اني) )?(?:اسمي|سميتي|الاسم(?= ?:))(?: (?:الحقيقي|الكامل|الاول|الثلاثي|بالكامل))?(?: (?:هو|هي))?';
+const ARABIC_NAME_CUE = [
+  '[وف]?(?:ان[اي] )?(?:اسمي|سميتي|الاسم(?= ?:))(?: (?:الحقيقي|الكامل|الاول|الثلاثي|بالكامل))?(?: (?:هو|هي))?',
+  'ان[اي] (?:بنت|بنيه|فتاه|طالبه|شاب|ولد|طالب) اسم(?:ي|ها|ه)',
+].join('|');
 const NICKNAME_CUE = createAlternation(`
   call me, calls me, i'm called, im called, i am called, i go by, named me
   know me as, knows me as, i'm known as, i am known as
   أدعى، أنا أدعى، ينادونني، ينادوني، بينادوني، نادوني، يسمونني، يسموني، سموني
   بيقولولي، بيقولوا لي، يقولولي، يصيحولي، كيعيطو ليا، يعيطولي
   معكم، معاكم، وياكم، أخوكم، أختكم، خوكم، ختكم، محسوبكم، صديقتكم، صديقكم
+  أخوكم في الله، أختكم في الله
+  ma3kom, ma3akom, m3akom, ma3akum, akhokom, okhtkom
 `);
 const PRONOUN_CUE = createAlternation(`
   i am, i'm, im, this is, it's me, ana, أنا، آني، آنه
@@ -50,6 +55,13 @@ const OPENER = createAlternation(`
 const CLAUSE_START = new RegExp(
   `(?:^|(?!${LETTER})[^ ]|${WORD_START}${OPENER}) ?$`,
 );
+
+const NAME_BEFORE_HERE = /\b([a-z]{2,20}) here(?= ?(?:$|[.,!\n]))/g;
+const DEMONYM = /(?:an|ese|ish|i|arab)$/;
+
+function isAtClauseStart(text: string, match: Match): boolean {
+  return CLAUSE_START.test(getTextBefore(text, match.start));
+}
 
 function isNameAfterLatinCue(folded: FoldedText, word: Word): boolean {
   return (
@@ -66,9 +78,12 @@ function isNameAfterArabicCue(
   cue: Match,
 ): boolean {
   const {text} = folded;
+  // The superlative أسمى ("noblest") folds to the same text as the cue.
+  if (/^[وف]?أسمى/.test(getSourceText(folded, cue))) {
+    return false;
+  }
   const isSubject =
-    /^[وف]?ان[اي] /.test(cue.text) ||
-    CLAUSE_START.test(getTextBefore(text, cue.start));
+    /^[وف]?ان[اي] /.test(cue.text) || isAtClauseStart(text, cue);
   if (isAmbiguousName(word.text)) {
     return (
       isAtClauseEnd(text, word) ||
@@ -77,11 +92,15 @@ function isNameAfterArabicCue(
   }
   if (
     isBeforeBiography(text, word) ||
-    (isSubject && isAtClauseEnd(text, word))
+    (isSubject && isBeforePunctuation(text, word))
   ) {
     return !isCommonWord(word.text);
   }
-  return isSubject && !isOrdinaryWord(word.text) && !word.text.startsWith('ال');
+  return (
+    isSubject &&
+    !isOrdinaryWord(word.text) &&
+    (!word.text.startsWith('ال') || isAtClauseEnd(text, word))
+  );
 }
 
 function isNameAfterNicknameCue(folded: FoldedText, word: Word): boolean {
@@ -94,8 +113,9 @@ function isNameAfterNicknameCue(folded: FoldedText, word: Word): boolean {
 /** "I am Jordanian" and «أنا سعيد» are not introductions. */
 function isNameAfterPronoun(folded: FoldedText, word: Word): boolean {
   return (
-    isAmbiguousName(word.text) &&
-    (isProperNoun(folded, word) || isBeforeBiography(folded.text, word))
+    isBeforeBiography(folded.text, word) &&
+    (isAmbiguousName(word.text) ||
+      (isProperNoun(folded, word) && !DEMONYM.test(word.text)))
   );
 }
 
@@ -116,20 +136,28 @@ const RULES: IntroductionRule[] = [
   },
 ];
 
+function findNamesAfterCue(
+  folded: FoldedText,
+  {cuePattern, isName}: IntroductionRule,
+): Span[] {
+  return findMatches(folded.text, cuePattern).flatMap(cue => {
+    const word = readNextWord(folded.text, cue.end);
+    return word && (isFirstName(word.text) || isName(folded, word, cue))
+      ? [{start: cue.start, end: findNameEnd(folded, word)}]
+      : [];
+  });
+}
+
+function findNamesBeforeCue({text}: FoldedText): Span[] {
+  return findMatches(text, NAME_BEFORE_HERE).filter(
+    match => isFirstName(match.groups[0] ?? '') && isAtClauseStart(text, match),
+  );
+}
+
 /** Each span covers the cue and the name, so removing it leaves no fragment. */
 export function findIntroductions(folded: FoldedText): IdentifyingDetail[] {
-  return RULES.flatMap(({cuePattern, isName}) =>
-    findMatches(folded.text, cuePattern).flatMap((cue): IdentifyingDetail[] => {
-      const word = readNextWord(folded.text, cue.end);
-      return word && (isFirstName(word.text) || isName(folded, word, cue))
-        ? [
-            {
-              kind: 'introduction',
-              start: cue.start,
-              end: findNameEnd(folded, word),
-            },
-          ]
-        : [];
-    }),
-  );
+  return [
+    ...RULES.flatMap(rule => findNamesAfterCue(folded, rule)),
+    ...findNamesBeforeCue(folded),
+  ].map(({start, end}) => ({kind: 'introduction', start, end}));
 }

@@ -25,7 +25,10 @@ const SUFFIX = createAlternation(
 );
 // The last character excludes the punctuation of the surrounding sentence.
 const URL_TAIL = `[^\\s<>"«»“”،؛]{0,500}[^\\s<>"«»“”،؛؟.,;:!?')\\]]`;
-const EXPLICIT_URL = new RegExp(`(?:https?://|\\bwww\\.)${URL_TAIL}`, 'g');
+const EXPLICIT_URL = new RegExp(
+  `(?:https?://|\\bwww\\.|\\b(?:t|wa) ?\\. ?me ?/ ?)${URL_TAIL}`,
+  'g',
+);
 const BARE_DOMAIN = new RegExp(
   `(?<![\\w-])(?:[\\w-]{1,63}\\.){1,4}(${SUFFIX})\\b(/${URL_TAIL})?`,
   'g',

@@ -17,12 +17,19 @@ import {
 type NumberKind = 'phone' | 'idNumber';
 
 const MIN_DIGITS_AFTER_CUE = 5;
+const MIN_DIGITS_WITH_LETTERS = 6;
 const MIN_PHONE_DIGITS = 7;
 const MAX_PHONE_DIGITS = 13;
 
-// A dot or comma that is followed by a space ends the number with its clause.
-const NUMBER =
-  /(?:\b[a-z]{1,2}(?=\d{5})|\((?=\+?\d{1,5}\))\+?|\+ ?)?\d(?:(?:[ ()/_*-]{1,3}|[.,،٫]| \. )?\d){3,200}/g;
+const PREFIX = /\b[a-z]{1,2}(?=\d{5})|\((?=\+?\d{1,5}\))\+?|\+ ?/;
+const SEPARATOR = /[ ()/_*-]{1,3}|[.,،٫]| \. |[a-wyz](?=\d{4})/;
+// Without the leading zero, "079, 000, 0000" would be a list or three clauses.
+const PUNCTUATED_PHONE = /0\d{2,3}(?:[.,،] \d{3,4}){2,3}(?!\d)/;
+const NUMBER = new RegExp(
+  `${PUNCTUATED_PHONE.source}|(?:${PREFIX.source})?\\d(?:(?:${SEPARATOR.source})?\\d){3,200}`,
+  'g',
+);
+const DIGITS_WITH_LETTER_O = /\b(?=o{0,2}\d)[o\d]{7,15}\b/g;
 const DIALING_PREFIX = /^\(?(?:\+|0(?![.٫]\d+$))/;
 
 const CONNECTOR = createAlternation(`
@@ -50,6 +57,7 @@ const PHONE_CUE = createCuePattern(`
   tel, call, text, whatsapp, reach, contact, ra2mi, ra9mi, raqmi, nemrti
   رقمي، رقمه، رقمها، نمرتي، نمرة، هاتفي، جوالي، موبايلي، تلفوني، تليفوني
   رقم الهاتف، رقم الجوال، هذا الرقم، واتس، واتساب، اتصل، اتصلوا، كلمني، للتواصل
+  كلموني، دق، دقوا، رنوا، راسلوني، تواصلوا معي، عيطو ليا
 `);
 
 function countDigits(text: string): number {
@@ -65,7 +73,7 @@ function getKindFromCue(before: string): NumberKind | null {
 
 function getKindFromFormat(number: string): NumberKind | null {
   const digitCount = countDigits(number);
-  if (/^[a-z]{1,2}\d{6}/.test(number)) {
+  if (/[a-z]/.test(number) && digitCount >= MIN_DIGITS_WITH_LETTERS) {
     return 'idNumber';
   }
   if (digitCount < MIN_PHONE_DIGITS || hasOrdinaryFormat(number)) {
@@ -85,7 +93,10 @@ function classifyNumber(text: string, match: Match): NumberKind | null {
   }
   const before = getTextBefore(text, match.start);
   const after = getTextAfter(text, match.end);
-  if (!DIALING_PREFIX.test(match.text) && hasQuantityContext(before, after)) {
+  if (
+    !DIALING_PREFIX.test(match.text) &&
+    hasQuantityContext(match.text, before, after)
+  ) {
     return null;
   }
   return getKindFromCue(before) ?? getKindFromFormat(match.text);
@@ -93,7 +104,10 @@ function classifyNumber(text: string, match: Match): NumberKind | null {
 
 /** Finds phone and id numbers, which differ mainly by the words before them. */
 export function findNumbers({text}: FoldedText): IdentifyingDetail[] {
-  return findMatches(text, NUMBER).flatMap(match => {
+  const textWithZeros = text.replace(DIGITS_WITH_LETTER_O, digits =>
+    digits.replace(/o/g, '0'),
+  );
+  return findMatches(textWithZeros, NUMBER).flatMap(match => {
     const kind = classifyNumber(text, match);
     return kind ? [{kind, start: match.start, end: match.end}] : [];
   });

@@ -47,6 +47,11 @@ const QUANTITY_CUE_BEFORE = new RegExp(
   `${WORD_START}[وب]?${QUANTITY_CUE}(?: (?:is|was|were|are|of|about|كان|كانت|صار|حوالي)){0,2}[ :]{0,3}$`,
 );
 
+const RANGE_CUE = createAlternation(
+  'from, between, pages, around, من، بين، الصفحات، حوالي',
+);
+const RANGE_CUE_BEFORE = new RegExp(`${WORD_START}${RANGE_CUE} $`);
+
 export function removeCalendarValues(number: string): string {
   return number.replace(CALENDAR_VALUE, '');
 }
@@ -80,6 +85,19 @@ export function hasOrdinaryFormat(number: string): boolean {
   return isNumberList(number) || isQuantityOrRange(number);
 }
 
-export function hasQuantityContext(before: string, after: string): boolean {
-  return UNIT_AFTER.test(after) || QUANTITY_CUE_BEFORE.test(before);
+function isAscendingRange(number: string): boolean {
+  const match = /^(\d{1,6}) ?- ?(\d{1,6})$/.exec(number);
+  return match !== null && Number(match[1]) < Number(match[2]);
+}
+
+export function hasQuantityContext(
+  number: string,
+  before: string,
+  after: string,
+): boolean {
+  return (
+    UNIT_AFTER.test(after) ||
+    QUANTITY_CUE_BEFORE.test(before) ||
+    (isAscendingRange(number) && RANGE_CUE_BEFORE.test(before))
+  );
 }

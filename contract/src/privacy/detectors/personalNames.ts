@@ -23,9 +23,8 @@ const BIOGRAPHY_CUE = createAlternation(`
 const BIOGRAPHY = new RegExp(
   `^[ ,،]{1,3}(?:and |w |و ?)?(?:${BIOGRAPHY_CUE}${WORD_END}|[12]\\d(?!\\d))`,
 );
-const CLAUSE_END = new RegExp(
-  `^ ?(?:$|(?!${LETTER})[^ \\d]|(?:and|from|men|w|و|وانا|من)${WORD_END})`,
-);
+const PUNCTUATION = new RegExp(`^ ?(?:$|(?!${LETTER})[^ \\d])`);
+const NEXT_CLAUSE = new RegExp(`^ (?:and|from|men|w|و|وانا|من)${WORD_END}`);
 
 /** The word after offset, unless punctuation ends the clause first. */
 export function readNextWord(text: string, offset: number): Word | null {
@@ -42,9 +41,14 @@ export function isBeforeBiography(text: string, word: Word): boolean {
   return BIOGRAPHY.test(getTextAfter(text, word.end));
 }
 
+export function isBeforePunctuation(text: string, word: Word): boolean {
+  return PUNCTUATION.test(getTextAfter(text, word.end));
+}
+
 export function isAtClauseEnd(text: string, word: Word): boolean {
   return (
-    CLAUSE_END.test(getTextAfter(text, word.end)) ||
+    isBeforePunctuation(text, word) ||
+    NEXT_CLAUSE.test(getTextAfter(text, word.end)) ||
     isBeforeBiography(text, word)
   );
 }

@@ -33,6 +33,7 @@ const commonWords = new Set(
   حذف، شطب، ذكر، كتب، انكتب، انتشر، ارتبط، تغير، يعني، معناه، اسم، سبب، جزء، شيء، سر
   مهم، غريب، صعب، سهل، طويل، قصير، قديم، جديد، نادر، شائع، عادي، حلو، جميل، مميز، مختلف
   مضحك، خطأ، غلط، صحيح، كامل، كاملا، مجهول، مستعار، مجرد، موجود، مكتوب، معروف، مسجل
+  وهمي، مزيف، ثاني، تاني
   مدرج، عربي، أجنبي، الحقيقي، الأول، الأخير، الله، عمري، عندي، طالب، طالبة، بنت، شاب
   فتاة، أدرس، أعيش، أسكن، أعمل، أريد، أحب، بدي، عايز، عايزة، ساكن، ساكنة
 `),
@@ -40,8 +41,8 @@ const commonWords = new Set(
 
 const ENGLISH_INFLECTION =
   /^[a-z]{2,}(?:[^e]ed|ing|ful|less|ous|able|ible|ive|tion)$/;
-// Present-tense verbs, with the dialect prefixes, and passive participles.
-const ARABIC_INFLECTION = /^(?:[بسكح]?ي.{3,}|م..و.)$/;
+// Verb prefixes, including those of the dialects, and passive participles.
+const ARABIC_INFLECTION = /^(?:(?:[بسكح]?ي|ا?ت|ان).{3,}|م..و.)$/;
 
 export function isCommonWord(foldedWord: string): boolean {
   return (
