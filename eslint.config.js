@@ -1,8 +1,15 @@
-const {readdirSync} = require('node:fs');
-const path = require('node:path');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
-const areas = readdirSync(path.join(__dirname, 'src/screens'));
+const areas = [
+  'Auth',
+  'Editor',
+  'Events',
+  'Gallery',
+  'Home',
+  'More',
+  'Quizzes',
+  'Stories',
+];
 const unitTests = ['**/*.test.*'];
 
 function restrictDirectories(directories, message) {

@@ -19,6 +19,7 @@ export * from './http/fieldErrors';
 export * from './http/route';
 export * from './http/schemas';
 export * from './limits';
+export * from './privacy/identifyingDetails';
 export * from './routes';
 export * from './text/language';
 export * from './text/markdown';

@@ -71,11 +71,8 @@ export type User = z.infer<typeof userSchema>;
 const sessionSchema = z.object({token: z.string(), user: userSchema});
 export type Session = z.infer<typeof sessionSchema>;
 
-const editorSchema = userSchema.pick({
-  id: true,
-  email: true,
-  displayName: true,
-});
+// No display name: it would tell whether an added address had an account.
+const editorSchema = userSchema.pick({id: true, email: true});
 export type Editor = z.infer<typeof editorSchema>;
 
 export const accountRoutes = {

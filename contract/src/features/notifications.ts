@@ -36,8 +36,8 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export const notificationSchema = alertSchema.extend({
   sequence: z.number(),
-  /** What happened, for the list inside the app; title and body may be discreet. */
-  detail: z.string(),
+  /** For the list inside the app, when title and body only say "an update". */
+  detail: z.object({title: z.string(), body: z.string()}).optional(),
   createdAt: z.string(),
 });
 export type AppNotification = z.infer<typeof notificationSchema>;

@@ -29,6 +29,7 @@ export const apiErrors = {
   ],
   alreadyReported: [409, 'This member already reported the story.'],
   deadlinePassed: [409, 'applyDeadline has passed.'],
+  eventNotPublished: [409, 'Only a published event can be cancelled.'],
   eventCancelled: [409, 'The event is cancelled.'],
   alreadyApplied: [409, 'This member has an active application for the event.'],
   applicationDeclined: [409, 'A declined member cannot apply again.'],

@@ -17,7 +17,7 @@ export type RouteDefinition = {
   body?: z.ZodType;
   response: z.ZodType;
   /** The success status, when it is not 200. */
-  status?: 201 | 202;
+  status?: number;
   /** Set for routes that are not JSON in both directions. */
   transport?: 'upload' | 'download' | 'socket';
 };

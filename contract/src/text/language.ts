@@ -63,3 +63,17 @@ export function selectText(
 ): string {
   return text[selectLanguage(text, preferredLanguage)] ?? '';
 }
+
+/** Adding or removing a translation leaves a text the same. */
+export function isSameText(
+  first: LocalizedText,
+  second: LocalizedText,
+): boolean {
+  const sharedLanguages = languages.filter(
+    language => first[language] && second[language],
+  );
+  return (
+    sharedLanguages.length > 0 &&
+    sharedLanguages.every(language => first[language] === second[language])
+  );
+}

@@ -1,0 +1,70 @@
+import type {EditorArticle, RouteRequest} from '@halqa/contract';
+import {and, eq, getTableColumns, gt, sql} from 'drizzle-orm';
+import type {Database} from '../database/connection';
+import {requireRow} from '../database/queries';
+import {selectTranslationId} from '../database/translations';
+import {createCursor, createOrdering, loadPage} from '../http/pagination';
+import type {Context} from '../runtime/context';
+import {buildTextQuery} from '../search/searchIndex';
+import {isArticlePublic} from './reading';
+import {articles, type ArticleRow} from './tables';
+
+const ordering = createOrdering(articles.updatedAt, articles.id, 'desc');
+
+function selectEditorArticles(database: Database) {
+  return database
+    .select({
+      ...getTableColumns(articles),
+      translationOf: selectTranslationId(articles),
+    })
+    .from(articles);
+}
+
+function toEditorArticle(
+  row: ArticleRow & {translationOf: string | null},
+): EditorArticle {
+  return {
+    ...row,
+    publishedAt: row.publishedAt?.toISOString() ?? null,
+    updatedAt: row.updatedAt.toISOString(),
+  };
+}
+
+export function getEditorArticle({database}: Context, id: string) {
+  return selectEditorArticles(database)
+    .where(eq(articles.id, id))
+    .then(requireRow)
+    .then(toEditorArticle);
+}
+
+export function listEditorArticles(
+  {database, clock}: Context,
+  query: RouteRequest<'listEditorArticles'>['query'],
+) {
+  const now = clock.now();
+  const statusConditions = {
+    draft: eq(articles.status, 'draft'),
+    scheduled: and(
+      eq(articles.status, 'published'),
+      gt(articles.publishedAt, now),
+    ),
+    published: isArticlePublic(now),
+  };
+  const filters = and(
+    query.kind && eq(articles.kind, query.kind),
+    query.language && eq(articles.language, query.language),
+    query.status && statusConditions[query.status],
+    query.q
+      ? sql`${articles.id} in (select id from search_documents where vector @@ ${buildTextQuery(query.q)})`
+      : undefined,
+  );
+  return loadPage(query, {
+    loadRows: ({cursor, rowLimit}) =>
+      selectEditorArticles(database)
+        .where(and(filters, ordering.isAfter(cursor)))
+        .orderBy(...ordering.columns)
+        .limit(rowLimit),
+    getCursor: row => createCursor(row.updatedAt, row.id),
+    toItem: toEditorArticle,
+  });
+}

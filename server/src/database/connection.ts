@@ -1,0 +1,37 @@
+import {userInfo} from 'node:os';
+import {drizzle} from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type {Logger} from '../runtime/logger';
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** pg takes its default user from $USER, which may be unset; psql does not. */
+export function addDefaultUser(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  if (!url.username && !url.searchParams.has('user') && !process.env.PGUSER) {
+    url.searchParams.set('user', userInfo().username);
+  }
+  return url.href;
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger) {
+  const pool = new pg.Pool({
+    connectionString: addDefaultUser(databaseUrl),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: POOL_SIZE,
+    keepAlive: true,
+  });
+  // Without both listeners a dropped connection would crash the process.
+  pool.on('connect', client =>
+    client.on('error', error =>
+      logger.error('Database connection lost', error),
+    ),
+  );
+  pool.on('error', () => {});
+  return drizzle({client: pool, casing: 'snake_case'});
+}
+
+export type Database = ReturnType<typeof createDatabase>;
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Executor = Database | Transaction;

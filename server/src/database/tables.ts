@@ -1,0 +1,5 @@
+import {pgTable, text} from 'drizzle-orm/pg-core';
+
+export const keyFingerprints = pgTable('key_fingerprints', {
+  fingerprint: text().primaryKey(),
+});

@@ -1,0 +1,29 @@
+import {sql} from 'drizzle-orm';
+import {Logger} from 'graphile-worker';
+import type {Executor} from '../database/connection';
+
+export type JobPayloads = {
+  mailApplicant: {
+    applicationId: string;
+    update: 'accepted' | 'declined' | 'changed' | 'cancelled';
+  };
+  convertVideos: object;
+  sendDueNotifications: object;
+  deleteExpiredData: object;
+};
+export type JobName = keyof JobPayloads;
+
+/** graphile-worker's own messages quote job errors, which can hold addresses. */
+export const silentJobLogger = new Logger(() => () => {});
+
+/** The jobs exist only if the surrounding transaction commits. */
+export async function enqueueJobs<Name extends JobName>(
+  executor: Executor,
+  name: Name,
+  payloads: JobPayloads[Name][],
+) {
+  await executor.execute(
+    sql`select count(graphile_worker.add_job(${name}, payload))
+      from json_array_elements(${JSON.stringify(payloads)}::json) as payload`,
+  );
+}

@@ -1,0 +1,72 @@
+import {mkdir, mkdtemp, rename, rm} from 'node:fs/promises';
+import path from 'node:path';
+import {StartupError} from '../runtime/StartupError';
+
+/**
+ * public/<file id>/ holds the served files of one item, queued/<file id> a
+ * video that awaits conversion, and work/ files in progress.
+ */
+export async function openMediaStore(mediaDirectory: string) {
+  const publicDirectory = path.join(mediaDirectory, 'public');
+  const queueDirectory = path.join(mediaDirectory, 'queued');
+  const workRootDirectory = path.join(mediaDirectory, 'work');
+  for (const directory of [
+    publicDirectory,
+    queueDirectory,
+    workRootDirectory,
+  ]) {
+    await mkdir(directory, {recursive: true}).catch(error => {
+      throw new StartupError(
+        `MEDIA_DIR must be a writable directory (${error.code}).`,
+      );
+    });
+  }
+  const removePath = (target: string) =>
+    rm(target, {recursive: true, force: true});
+  const getQueuedVideoPath = (fileId: string) =>
+    path.join(queueDirectory, fileId);
+
+  async function runInWorkDirectory<Result>(
+    action: (workDirectory: string) => Promise<Result>,
+  ) {
+    const workDirectory = await mkdtemp(workRootDirectory + path.sep);
+    try {
+      return await action(workDirectory);
+    } finally {
+      await removePath(workDirectory);
+    }
+  }
+
+  return {
+    publicDirectory,
+    queueDirectory,
+    workRootDirectory,
+    getQueuedVideoPath,
+    runInWorkDirectory,
+
+    /** The files become visible together, and only if writeFiles succeeds. */
+    publishFiles: <Result>(
+      fileId: string,
+      writeFiles: (outputDirectory: string) => Promise<Result>,
+    ) =>
+      runInWorkDirectory(async workDirectory => {
+        const outputDirectory = path.join(workDirectory, fileId);
+        await mkdir(outputDirectory);
+        const result = await writeFiles(outputDirectory);
+        await removePath(path.join(publicDirectory, fileId));
+        await rename(outputDirectory, path.join(publicDirectory, fileId));
+        return result;
+      }),
+
+    removeQueuedVideo: (fileId: string) =>
+      removePath(getQueuedVideoPath(fileId)),
+
+    async removeFiles(fileIds: string[]) {
+      for (const fileId of fileIds) {
+        await removePath(path.join(publicDirectory, fileId));
+        await removePath(getQueuedVideoPath(fileId));
+      }
+    },
+  };
+}
+export type MediaStore = Awaited<ReturnType<typeof openMediaStore>>;

@@ -1,0 +1,16 @@
+export type Clock = {now(): Date};
+
+export const systemClock: Clock = {now: () => new Date()};
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function addMilliseconds(instant: Date, milliseconds: number): Date {
+  return new Date(instant.getTime() + milliseconds);
+}
+
+/** The UTC day as YYYY-MM-DD. */
+export function formatDay(instant: Date): string {
+  return instant.toISOString().slice(0, 10);
+}

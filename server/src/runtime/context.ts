@@ -1,0 +1,16 @@
+import type {Database} from '../database/connection';
+import type {Mailer} from '../mail/mailer';
+import type {MediaStore} from '../media/mediaStore';
+import type {Clock} from './clock';
+import type {Keys} from './keys';
+import type {Logger} from './logger';
+
+/** What every handler and job is built from. */
+export type Context = {
+  database: Database;
+  mailer: Mailer;
+  clock: Clock;
+  logger: Logger;
+  keys: Keys;
+  mediaStore: MediaStore;
+};

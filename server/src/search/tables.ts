@@ -1,0 +1,23 @@
+import {customType, index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {instant} from '../database/columns';
+
+const tsvector = customType<{data: string}>({dataType: () => 'tsvector'});
+
+/** Every article, and every approved story. */
+export const searchDocuments = pgTable(
+  'search_documents',
+  {
+    id: uuid().primaryKey(),
+    type: text({enum: ['article', 'story']}).notNull(),
+    /** Null for a draft, which only editors can find. Midnight for a story. */
+    publishedAt: instant(),
+    vector: tsvector().notNull(),
+  },
+  table => [
+    index('search_documents_newest').on(table.publishedAt, table.id),
+    // Writes are rare, and a pending list would slow every search.
+    index('search_documents_vector')
+      .using('gin', table.vector)
+      .with({fastupdate: false}),
+  ],
+);
