@@ -99,11 +99,12 @@ CREATE TABLE "attempts" (
 );
 --> statement-breakpoint
 CREATE TABLE "changes" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"version" integer,
 	"hidden_until" timestamp (3) with time zone,
-	"changed_on" date NOT NULL
+	"changed_on" date NOT NULL,
+	CONSTRAINT "changes_id_type_pk" PRIMARY KEY("id","type")
 );
 --> statement-breakpoint
 CREATE TABLE "key_fingerprints" (
@@ -163,6 +164,7 @@ CREATE TABLE "notifications" (
 	"user_id" uuid,
 	"decision" text,
 	"event_id" uuid,
+	"event_title" jsonb,
 	"event_starts_at" timestamp (3) with time zone,
 	"quiz_group" uuid,
 	"story_count" integer,
@@ -201,10 +203,11 @@ CREATE TABLE "quizzes" (
 );
 --> statement-breakpoint
 CREATE TABLE "search_documents" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"published_at" timestamp (3) with time zone,
-	"vector" "tsvector" NOT NULL
+	"vector" "tsvector" NOT NULL,
+	CONSTRAINT "search_documents_id_type_pk" PRIMARY KEY("id","type")
 );
 --> statement-breakpoint
 CREATE TABLE "stories" (
@@ -258,7 +261,6 @@ ALTER TABLE "event_forms" ADD CONSTRAINT "event_forms_event_id_events_id_fk" FOR
 ALTER TABLE "image_uses" ADD CONSTRAINT "image_uses_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_token_hash_sessions_token_hash_fk" FOREIGN KEY ("session_token_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "notifications" ADD CONSTRAINT "notifications_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quiz_versions" ADD CONSTRAINT "quiz_versions_quiz_id_quizzes_id_fk" FOREIGN KEY ("quiz_id") REFERENCES "public"."quizzes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stories" ADD CONSTRAINT "stories_topic_topics_id_fk" FOREIGN KEY ("topic") REFERENCES "public"."topics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "story_reports" ADD CONSTRAINT "story_reports_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -294,7 +296,7 @@ CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","
 CREATE INDEX "notifications_event" ON "notifications" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "quizzes_newest" ON "quizzes" USING btree ("language","published_at","id") WHERE status = 'published';--> statement-breakpoint
 CREATE INDEX "quizzes_last_edited" ON "quizzes" USING btree ("updated_at","id");--> statement-breakpoint
-CREATE INDEX "search_documents_newest" ON "search_documents" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "search_documents_published" ON "search_documents" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "search_documents_vector" ON "search_documents" USING gin ("vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "stories_feed" ON "stories" USING btree ("language","feed_sequence","id") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "stories_by_topic" ON "stories" USING btree ("topic","language","feed_sequence","id");--> statement-breakpoint
