@@ -1,0 +1,45 @@
+const preset = require('@react-native/jest-preset');
+
+// Name prefixes of the packages that publish untranspiled code or ES modules.
+const TRANSFORMED_PACKAGES = [
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'marked',
+  'react-error-boundary',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {...preset.haste, defaultPlatform: platform},
+    resolver: 'react-native-reanimated/jest/resolver',
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/src/**/*.test.*', '<rootDir>/test/app/**/*.test.*'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/test/native/mockNativeLibraries.js',
+    ],
+    transform: {'\\.(jsx|mjs)$': 'babel-jest'},
+    transformIgnorePatterns: [
+      `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    ],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // With a cold cache, the first render also transforms most of React Native.
+  testTimeout: 60_000,
+};
