@@ -1,6 +1,7 @@
-import {Lexer, type MarkedToken, type Token} from 'marked';
+import type {MarkedToken, Token, Tokens} from 'marked';
 import {parseImageUrl} from '../features/media';
-import {truncateText} from './normalize';
+import {lexMarkdown} from './markdownLexer';
+import {normalizeDigits, truncateText} from './normalize';
 
 export type MarkdownSpan = {
   text: string;
@@ -20,31 +21,57 @@ export type MarkdownBlock =
 type SpanStyle = Omit<MarkdownSpan, 'text'>;
 
 const ALLOWED_LINK = /^(https?:\/\/|mailto:|tel:)\S/i;
+const ARABIC_PUNCTUATION = /[،؛؟»]/;
 const EXCERPT_LENGTH = 160;
 const WORDS_PER_MINUTE = 180;
-// The lexer recurses once per nested marker, so a long run would overflow the stack.
-const DEEP_NESTING = /^(?=(?:[ \t]*(?:>|[-+*][ \t]|\d+[.)][ \t])){9})/gm;
-const LONG_DELIMITER_RUN = /[*_~[]{9,}/g;
 
 export function isAllowedLink(url: string): boolean {
   return ALLOWED_LINK.test(url);
 }
 
+/** The asterisks of a dial code (*123*1#) or a product (2*3*4) are content. */
+function isBetweenDigits(emphasis: Tokens.Em, nextToken: Token | undefined) {
+  return (
+    /^\d+$/.test(normalizeDigits(emphasis.text)) &&
+    /^[\d#]/.test(normalizeDigits(nextToken?.raw.charAt(0) ?? ''))
+  );
+}
+
+function convertLink(
+  {href, raw, text, tokens}: Tokens.Link,
+  style: SpanStyle,
+): MarkdownSpan[] {
+  if (!isAllowedLink(href)) {
+    return convertInlineTokens(tokens, style);
+  }
+  // The lexer ends a bare address at Latin punctuation only.
+  const endIndex = raw === text ? text.search(ARABIC_PUNCTUATION) : -1;
+  if (endIndex >= 0) {
+    return [
+      {
+        ...style,
+        text: text.slice(0, endIndex),
+        url: href.slice(0, endIndex - text.length),
+      },
+      {...style, text: text.slice(endIndex)},
+    ];
+  }
+  return text
+    ? convertInlineTokens(tokens, {...style, url: href})
+    : [{...style, text: href, url: href}];
+}
+
 function convertInlineTokens(tokens: Token[], style: SpanStyle = {}) {
-  return (tokens as MarkedToken[]).flatMap((token): MarkdownSpan[] => {
+  return (tokens as MarkedToken[]).flatMap((token, index): MarkdownSpan[] => {
     switch (token.type) {
       case 'strong':
         return convertInlineTokens(token.tokens, {...style, isBold: true});
       case 'em':
-        return convertInlineTokens(token.tokens, {
-          ...style,
-          isEmphasized: true,
-        });
+        return isBetweenDigits(token, tokens[index + 1])
+          ? [{...style, text: token.raw}]
+          : convertInlineTokens(token.tokens, {...style, isEmphasized: true});
       case 'link':
-        return convertInlineTokens(
-          token.tokens,
-          isAllowedLink(token.href) ? {...style, url: token.href} : style,
-        );
+        return convertLink(token, style);
       case 'br':
         return [{...style, text: '\n'}];
       case 'image':
@@ -89,6 +116,41 @@ function convertParagraph(tokens: Token[]): MarkdownBlock[] {
   return blocks;
 }
 
+function convertListItem({tokens}: Tokens.ListItem): MarkdownBlock[] {
+  const [first, second, ...rest] = tokens as MarkedToken[];
+  // The lexer puts the "[x]" of a task beside its text instead of inside it.
+  return first?.type === 'checkbox' && second?.type === 'text'
+    ? [
+        ...convertParagraph([first, ...(second.tokens ?? [])]),
+        ...convertBlockTokens(rest),
+      ]
+    : convertBlockTokens(tokens);
+}
+
+/** A number out of sequence starts a new list, so that a countdown is not renumbered. */
+function convertList({ordered, items}: Tokens.List): MarkdownBlock[] {
+  if (!ordered) {
+    return [
+      {type: 'list', firstNumber: null, items: items.map(convertListItem)},
+    ];
+  }
+  const lists: {firstNumber: number; items: MarkdownBlock[][]}[] = [];
+  const isAutoNumbered = items.every(item => parseInt(item.raw, 10) === 1);
+  for (const item of items) {
+    const number = parseInt(item.raw, 10);
+    const list = lists.at(-1);
+    if (
+      list &&
+      (isAutoNumbered || number === list.firstNumber + list.items.length)
+    ) {
+      list.items.push(convertListItem(item));
+    } else {
+      lists.push({firstNumber: number, items: [convertListItem(item)]});
+    }
+  }
+  return lists.map(list => ({type: 'list', ...list}));
+}
+
 function convertBlockTokens(tokens: Token[]): MarkdownBlock[] {
   return (tokens as MarkedToken[]).flatMap((token): MarkdownBlock[] => {
     switch (token.type) {
@@ -110,27 +172,17 @@ function convertBlockTokens(tokens: Token[]): MarkdownBlock[] {
       case 'blockquote':
         return [{type: 'quote', blocks: convertBlockTokens(token.tokens)}];
       case 'list':
-        return [
-          {
-            type: 'list',
-            firstNumber: token.ordered ? Number(token.start) : null,
-            items: token.items.map(item => convertBlockTokens(item.tokens)),
-          },
-        ];
+        return convertList(token);
+      case 'code':
+        return [{type: 'paragraph', spans: [{text: token.text}]}];
       default:
-        // HTML, code and tables are shown exactly as typed.
         return [{type: 'paragraph', spans: [{text: token.raw.trim()}]}];
     }
   });
 }
 
 export function parseMarkdown(source: string): MarkdownBlock[] {
-  const boundedSource = source
-    .replace(DEEP_NESTING, '\u2060')
-    .replace(LONG_DELIMITER_RUN, run => run.replace(/./g, '\\$&'));
-  return convertBlockTokens(
-    new Lexer({gfm: true, breaks: true}).lex(boundedSource),
-  );
+  return convertBlockTokens(lexMarkdown(source));
 }
 
 export function joinSpans(spans: MarkdownSpan[]): string {
