@@ -144,7 +144,7 @@ export async function deleteArticle(context: Context, id: string) {
       .returning()
       .then(requireRow);
     await setImageUses(transaction, id, {});
-    await removeDocument(transaction, id);
+    await removeDocument(transaction, id, 'article');
     await recordChange(
       transaction,
       {id, type: 'article', version: null, wasPublic: isPublic(row, now)},

@@ -55,7 +55,7 @@ export function listEditorArticles(
     query.language && eq(articles.language, query.language),
     query.status && statusConditions[query.status],
     query.q
-      ? sql`${articles.id} in (select id from search_documents where vector @@ ${buildTextQuery(query.q)})`
+      ? sql`${articles.id} in (select id from search_documents where type = 'article' and vector @@ ${buildTextQuery(query.q)})`
       : undefined,
   );
   return loadPage(query, {

@@ -1,57 +1,62 @@
-import {and, lte, sql, type SQL} from 'drizzle-orm';
+import {and, lte, sql} from 'drizzle-orm';
 import {createOrdering, type PageWindow} from '../http/pagination';
 import type {Context} from '../runtime/context';
-import {buildTextQuery} from './searchIndex';
+import {buildPeriodLexeme, buildPeriodNumber} from './periods';
+import {buildTextQuery, type DocumentType} from './searchIndex';
 import {searchDocuments} from './tables';
 
-const RECENT_ROW_COUNT = 500;
 const ordering = createOrdering(
   searchDocuments.publishedAt,
   searchDocuments.id,
   'desc',
 );
 
-export type Match = {
-  id: string;
-  type: 'article' | 'story';
-  publishedAt: string;
-};
+export type Match = {id: string; type: DocumentType; publishedAt: string};
 
 /**
- * Newest first. A common word fills the page from the recent rows; any other
- * goes through the GIN index. Left alone, the planner can pick the slow plan
- * for either.
+ * Newest first. A GIN index has no order, so sorting a word's matches would
+ * read every one of them. Each vector therefore names its period, and this
+ * searches one period at a time, backwards, until the page is full.
  */
 export async function findMatches(
   {database, clock}: Context,
   text: string,
   {cursor, rowLimit}: PageWindow,
 ) {
-  const isMatch = sql`vector @@ ${buildTextQuery(text)}`;
+  const now = clock.now();
+  const windowEnd = new Date(
+    Math.min(now.getTime(), cursor?.sortValue ?? Infinity),
+  );
+  const newestPeriod = buildPeriodNumber(sql`${windowEnd}::timestamptz`);
+  const oldestPeriod = buildPeriodNumber(
+    sql`(select min(published_at) from search_documents)`,
+  );
+  const periodQuery = sql`${buildPeriodLexeme(sql`next_period`)}::tsquery`;
   const isInWindow = and(
-    lte(searchDocuments.publishedAt, clock.now()),
+    lte(searchDocuments.publishedAt, now),
     ordering.isAfter(cursor),
   );
-  const newestFirst = sql.join(ordering.columns, sql`, `);
+  // "offset 0" keeps the planner on the GIN index, whatever it estimates.
+  const periodMatches = sql`
+    select id, type, published_at as "publishedAt"
+    from (
+      select id, type, published_at from search_documents
+      where vector @@ (query && ${periodQuery}) offset 0
+    ) as search_documents
+    where ${isInWindow}
+    order by ${sql.join(ordering.columns, sql`, `)} limit ${rowLimit}`;
 
-  async function selectMatches(candidates: SQL, condition: SQL | undefined) {
-    const {rows} = await database.execute<Match>(sql`
-      select id, type, published_at as "publishedAt"
-      from (${candidates}) as search_documents
-      where ${condition} order by ${newestFirst} limit ${rowLimit}`);
-    return rows;
-  }
-
-  const recentMatches = await selectMatches(
-    sql`select * from search_documents where ${isInWindow} order by ${newestFirst} limit ${RECENT_ROW_COUNT}`,
-    isMatch,
-  );
-  if (recentMatches.length === rowLimit) {
-    return recentMatches;
-  }
-  // "offset 0" stops the planner from merging the subquery with the outer sort.
-  return selectMatches(
-    sql`select id, type, published_at from search_documents where ${isMatch} offset 0`,
-    isInWindow,
-  );
+  const {rows} = await database.execute<{matches: Match[]}>(sql`
+    with recursive scan (query, next_period, matches) as (
+      select ${buildTextQuery(text)}, ${newestPeriod}, array[]::json[]
+      union all
+      select query, next_period - 1,
+        matches || array(select to_json(found) from (${periodMatches}) as found)
+      from scan
+      where numnode(query) > 0 and next_period >= ${oldestPeriod}
+        and cardinality(matches) < ${rowLimit}
+    )
+    select to_json(matches[:${rowLimit}]) as matches
+    from scan order by next_period limit 1`);
+  return rows[0]?.matches ?? [];
 }

@@ -17,12 +17,12 @@ async function loadResults(context: Context, matches: Match[]) {
     findPublicArticles(context, getIds('article')),
     findApprovedStories(context, getIds('story')),
   ]);
-  const results = [
-    ...articles.map(createArticleResult),
-    ...stories.map(createStoryResult),
-  ];
+  const resultsByType = {
+    article: articles.map(createArticleResult),
+    story: stories.map(createStoryResult),
+  };
   return matches.flatMap(
-    match => results.find(result => result.id === match.id) ?? [],
+    ({type, id}) => resultsByType[type].find(result => result.id === id) ?? [],
   );
 }
 

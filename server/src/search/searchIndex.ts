@@ -1,45 +1,65 @@
-import {extractSearchTerms} from '@halqa/contract';
-import {eq, sql} from 'drizzle-orm';
+import {extractDocumentTerms, extractQueryTerms} from '@halqa/contract';
+import {and, eq, sql, type SQL} from 'drizzle-orm';
 import type {Executor} from '../database/connection';
+import {buildPeriodLexeme, buildPeriodNumber} from './periods';
 import {searchDocuments} from './tables';
 
-/** Each script has its own stemmer, and one text can hold both. */
-function splitTermsByScript(text: string) {
-  const terms = [...new Set(extractSearchTerms(text))];
-  const isLatin = (term: string) => /^[a-z0-9]/.test(term);
-  return {
-    english: terms.filter(isLatin).join(' '),
-    arabic: terms.filter(term => !isLatin(term)).join(' '),
-  };
-}
+// Keeps a tsvector under its 1 MB limit. Prose of the longest body has far fewer.
+const MAX_ARABIC_STEMS = 25_000;
 
-export function buildTextQuery(text: string) {
-  const {english, arabic} = splitTermsByScript(text);
-  return sql`(plainto_tsquery('english', ${english}) && plainto_tsquery('arabic', ${arabic}))`;
-}
+export type DocumentType = typeof searchDocuments.$inferSelect.type;
 
 type SearchDocument = {
   id: string;
-  type: 'article' | 'story';
+  type: DocumentType;
   publishedAt: Date | null;
   text: string;
 };
+
+/**
+ * PostgreSQL stems only the English words: its Arabic stemmer separates
+ * regular plurals from their singulars (امتحان، امتحانات).
+ */
+export function buildTextVector(text: string) {
+  const {english, arabic} = extractDocumentTerms(text);
+  const stems = arabic.slice(0, MAX_ARABIC_STEMS).join(' ');
+  return sql`(strip(to_tsvector('english', ${english.join(' ')})) || ${stems}::tsvector)`;
+}
+
+export function buildTextQuery(text: string) {
+  const {english, arabic} = extractQueryTerms(text);
+  const stemQuery = arabic.map(stems => `(${stems.join('|')})`).join('&');
+  return sql`(plainto_tsquery('english', ${english.join(' ')}) && ${stemQuery}::tsquery)`;
+}
+
+export function buildPeriodVector(publishedAt: SQL) {
+  return sql`${buildPeriodLexeme(buildPeriodNumber(publishedAt))}::tsvector`;
+}
 
 export async function indexDocument(
   executor: Executor,
   {text, ...document}: SearchDocument,
 ) {
-  const {english, arabic} = splitTermsByScript(text);
-  const vector = sql`strip(to_tsvector('english', ${english}) || to_tsvector('arabic', ${arabic}))`;
+  const {publishedAt} = document;
+  const periodVector = buildPeriodVector(sql`${publishedAt}::timestamptz`);
   await executor
     .insert(searchDocuments)
-    .values({...document, vector})
+    .values({
+      ...document,
+      vector: sql`${buildTextVector(text)} || ${periodVector}`,
+    })
     .onConflictDoUpdate({
-      target: searchDocuments.id,
-      set: {publishedAt: document.publishedAt, vector: sql`excluded.vector`},
+      target: [searchDocuments.id, searchDocuments.type],
+      set: {publishedAt, vector: sql`excluded.vector`},
     });
 }
 
-export async function removeDocument(executor: Executor, id: string) {
-  await executor.delete(searchDocuments).where(eq(searchDocuments.id, id));
+export async function removeDocument(
+  executor: Executor,
+  id: string,
+  type: DocumentType = 'story',
+) {
+  await executor
+    .delete(searchDocuments)
+    .where(and(eq(searchDocuments.id, id), eq(searchDocuments.type, type)));
 }
