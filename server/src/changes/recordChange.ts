@@ -1,5 +1,5 @@
 import type {Change} from '@halqa/contract';
-import {eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import type {Executor} from '../database/connection';
 import {formatDay} from '../runtime/clock';
 import {changes} from './tables';
@@ -17,12 +17,12 @@ export async function recordChange(
     await executor
       .insert(changes)
       .values(row)
-      .onConflictDoUpdate({target: changes.id, set: row});
+      .onConflictDoUpdate({target: [changes.id, changes.type], set: row});
   } else {
     // The day stays: what happens to a hidden item is not public.
     await executor
       .update(changes)
       .set({version: change.version, hiddenUntil})
-      .where(eq(changes.id, change.id));
+      .where(and(eq(changes.id, change.id), eq(changes.type, change.type)));
   }
 }

@@ -1,7 +1,7 @@
-import type {changeRoutes} from '@halqa/contract';
-import {and, gt, gte} from 'drizzle-orm';
+import {changeTypes, type changeRoutes} from '@halqa/contract';
+import {and, gte, sql} from 'drizzle-orm';
 import type {Handlers} from '../http/handlers';
-import {createCursor, loadPage} from '../http/pagination';
+import {createCursor, loadPage, type Cursor} from '../http/pagination';
 import {addMilliseconds, formatDay, MINUTE_MS} from '../runtime/clock';
 import type {Context} from '../runtime/context';
 import {changes} from './tables';
@@ -9,6 +9,10 @@ import {changes} from './tables';
 const PAGE_SIZE = 1_000;
 // Covers a write that starts before midnight and commits after it.
 const COMMIT_MARGIN_MS = 5 * MINUTE_MS;
+
+function isAfter({id, sortValue: typeIndex}: Cursor) {
+  return sql`(${changes.id}, ${changes.type}) > (${id}, ${changeTypes[typeIndex] ?? ''})`;
+}
 
 export function createChangeHandlers({
   database,
@@ -29,12 +33,12 @@ export function createChangeHandlers({
               .where(
                 and(
                   gte(changes.changedOn, query.since ?? nextSince),
-                  cursor && gt(changes.id, cursor.id),
+                  cursor && isAfter(cursor),
                 ),
               )
-              .orderBy(changes.id)
+              .orderBy(changes.id, changes.type)
               .limit(rowLimit),
-          getCursor: row => createCursor(0, row.id),
+          getCursor: row => createCursor(changeTypes.indexOf(row.type), row.id),
           toItem: row => ({
             ...row,
             version:

@@ -1,0 +1,142 @@
+import {randomUUID} from 'node:crypto';
+import {afterAll, beforeEach, expect, it} from 'vitest';
+import {
+  buildStory,
+  createApprovedStory,
+  createArticle,
+  decideStory,
+} from '../../../test/support/factories';
+import {startTestBackend} from '../../../test/support/testBackend';
+import {DAY_MS} from '../runtime/clock';
+import {changes} from './tables';
+
+const TODAY = '2024-03-10';
+const TOMORROW = '2024-03-11';
+
+const backend = await startTestBackend();
+const {guest, editor, clock} = backend;
+const author = await backend.createMember();
+afterAll(() => backend.close());
+beforeEach(async () => {
+  clock.setTime(`${TODAY}T12:00:00Z`);
+  await backend.context.database.delete(changes);
+});
+
+const getPage = query =>
+  guest.call('listChanges', {
+    query: {since: TODAY, nonce: randomUUID(), ...query},
+  });
+const listChanges = async query => (await getPage(query)).items;
+const updateArticle = (article, overrides) =>
+  editor.call('updateArticle', {
+    params: article,
+    body: {...article, ...overrides},
+  });
+const deleteArticle = article =>
+  editor.call('deleteArticle', {params: article});
+
+it.each([
+  ['edited', 2, updateArticle],
+  ['unpublished', null, article => updateArticle(article, {status: 'draft'})],
+  [
+    'rescheduled',
+    null,
+    article => updateArticle(article, {publishedAt: `${TOMORROW}T08:00:00Z`}),
+  ],
+  ['deleted', null, deleteArticle],
+])(
+  'lists an article that was %s with version %s',
+  async (_name, version, changeArticle) => {
+    const article = await createArticle(backend);
+    await changeArticle(article);
+    expect(await listChanges()).toEqual([
+      {id: article.id, type: 'article', version},
+    ]);
+  },
+);
+
+it('gives the version of a rescheduled article once it is public again', async () => {
+  await updateArticle(await createArticle(backend), {
+    publishedAt: `${TOMORROW}T08:00:00Z`,
+  });
+  clock.advanceBy(DAY_MS);
+  expect(await listChanges()).toMatchObject([{version: 2}]);
+});
+
+it('gives the version of a republished article', async () => {
+  const draft = await updateArticle(await createArticle(backend), {
+    status: 'draft',
+  });
+  await updateArticle(draft, {status: 'published'});
+  expect(await listChanges()).toMatchObject([{version: 3}]);
+});
+
+it.each([{status: 'draft'}, {publishedAt: `${TOMORROW}T08:00:00Z`}])(
+  'has no trace of an article that was only ever %j',
+  async overrides => {
+    await deleteArticle(
+      await updateArticle(await createArticle(backend, overrides)),
+    );
+    expect(await listChanges()).toEqual([]);
+  },
+);
+
+it('has no trace of a story that was never approved', async () => {
+  const story = await author.call('createStory', {body: buildStory(backend)});
+  await decideStory(backend, story, {status: 'rejected', reason: 'other'});
+  await author.call('deleteStory', {params: story});
+  expect(await listChanges()).toEqual([]);
+});
+
+it('does not reveal the day on which a hidden story was deleted', async () => {
+  const {id, body} = await createApprovedStory(backend, {author});
+  await author.call('updateStory', {
+    params: {id},
+    body: {body: `${body} Edited.`},
+  });
+  clock.advanceBy(DAY_MS);
+  await author.call('deleteStory', {params: {id}});
+  expect(await listChanges()).toEqual([{id, type: 'story', version: null}]);
+  expect(await listChanges({since: TOMORROW})).toEqual([]);
+});
+
+it('does not withdraw an article when a story with its id is deleted', async () => {
+  const {id} = await updateArticle(await createArticle(backend));
+  await author.send('createStory', {body: buildStory(backend, {id})});
+  await author.send('deleteStory', {params: {id}});
+  expect(await listChanges()).toEqual([{id, type: 'article', version: 2}]);
+});
+
+it('is sorted by id, not by the order of the changes', async () => {
+  const ids = ['c', 'a', 'd', 'b'].map(digit => digit + randomUUID().slice(1));
+  for (const id of ids) {
+    await author.call('deleteStory', {
+      params: await createApprovedStory(backend, {author, id}),
+    });
+  }
+  expect((await listChanges()).map(change => change.id)).toEqual(
+    ids.toSorted(),
+  );
+});
+
+it('pages without a gap between items that share an id', async () => {
+  const rows = Array.from({length: 334}, () => randomUUID()).flatMap(id =>
+    ['story', 'article', 'quiz'].map(type => ({id, type, changedOn: TODAY})),
+  );
+  await backend.context.database.insert(changes).values(rows);
+  const {items, nextCursor} = await getPage();
+  const allItems = [...items, ...(await listChanges({cursor: nextCursor}))];
+  const listKeys = list => list.map(({id, type}) => id + type).sort();
+  expect(listKeys(allItems)).toEqual(listKeys(rows));
+});
+
+it.each([
+  ['00:01', TODAY],
+  ['00:10', TOMORROW],
+])(
+  'at %s sets nextSince to %s, to cover a write across midnight',
+  async (time, expected) => {
+    clock.setTime(`${TOMORROW}T${time}:00Z`);
+    expect((await getPage()).nextSince).toBe(expected);
+  },
+);
