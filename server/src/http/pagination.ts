@@ -19,6 +19,10 @@ const cursorSchema = z.object({
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 
+export function encodeCursor(cursor: Cursor): string {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+}
+
 function decodeCursor(text: string | undefined): Cursor | undefined {
   if (!text) {
     return undefined;
@@ -83,11 +87,7 @@ export async function loadPage<Row, Item>(
   const lastRow = rows.length > query.limit ? rows[query.limit - 1] : undefined;
   return {
     items: rows.slice(0, query.limit).map(row => source.toItem(row)),
-    nextCursor: lastRow
-      ? Buffer.from(JSON.stringify(source.getCursor(lastRow))).toString(
-          'base64url',
-        )
-      : null,
+    nextCursor: lastRow ? encodeCursor(source.getCursor(lastRow)) : null,
   };
 }
 

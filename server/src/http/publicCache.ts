@@ -11,8 +11,8 @@ export function createPublicCache() {
     ttl: LIFETIME_MS,
     max: MAX_ENTRIES,
     maxSize: MAX_BYTES,
-    sizeCalculation: ({plain, compressed}) =>
-      plain.body.length + compressed.body.length,
+    sizeCalculation: ({plain, compressed}, url) =>
+      url.length + plain.body.length + compressed.body.length,
   });
   const pendingLoads = new Map<string, Promise<EncodedResponse>>();
 

@@ -16,6 +16,13 @@ export const PRIVATE_HEADERS = {
   'cache-control': 'no-store',
 };
 
+const REVALIDATION_HEADERS = {
+  'cache-control': 'no-cache',
+  vary: 'accept-encoding',
+};
+// "gzip;q=0" refuses gzip.
+const ACCEPTS_GZIP = /gzip(?!\s*;\s*q=0(?!\.0*[1-9]))/i;
+
 type Representation = {headers: OutgoingHttpHeaders; body: Buffer};
 
 /** A response with nothing left to compute, so that it can be sent many times. */
@@ -41,11 +48,7 @@ export async function encodeResponse(
     body,
     headers: {
       ...PRIVATE_HEADERS,
-      ...(isPublic && {
-        etag,
-        'cache-control': 'no-cache',
-        vary: 'accept-encoding',
-      }),
+      ...(isPublic && {...REVALIDATION_HEADERS, etag}),
       'content-type': 'application/json; charset=utf-8',
       'content-length': body.length,
       ...headers,
@@ -70,10 +73,12 @@ export function sendEncodedResponse(
   const requestHeaders = request.raw.headers;
   reply.hijack();
   if (etag && requestHeaders['if-none-match']?.includes(etag)) {
-    reply.raw.writeHead(304, {etag}).end();
+    reply.raw.writeHead(304, {...REVALIDATION_HEADERS, etag}).end();
     return;
   }
-  const {headers, body} = requestHeaders['accept-encoding']?.includes('gzip')
+  const {headers, body} = ACCEPTS_GZIP.test(
+    requestHeaders['accept-encoding'] ?? '',
+  )
     ? compressed
     : plain;
   reply.raw.writeHead(status, headers).end(body);

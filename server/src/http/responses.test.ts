@@ -1,0 +1,87 @@
+import {afterAll, expect, it} from 'vitest';
+import {
+  createApprovedStory,
+  createArticle,
+} from '../../../test/support/factories';
+import {startTestBackend} from '../../../test/support/testBackend';
+
+const backend = await startTestBackend();
+await createArticle(backend, {body: 'نص طويل '.repeat(200)});
+afterAll(() => backend.close());
+
+async function fetchPath(path, headers) {
+  const response = await fetch(`${backend.url}/v1${path}`, {headers});
+  return {
+    status: response.status,
+    headers: Object.fromEntries(response.headers),
+    text: await response.text(),
+  };
+}
+
+it('answers 304 with the caching headers while the content is the same', async () => {
+  const {etag} = (await fetchPath('/articles')).headers;
+  await createArticle(backend, {status: 'draft'});
+  expect(
+    await fetchPath('/articles', {'if-none-match': `"other", ${etag}`}),
+  ).toMatchObject({
+    status: 304,
+    text: '',
+    headers: {etag, 'cache-control': 'no-cache', vary: 'accept-encoding'},
+  });
+});
+
+it("serves new content straight after an editor's write", async () => {
+  const {etag} = (await fetchPath('/articles')).headers;
+  const {id} = await createArticle(backend);
+  expect(
+    (await fetchPath('/articles', {'if-none-match': etag})).text,
+  ).toContain(id);
+});
+
+it('stops serving a story straight after its author deletes it', async () => {
+  const author = await backend.createMember();
+  const {id} = await createApprovedStory(backend, {author});
+  expect((await fetchPath(`/stories/${id}`)).status).toBe(200);
+  await author.call('deleteStory', {params: {id}});
+  expect((await fetchPath(`/stories/${id}`)).status).toBe(404);
+});
+
+it.each([
+  ['br, gzip', 'gzip'],
+  ['gzip;q=0.5', 'gzip'],
+  ['gzip;q=0', undefined],
+  ['identity', undefined],
+])(
+  'answers Accept-Encoding %j with the encoding %s',
+  async (acceptEncoding, expected) => {
+    const {headers, text} = await fetchPath('/articles', {
+      'accept-encoding': acceptEncoding,
+    });
+    expect(headers['content-encoding']).toBe(expected);
+    expect(text).toContain('نص طويل');
+  },
+);
+
+it('serves an editor the same public bytes as a guest', async () => {
+  await createArticle(backend, {status: 'draft'});
+  const {text} = await fetchPath('/articles?limit=49', {
+    authorization: `Bearer ${backend.editor.token}`,
+  });
+  expect(text).toBe((await fetchPath('/articles?limit=50')).text);
+});
+
+it.each(['/search?q=post', '/me', '/editor/articles'])(
+  'forbids storing %s',
+  async path => {
+    const {headers} = await fetchPath(path, {
+      authorization: `Bearer ${backend.editor.token}`,
+    });
+    expect(headers['cache-control']).toBe('no-store');
+    expect(headers.etag).toBeUndefined();
+  },
+);
+
+it("never serves an editor's response to the next guest", async () => {
+  await backend.editor.call('listEditorArticles');
+  expect((await fetchPath('/editor/articles')).status).toBe(401);
+});
