@@ -28,7 +28,7 @@ export type ContentPage = z.infer<typeof contentPageSchema>;
 const phoneSchema = z
   .string()
   .overwrite(text => normalizeCredential(text).replace(/[\u2010-\u2015]/g, '-'))
-  .refine(phone => /^\(?[+*]?\d[\d ().-]{1,22}[\d#]$/.test(phone), {
+  .refine(phone => /^\(?[+*]?\d[\d ().*-]{0,22}[\d#]$/.test(phone), {
     params: {code: 'invalidPhone'},
   });
 
