@@ -9,7 +9,7 @@ const MAX_DIGITS = 15;
 export function parseNumber(input: string): ParsedNumber {
   const text = normalizeDigits(removeInvisibleCharacters(input))
     .trim()
-    .replace(/[\u066C\u00A0\u202F ](?=\d{3}(?!\d))/g, '')
+    .replace(/[\u066C\u00A0\u2009\u202F ](?=\d{3}(?!\d))/g, '')
     .replace(/\u066B/g, '.')
     .replace(/\u060C/g, ',')
     .replace(/^[\u2212\u2013]/, '-');
