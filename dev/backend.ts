@@ -9,6 +9,7 @@ import {createApiClient} from './apiClient';
 import {createDatabaseIfMissing} from './databaseAdmin';
 import {startMailCatcher} from './mailCatcher';
 
+// The dumps in test/releases/ open only with this value.
 export const DEV_SECRET = 'development-only-secret-0123456789';
 
 type BackendOptions = {
@@ -16,6 +17,7 @@ type BackendOptions = {
   mediaDirectory: string;
   port: number;
   writeLogLine: (line: string) => void;
+  startTime?: string;
 };
 export type Login = Omit<RouteInput<'verifyCode'>['body'], 'code'> & {
   isEditor?: boolean;
@@ -27,10 +29,14 @@ export async function startBackend({
   mediaDirectory,
   port,
   writeLogLine,
+  startTime,
 }: BackendOptions) {
   await createDatabaseIfMissing(databaseUrl);
   const mail = await startMailCatcher();
   const clock = createAdjustableClock();
+  if (startTime) {
+    clock.setTime(startTime);
+  }
   const logger = createLogger(writeLogLine);
   const server = await startServer({
     settings: {
@@ -44,6 +50,9 @@ export async function startBackend({
     mailer: createSmtpMailer(mail.url, 'Halqa <halqa@example.org>'),
     clock,
     logger,
+  }).catch(async error => {
+    await mail.close();
+    throw error;
   });
   const guest = createApiClient(server.url);
 

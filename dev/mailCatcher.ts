@@ -24,6 +24,8 @@ export async function startMailCatcher() {
       }, callback);
     },
   });
+  // A server that is killed in the middle of a message resets its connection.
+  smtpServer.on('error', () => {});
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 

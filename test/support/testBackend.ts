@@ -5,9 +5,13 @@ import path from 'node:path';
 import {startBackend} from '../../dev/backend';
 import {dropDatabase, getSiblingUrl} from '../../dev/databaseAdmin';
 
+export function createTestDatabaseUrl() {
+  return getSiblingUrl(`halqa_test_${randomUUID().slice(0, 8)}`);
+}
+
 /** The real server on an empty, throwaway database and media directory. */
 export async function startTestBackend() {
-  const databaseUrl = getSiblingUrl(`halqa_test_${randomUUID().slice(0, 8)}`);
+  const databaseUrl = createTestDatabaseUrl();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'halqa-media-'));
   const logLines: string[] = [];
   const backend = await startBackend({

@@ -1,0 +1,16 @@
+import {onTestFinished} from 'vitest';
+import {dropDatabase, getSiblingUrl} from '../../dev/databaseAdmin';
+import {runQuery} from './databaseInspection';
+import {createTestDatabaseUrl} from './testBackend';
+
+/** Returns the address of a database that is dropped when the current test ends. */
+export async function createEmptyDatabase(sqlOptions = '') {
+  const databaseUrl = createTestDatabaseUrl();
+  const name = new URL(databaseUrl).pathname.slice(1);
+  await runQuery(
+    getSiblingUrl('postgres'),
+    `create database ${name} template template0 ${sqlOptions}`,
+  );
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
+}
