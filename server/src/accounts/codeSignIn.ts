@@ -27,24 +27,23 @@ export async function sendCode(
     limits.codeDigits,
     '0',
   );
-  const codeTag = computeTag(keys.signIn, email, code);
-  await database.insert(signInCodes).values({
-    emailTag: computeTag(keys.signIn, email),
-    codeTag,
-    expiresAt: addMilliseconds(
-      clock.now(),
-      limits.codeLifetimeMinutes * MINUTE_MS,
-    ),
-  });
   try {
     // Not a job, because a job's payload would store the code.
     await mailer.send({to: email, ...createCodeMail(code, locale)});
   } catch (error) {
     logger.error('Sending a sign-in code failed', error);
-    await database.delete(signInCodes).where(eq(signInCodes.codeTag, codeTag));
     await discardAttempt();
     throw new ApiError('mailUnavailable');
   }
+  // Stored last: a code whose mail fails is not counted, so it must never be guessable.
+  await database.insert(signInCodes).values({
+    emailTag: computeTag(keys.signIn, email),
+    codeTag: computeTag(keys.signIn, email, code),
+    expiresAt: addMilliseconds(
+      clock.now(),
+      limits.codeLifetimeMinutes * MINUTE_MS,
+    ),
+  });
 }
 
 async function consumeCode(

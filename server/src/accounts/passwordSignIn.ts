@@ -32,5 +32,16 @@ export async function signInWithPassword(
     throw new ApiError('wrongPassword');
   }
   await discardAttempt();
-  return createSession(database, user, clock.now());
+  return database.transaction(async transaction => {
+    const [lockedUser] = await transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, user.id))
+      .for('share');
+    // Otherwise the old password's session would survive a concurrent reset.
+    if (!lockedUser || lockedUser.passwordHash !== user.passwordHash) {
+      throw new ApiError('wrongPassword');
+    }
+    return createSession(transaction, lockedUser, clock.now());
+  });
 }
