@@ -5,6 +5,7 @@ import {
   type RouteRequest,
 } from '@halqa/contract';
 import {and, eq} from 'drizzle-orm';
+import {users} from '../accounts/tables';
 import type {Transaction} from '../database/connection';
 import {acquireLock} from '../database/locks';
 import {equalsAny, requireRow} from '../database/queries';
@@ -17,6 +18,7 @@ import {requireTopic} from '../topics/requireTopic';
 import {toStoryWithStatus} from './reading';
 import {eraseStory, isNotDeleted, lockStory, updateStoryRow} from './storyRows';
 import {nextStorySequence, stories} from './tables';
+import {rewriteTombstones} from './tombstones';
 
 const REMEMBERED_EDIT_COUNT = 50;
 const ordering = createOrdering(stories.queueSequence, stories.id, 'desc');
@@ -33,8 +35,16 @@ function isWrittenBy(keys: Keys, userId: string) {
 }
 
 /** A row lock on the user would store this transaction's id beside the account. */
-function lockAuthor(transaction: Transaction, keys: Keys, userId: string) {
-  return acquireLock(transaction, computeTag(keys.storyAuthor, userId, 'lock'));
+async function lockAuthor(
+  transaction: Transaction,
+  keys: Keys,
+  userId: string,
+) {
+  await acquireLock(transaction, computeTag(keys.storyAuthor, userId, 'lock'));
+  // A story stored after its account's deletion could never be deleted by its author.
+  if ((await transaction.$count(users, eq(users.id, userId))) === 0) {
+    throw new ApiError('unauthenticated');
+  }
 }
 
 function buildPendingContent({
@@ -188,5 +198,8 @@ export async function eraseAllOwnStories(
     .for('update');
   for (const row of rows) {
     await eraseStory(transaction, row, clock.now());
+  }
+  if (rows.length > 1) {
+    await rewriteTombstones(transaction);
   }
 }

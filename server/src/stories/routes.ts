@@ -1,5 +1,6 @@
 import {limits, type storyRoutes} from '@halqa/contract';
 import type {FastifyInstance} from 'fastify';
+import {requireRow} from '../database/queries';
 import type {Handlers} from '../http/handlers';
 import {createRateLimit} from '../http/rateLimit';
 import {HOUR_MS} from '../runtime/clock';
@@ -21,7 +22,6 @@ import {
   toStoryWithStatus,
 } from './reading';
 import {reportStory} from './reporting';
-import {requireRow} from '../database/queries';
 
 export function createStoryHandlers(
   context: Context,

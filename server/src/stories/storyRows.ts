@@ -47,7 +47,7 @@ export async function updateStoryRow(
       text: `${row.title ?? ''}\n${row.body}`,
     });
   } else {
-    await removeDocument(transaction, id);
+    await removeDocument(transaction, id, 'story');
   }
   await recordChange(
     transaction,
@@ -67,6 +67,9 @@ export async function eraseStory(
   lockedRow: StoryRow,
   now: Date,
 ) {
+  if (lockedRow.status === 'deleted') {
+    return;
+  }
   await transaction
     .delete(storyReports)
     .where(eq(storyReports.storyId, lockedRow.id));
