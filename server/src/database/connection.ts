@@ -21,6 +21,7 @@ export function createDatabase(databaseUrl: string, logger: Logger) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: POOL_SIZE,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without both listeners a dropped connection would crash the process.
   pool.on('connect', client =>
@@ -29,7 +30,20 @@ export function createDatabase(databaseUrl: string, logger: Logger) {
     ),
   );
   pool.on('error', () => {});
-  return drizzle({client: pool, casing: 'snake_case'});
+
+  const casing = 'snake_case';
+  const database = drizzle({client: pool, casing});
+  // Drizzle's own version never releases a connection whose BEGIN fails, so
+  // each outage would shrink the pool until no request could be served.
+  database.transaction = async (action, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({client, casing}).transaction(action, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 export type Database = ReturnType<typeof createDatabase>;

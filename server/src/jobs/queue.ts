@@ -22,8 +22,10 @@ export async function enqueueJobs<Name extends JobName>(
   name: Name,
   payloads: JobPayloads[Name][],
 ) {
+  // Lower runs first: a backlog of mail must not delay reminders.
+  const priority = name === 'mailApplicant' ? 1 : 0;
   await executor.execute(
-    sql`select count(graphile_worker.add_job(${name}, payload))
+    sql`select count(graphile_worker.add_job(${name}, payload, priority => ${priority}))
       from json_array_elements(${JSON.stringify(payloads)}::json) as payload`,
   );
 }

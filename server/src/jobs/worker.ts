@@ -1,16 +1,12 @@
-import {run} from 'graphile-worker';
 import {deleteExpiredSignInData} from '../accounts/cleanup';
 import {convertQueuedVideos} from '../albums/videoConversion';
 import {mailApplicant} from '../applications/applicantMail';
 import {deleteUnusedMedia} from '../media/cleanup';
+import {deleteOldNotifications} from '../notifications/cleanup';
 import {sendDueNotifications} from '../notifications/scheduled';
 import type {Context} from '../runtime/context';
-import {
-  enqueueJobs,
-  silentJobLogger,
-  type JobName,
-  type JobPayloads,
-} from './queue';
+import {enqueueJobs, type JobName, type JobPayloads} from './queue';
+import {startSupervisedRunner} from './supervisedRunner';
 
 const CONCURRENCY = 4;
 const CRONTAB = `
@@ -28,25 +24,20 @@ export async function startWorker(context: Context) {
     sendDueNotifications: () => sendDueNotifications(context),
     async deleteExpiredData() {
       await deleteExpiredSignInData(context);
+      await deleteOldNotifications(context);
       await deleteUnusedMedia(context);
     },
   };
   // Resumes a conversion that the previous process left unfinished.
   await enqueueJobs(context.database, 'convertVideos', [{}]);
-  const runner = await run({
-    pgPool: context.database.$client,
-    logger: silentJobLogger,
+  const stopRunner = await startSupervisedRunner(context, {
     concurrency: CONCURRENCY,
-    noHandleSignals: true,
     crontab: CRONTAB,
     taskList,
   });
-  runner.events.on('job:error', ({job, error}) =>
-    context.logger.error(`Job ${job.task_identifier} failed`, error),
-  );
 
   return async function stopWorker() {
     shutdown.abort();
-    await runner.stop();
+    await stopRunner();
   };
 }
