@@ -40,8 +40,11 @@ async function runCommand(
 }
 
 async function main() {
-  const [command = '', email] = process.argv.slice(2);
-  if (!['add', 'remove', 'list'].includes(command)) {
+  const [command = '', email, ...extraArguments] = process.argv.slice(2);
+  if (
+    !['add', 'remove', 'list'].includes(command) ||
+    extraArguments.length > 0
+  ) {
     throw new StartupError(USAGE);
   }
   const database = createDatabase(

@@ -22,17 +22,31 @@ export function createConnectionError(error: unknown): StartupError {
 
 /** Arabic search silently finds nothing unless the database parses Arabic words. */
 async function checkEncoding(database: Database) {
-  const {rows} = await database
-    .execute(
-      sql`select current_setting('server_encoding') = 'UTF8'
-        and length(to_tsvector('simple', 'حلقة')) = 1 as "isSupported"`,
-    )
-    .catch(error => {
-      throw createConnectionError(error);
-    });
-  if (!rows[0]?.isSupported) {
+  // In this order, because another encoding cannot represent the second query.
+  for (const condition of [
+    sql`current_setting('server_encoding') = 'UTF8'`,
+    sql`length(to_tsvector('simple', 'حلقة')) = 1`,
+  ]) {
+    const {rows} = await database
+      .execute(sql`select where ${condition}`)
+      .catch(error => {
+        throw createConnectionError(error);
+      });
+    if (rows.length === 0) {
+      throw new StartupError(
+        'The database in DATABASE_URL must use the UTF8 encoding and a UTF-8 locale.',
+      );
+    }
+  }
+}
+
+async function applyMigrations(database: Database) {
+  try {
+    await migrate(database, {migrationsFolder: MIGRATIONS_DIRECTORY});
+    await runMigrations({pgPool: database.$client, logger: silentJobLogger});
+  } catch (error) {
     throw new StartupError(
-      'The database in DATABASE_URL must use the UTF8 encoding and a UTF-8 locale.',
+      `Cannot migrate the database in DATABASE_URL (${getRootCause(error)?.message}).`,
     );
   }
 }
@@ -58,8 +72,7 @@ export async function prepareDatabase(
     database,
     {name: 'migrations', whenHeld: 'wait'},
     async () => {
-      await migrate(database, {migrationsFolder: MIGRATIONS_DIRECTORY});
-      await runMigrations({pgPool: database.$client, logger: silentJobLogger});
+      await applyMigrations(database);
       if (keyFingerprint) {
         await checkFingerprint(database, keyFingerprint);
       }

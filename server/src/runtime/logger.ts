@@ -3,7 +3,7 @@ export type Logger = {
   error(message: string, error?: unknown): void;
 };
 
-type ErrorDetails = Error & {code?: unknown; constraint?: unknown};
+type ErrorDetails = NodeJS.ErrnoException & {constraint?: unknown};
 
 export function getRootCause(error: unknown): ErrorDetails | undefined {
   if (!(error instanceof Error)) {

@@ -10,20 +10,17 @@ export type Settings = {
   trustedProxies: string[];
 };
 
-const proxyAddressSchema = z.union([
-  z.ipv4(),
-  z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
-  z.literal('loopback'),
-]);
+const proxyAddressSchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
+  // Trusting every address would let any client choose its own.
+  .refine(address => !address.endsWith('/0'));
 
 const variableSchemas = {
   DATABASE_URL: z
     .url({protocol: /^postgres(ql)?$/})
     .describe('a postgres:// address'),
   SMTP_URL: z
-    .url({protocol: /^smtps?$/})
+    .url({protocol: /^smtps?$/, hostname: /./})
     .describe('an smtp:// or smtps:// address'),
   MAIL_FROM: z
     .string()
