@@ -9,7 +9,7 @@ import {createChangeHandlers} from './changes/routes';
 import type {Database} from './database/connection';
 import {prepareDatabase} from './database/prepareDatabase';
 import {createEventHandlers} from './events/routes';
-import {createHttpApp} from './http/createHttpApp';
+import {closeHttpApp, createHttpApp} from './http/createHttpApp';
 import type {Handlers} from './http/handlers';
 import {createPublicCache} from './http/publicCache';
 import {registerRoutes} from './http/registerRoutes';
@@ -92,7 +92,7 @@ export async function startServer({settings, ...dependencies}: Dependencies) {
     url,
     context,
     async close() {
-      await Promise.all([app.close(), stopWorker()]);
+      await Promise.all([closeHttpApp(app), stopWorker()]);
       await context.database.$client.end();
     },
   };

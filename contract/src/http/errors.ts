@@ -59,6 +59,7 @@ export const apiErrors = {
   ],
   unsupportedImage: [415, 'file must be JPEG, PNG, WebP or HEIC.'],
   ffmpegMissing: [415, 'Video uploads require ffmpeg on the server.'],
+  rangeNotSatisfiable: [416, 'Range starts past the end of the file.'],
   tooManyRequests: [
     429,
     `An IP address can send ${limits.signInRequestsPerIp} sign-in requests in ${limits.signInRequestWindowMinutes} minutes.`,

@@ -1,3 +1,4 @@
+import type {Socket} from 'node:net';
 import type {ErrorBody, ErrorCode} from '@halqa/contract';
 import type {FastifyReply} from 'fastify';
 import {getRootCause} from '../runtime/logger';
@@ -10,14 +11,16 @@ const CODES_BY_FASTIFY_STATUS: Record<number, ErrorCode> = {
   413: 'bodyTooLarge',
   406: 'unsupportedContentType',
   415: 'unsupportedContentType',
+  416: 'rangeNotSatisfiable',
 };
 
 const CODES_BY_CAUSE: [pattern: RegExp, code: ErrorCode][] = [
   // A concurrent request deleted the referenced row, or inserted the same key.
   [/^23503$/, 'notFound'],
   [/^23505$/, 'idTaken'],
-  // SQLSTATE classes: connection, rollback, resources, state, operator intervention.
-  [/^(08|40|53|55|57)\w{3}$/, 'databaseUnavailable'],
+  // SQLSTATE classes: connection, transaction state, authorization, missing
+  // database, rollback, resources, object state, operator intervention.
+  [/^(08|25|28|3D|40|53|55|57)\w{3}$/, 'databaseUnavailable'],
   [
     /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)$/,
     'databaseUnavailable',
@@ -28,7 +31,7 @@ const CODES_BY_CAUSE: [pattern: RegExp, code: ErrorCode][] = [
     'databaseUnavailable',
   ],
   [
-    /^(ENOSPC|EDQUOT|EACCES|EPERM|EROFS|ENOTDIR|EEXIST|EIO)$/,
+    /^(ENOSPC|EDQUOT|EACCES|EPERM|EROFS|ENOENT|ENOTDIR|EEXIST|EIO)$/,
     'mediaStorageUnavailable',
   ],
 ];
@@ -42,6 +45,10 @@ export function convertToApiError(error: unknown): ApiError {
     return new ApiError(CODES_BY_FASTIFY_STATUS[statusCode] ?? 'invalidInput');
   }
   const cause = getRootCause(error);
+  // A stopped PostgreSQL's Unix socket gives ENOENT, like a missing media directory.
+  if (cause?.syscall === 'connect') {
+    return new ApiError('databaseUnavailable');
+  }
   const causeText = String(cause?.code ?? cause?.message);
   const match = CODES_BY_CAUSE.find(([pattern]) => pattern.test(causeText));
   return new ApiError(match?.[1] ?? 'internal');
@@ -57,4 +64,23 @@ export function sendError(
     .headers(PRIVATE_HEADERS)
     .type('application/json')
     .send(body);
+}
+
+/** Answers a request that Node's HTTP parser refused, such as an oversize URL. */
+export function sendParserError(_error: Error, socket: Socket) {
+  if (socket.writable) {
+    const {code, message} = new ApiError('invalidInput');
+    const body = JSON.stringify({error: {code, message}} satisfies ErrorBody);
+    socket.write(
+      [
+        'HTTP/1.1 400 Bad Request',
+        'Connection: close',
+        'Content-Type: application/json',
+        `Content-Length: ${Buffer.byteLength(body)}`,
+        '',
+        body,
+      ].join('\r\n'),
+    );
+  }
+  socket.destroy();
 }

@@ -1,18 +1,28 @@
 import {
   API_PREFIX,
   errorBodySchema,
+  exportMimeTypes,
   routes,
+  type Access,
   type RouteDefinition,
   type RouteName,
 } from '@halqa/contract';
 import swagger from '@fastify/swagger';
 import type {FastifyInstance, FastifySchema} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
+import {z} from 'zod';
 
 const TRANSPORT_DESCRIPTIONS = {
   upload: 'Takes multipart/form-data with one field, "file".',
   download: 'Answers with a file.',
   socket: 'A WebSocket. Each message is one notification as JSON.',
+};
+
+const SECURITY_BY_ACCESS: Record<Access, FastifySchema['security']> = {
+  anyone: [],
+  guestOrMember: [{}, {bearer: []}],
+  member: [{bearer: []}],
+  editor: [{bearer: []}],
 };
 
 export function describeRoute(name: RouteName): FastifySchema {
@@ -29,12 +39,14 @@ export function describeRoute(name: RouteName): FastifySchema {
     operationId: name,
     tags: [access],
     description: transport && TRANSPORT_DESCRIPTIONS[transport],
-    security: access === 'anyone' ? [] : [{bearer: []}],
+    security: SECURITY_BY_ACCESS[access],
     ...(params && {params}),
     ...(query && {querystring: query}),
     ...(body && {body}),
+    ...(transport === 'upload' && {consumes: ['multipart/form-data']}),
+    ...(transport === 'download' && {produces: Object.values(exportMimeTypes)}),
     response: {
-      ...(transport !== 'download' && {[status]: response}),
+      [status]: transport === 'download' ? z.file() : response,
       default: errorBodySchema,
     },
   };
@@ -47,7 +59,14 @@ export async function registerOpenApi(app: FastifyInstance) {
       info: {title: 'Halqa API', version: '1'},
       components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
     },
-    transform: jsonSchemaTransform,
+    // An upload is streamed, so its body is documented here but not validated.
+    transform: ({schema, ...route}) =>
+      jsonSchemaTransform({
+        ...route,
+        schema: schema?.consumes
+          ? {...schema, body: z.object({file: z.file()})}
+          : schema,
+      }),
   });
   app.get(
     `${API_PREFIX}/openapi.json`,
