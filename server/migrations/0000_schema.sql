@@ -282,6 +282,7 @@ CREATE INDEX "articles_newest" ON "articles" USING btree ("published_at","id") W
 CREATE INDEX "articles_by_kind" ON "articles" USING btree ("language","kind","published_at","id") WHERE status = 'published';--> statement-breakpoint
 CREATE INDEX "articles_by_topic" ON "articles" USING btree ("topic","language","published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_last_edited" ON "articles" USING btree ("updated_at","id");--> statement-breakpoint
+CREATE INDEX "articles_last_edited_by_kind" ON "articles" USING btree ("kind","updated_at","id");--> statement-breakpoint
 CREATE INDEX "articles_drafts" ON "articles" USING btree ("updated_at","id") WHERE status = 'draft';--> statement-breakpoint
 CREATE INDEX "articles_author" ON "articles" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "attempts_by_user" ON "attempts" USING btree ("user_id","sequence","id");--> statement-breakpoint
