@@ -1,17 +1,22 @@
 // Every pattern here applies to a folded word (see foldText), where ة is ه.
 type Rewrite = [pattern: RegExp, replacement: string];
 
-const DEFINITE_ARTICLE = /^[وف]?(?:[بك]?ال|لل)(?=..)/;
+// The forms of "parent" and "adult" only look as if they start with an article.
+const ARTICLE_EXCEPTIONS =
+  /والد(?:[تي]?(?:[هيك]|ها|هم|نا)|ين|ان)|بالغ(?:ه|ين|ون|ات)/;
+const DEFINITE_ARTICLE = new RegExp(
+  `^(?!(?:${ARTICLE_EXCEPTIONS.source})$)[وف]?(?:[بك]?ال|لل)(?=..)`,
+);
 // A stem of three letters or more, a plural or adjective ending, a pronoun.
 const STEM_AND_SUFFIXES =
-  /^(.{3,}?)(?:ا[ءوي]?|ي?(?:ات|ون|ين|ا)|ي|ء)?(?:ها|هم|هن|كم|نا|ه|ي)?$/;
+  /^(.{3,}?)(?:اءات|ا[ءوي]?|ي?(?:ات|ون|ين|ا)|ي|ء)?(?:ها|هم|هن|كم|نا|ه|ي)?$/;
 
 /** Letters that may be an affix (وقلق، صحتي) or part of the word (ورشه، بيتي). */
 const QUERY_REWRITES: Rewrite[] = [
   [DEFINITE_ARTICLE, ''],
-  [/^و(?=...)/, ''],
+  [/^و(?!ال)(?=...)/, ''],
   [/^ل(?=ل..)/, ''],
-  [/^[بل](?=....)/, ''],
+  [/^[بل](?!ال)(?=....)/, ''],
   [/^(..+)ت(?:ها|هم|هن|كم|نا|[هيك])$/, '$1ه'],
   [/^شي$/, 'شيء'],
 ];
