@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 import {buildArticle, createArticle} from '../../../test/support/factories';
 import {startTestBackend} from '../../../test/support/testBackend';
+import {searchDocuments} from '../search/tables';
 
 const PAST = '2020-01-01T00:00:00.000Z';
 const FUTURE = '2200-01-01T00:00:00.000Z';
@@ -211,5 +212,21 @@ describe("the editor's list", () => {
       query: {q: 'kite', ...query},
     });
     expect(items.map(item => item.title)).toEqual(expectedTitles);
+  });
+
+  it('finds an article among more matches than are listed by id', async () => {
+    await backend.context.database
+      .insert(searchDocuments)
+      .values(
+        Array.from({length: 1_100}, () => ({
+          id: randomUUID(),
+          type: 'article',
+          vector: 'boat',
+        })),
+      );
+    const {id} = await createArticle(backend, {title: 'Boat'});
+    expect(
+      await editor.call('listEditorArticles', {query: {q: 'boat'}}),
+    ).toMatchObject({items: [{id}]});
   });
 });

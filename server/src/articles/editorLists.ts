@@ -1,11 +1,11 @@
 import type {EditorArticle, RouteRequest} from '@halqa/contract';
-import {and, eq, getTableColumns, gt, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, gt} from 'drizzle-orm';
 import type {Database} from '../database/connection';
 import {requireRow} from '../database/queries';
 import {selectTranslationId} from '../database/translations';
 import {createCursor, createOrdering, loadPage} from '../http/pagination';
 import type {Context} from '../runtime/context';
-import {buildTextQuery} from '../search/searchIndex';
+import {buildArticleFilter} from '../search/articleFilter';
 import {isArticlePublic} from './reading';
 import {articles, type ArticleRow} from './tables';
 
@@ -37,7 +37,7 @@ export function getEditorArticle({database}: Context, id: string) {
     .then(toEditorArticle);
 }
 
-export function listEditorArticles(
+export async function listEditorArticles(
   {database, clock}: Context,
   query: RouteRequest<'listEditorArticles'>['query'],
 ) {
@@ -54,9 +54,7 @@ export function listEditorArticles(
     query.kind && eq(articles.kind, query.kind),
     query.language && eq(articles.language, query.language),
     query.status && statusConditions[query.status],
-    query.q
-      ? sql`${articles.id} in (select id from search_documents where type = 'article' and vector @@ ${buildTextQuery(query.q)})`
-      : undefined,
+    query.q ? await buildArticleFilter(database, query.q) : undefined,
   );
   return loadPage(query, {
     loadRows: ({cursor, rowLimit}) =>

@@ -47,6 +47,11 @@ export const articles = pgTable(
       table.id,
     ),
     index('articles_last_edited').on(table.updatedAt, table.id),
+    index('articles_last_edited_by_kind').on(
+      table.kind,
+      table.updatedAt,
+      table.id,
+    ),
     index('articles_drafts')
       .on(table.updatedAt, table.id)
       .where(sql`status = 'draft'`),

@@ -1,7 +1,8 @@
 import {sql, type SQL} from 'drizzle-orm';
 
 // Stored vectors hold period numbers, so changing this requires a reindex.
-const PERIOD_SECONDS = 90 * 24 * 60 * 60;
+// Shorter periods cost more index probes, longer ones more rows to sort.
+const PERIOD_SECONDS = 180 * 24 * 60 * 60;
 
 /** The number of the period that holds instant, counted from 1970. */
 export function buildPeriodNumber(instant: SQL) {

@@ -57,7 +57,7 @@ export async function indexDocument(
 export async function removeDocument(
   executor: Executor,
   id: string,
-  type: DocumentType = 'story',
+  type: DocumentType,
 ) {
   await executor
     .delete(searchDocuments)
