@@ -1,55 +1,83 @@
-import {eq} from 'drizzle-orm';
+import {selectText} from '@halqa/contract';
+import {and, eq, inArray} from 'drizzle-orm';
 import {users} from '../accounts/tables';
+import type {Database} from '../database/connection';
 import {events} from '../events/tables';
 import type {JobPayloads} from '../jobs/queue';
 import {renderMailBody} from '../mail/layout';
+import {notifications} from '../notifications/tables';
 import {describeEvent, WORDING} from '../notifications/wording';
 import type {Context} from '../runtime/context';
+import {getCancellationKey, NOTIFIED_STATUSES} from './applicantUpdates';
 import {applications} from './tables';
 
-export async function mailApplicant(
-  {database, mailer}: Context,
-  {applicationId, update}: JobPayloads['mailApplicant'],
+type MailJob = JobPayloads['mailApplicant'];
+
+/** Reads the notification, which remains if the event has been deleted since. */
+async function findCancellation(database: Database, applicationId: string) {
+  const [row] = await database
+    .select({user: users, title: notifications.eventTitle})
+    .from(notifications)
+    .innerJoin(users, eq(users.id, notifications.userId))
+    .where(eq(notifications.key, getCancellationKey(applicationId)));
+  if (!row?.title) {
+    return undefined;
+  }
+  return {user: row.user, paragraphs: [selectText(row.title, row.user.locale)]};
+}
+
+/** Retries can reorder jobs, so an update that no longer holds is not returned. */
+async function findCurrentUpdate(
+  database: Database,
+  applicationId: string,
+  update: Exclude<MailJob['update'], 'cancelled'>,
 ) {
   const [row] = await database
-    .select({
-      status: applications.status,
-      event: events,
-      email: users.email,
-      language: users.locale,
-    })
+    .select({user: users, event: events})
     .from(applications)
     .innerJoin(events, eq(events.id, applications.eventId))
     .innerJoin(users, eq(users.id, applications.userId))
-    .where(eq(applications.id, applicationId));
+    .where(
+      and(
+        eq(applications.id, applicationId),
+        inArray(
+          applications.status,
+          update === 'changed' ? NOTIFIED_STATUSES : [update],
+        ),
+        eq(events.status, 'published'),
+      ),
+    );
   if (!row) {
-    return;
+    return undefined;
   }
-  // Retries can reorder jobs, so an update that no longer holds is dropped.
-  const {event, language} = row;
-  const isCurrent =
-    event.status === 'cancelled'
-      ? update === 'cancelled'
-      : update === 'changed' || update === row.status;
-  if (!isCurrent) {
-    return;
-  }
+  const {title, time, location} = describeEvent(row.event, row.user.locale);
+  return {
+    user: row.user,
+    paragraphs: update === 'declined' ? [title] : [title, time, location],
+  };
+}
 
-  const wording = WORDING[language];
-  const {title, time, location} = describeEvent(event, language);
-  const isAttending = update === 'accepted' || update === 'changed';
+export async function mailApplicant(
+  {database, mailer}: Context,
+  {applicationId, update}: MailJob,
+) {
+  const content =
+    update === 'cancelled'
+      ? await findCancellation(database, applicationId)
+      : await findCurrentUpdate(database, applicationId, update);
+  if (!content) {
+    return;
+  }
+  const {email, locale} = content.user;
+  const wording = WORDING[locale];
   await mailer.send({
-    to: row.email,
+    to: email,
     subject: wording.updateTitle,
     ...renderMailBody([
       {
-        language,
+        language: locale,
         heading: wording.updates[update],
-        paragraphs: [
-          title,
-          ...(isAttending ? [time, location] : []),
-          wording.updateBody,
-        ],
+        paragraphs: [...content.paragraphs, wording.updateBody],
       },
     ]),
   });

@@ -5,7 +5,7 @@ import {equalsAny} from '../database/queries';
 import {lockEvent} from '../events/eventRows';
 import {ApiError} from '../http/ApiError';
 import type {Context} from '../runtime/context';
-import {notifyOfDecision} from './applicantUpdates';
+import {sendUpdate} from './applicantUpdates';
 import {applications} from './tables';
 
 export function countAccepted(transaction: Transaction, eventId: string) {
@@ -55,6 +55,10 @@ export function decideApplications(
     ) {
       throw new ApiError('eventFull');
     }
-    await notifyOfDecision(transaction, changedRows, status, now);
+    await sendUpdate(
+      transaction,
+      {event, recipients: changedRows, update: status},
+      now,
+    );
   });
 }

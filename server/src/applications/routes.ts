@@ -2,6 +2,7 @@ import type {applicationRoutes, Language, PageQuery} from '@halqa/contract';
 import {and, eq, type SQL} from 'drizzle-orm';
 import {users} from '../accounts/tables';
 import {containsTerms, equalsAny, requireRow} from '../database/queries';
+import {events} from '../events/tables';
 import type {Handlers} from '../http/handlers';
 import {createCursor, createOrdering, loadPage} from '../http/pagination';
 import type {Context} from '../runtime/context';
@@ -14,7 +15,6 @@ import {createApplication, withdrawApplication} from './applying';
 import {decideApplications} from './decisions';
 import {exportApplications} from './export';
 import {applications} from './tables';
-import {events} from '../events/tables';
 
 export function createApplicationHandlers(
   context: Context,

@@ -17,6 +17,7 @@ import {buildSearchText, requireVersion} from '../database/queries';
 import {ApiError, createFieldError} from '../http/ApiError';
 import {enqueueJobs} from '../jobs/queue';
 import {deleteReleasedImages, setImageUses} from '../media/imageUses';
+import {deleteEventNotifications} from '../notifications/cleanup';
 import {publishNotifications} from '../notifications/publishing';
 import type {Context} from '../runtime/context';
 import {findForm, lockEvent} from './eventRows';
@@ -132,17 +133,22 @@ async function writeEvent(
     now,
   );
 
-  if (row.status === 'published' && row.endsAt > now) {
+  if (row.status !== 'published') {
+    return;
+  }
+  const wasUpcoming = wasPublic && previous.endsAt > now;
+  const isUpcoming = row.endsAt > now;
+  if (wasPublic && (wasUpcoming || isUpcoming) && hasMoved(previous, row)) {
+    await notifyApplicants(transaction, row, 'changed', now);
+  }
+  if (isUpcoming) {
+    await enqueueJobs(transaction, 'sendDueNotifications', [{}]);
     // The key is unique, so only the first publication notifies.
     await publishNotifications(
       transaction,
       [{type: 'event', key: `event:${id}`, eventId: id}],
       now,
     );
-    await enqueueJobs(transaction, 'sendDueNotifications', [{}]);
-    if (wasPublic && hasMoved(previous, row)) {
-      await notifyApplicants(transaction, row, 'changed', now);
-    }
   }
 }
 
@@ -204,6 +210,7 @@ export async function deleteEvent(context: Context, id: string) {
       await assertNoApplications(transaction, id);
     }
     await transaction.delete(events).where(eq(events.id, id));
+    await deleteEventNotifications(transaction, id);
     await setImageUses(transaction, id, {});
     await recordChange(
       transaction,

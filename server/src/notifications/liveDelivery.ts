@@ -5,7 +5,11 @@ import {isSessionActive} from '../accounts/sessions';
 import {sessions, users} from '../accounts/tables';
 import {equalsAny} from '../database/queries';
 import type {Context} from '../runtime/context';
-import {isRecipient, selectValidNotifications} from './notificationQueries';
+import {
+  getSubscribedTypes,
+  selectValidNotifications,
+  type NotificationDetails,
+} from './notificationQueries';
 import {renderNotification} from './rendering';
 import {devices, notifications} from './tables';
 
@@ -23,23 +27,42 @@ export async function createLiveDelivery({database, clock}: Context) {
       isSessionActive(clock.now()),
     );
 
-  function findRecipients(sequences: number[]) {
-    const language = sql<Language>`coalesce(${devices.locale}, ${users.locale})`;
+  /** The connected sessions, grouped by all that decides what they receive. */
+  function findAudiences() {
+    const preferences = {
+      language: sql<Language>`coalesce(${devices.locale}, ${users.locale})`,
+      role: users.role,
+      notifyEvents: users.notifyEvents,
+      notifyQuizzes: users.notifyQuizzes,
+    };
     return database
       .select({
-        sequence: notifications.sequence,
-        language,
-        tokenHashes: sql<string[]>`json_agg(${sessions.tokenHash})`,
+        ...preferences,
+        sessions: sql<
+          [tokenHash: string, userId: string][]
+        >`json_agg(array[${sessions.tokenHash}, ${users.id}::text])`,
       })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
       .leftJoin(devices, eq(devices.sessionTokenHash, sessions.tokenHash))
-      .innerJoin(
-        notifications,
-        and(equalsAny(notifications.sequence, sequences), isRecipient),
-      )
       .where(isActiveAmong([...socketsBySession.keys()]))
-      .groupBy(notifications.sequence, language);
+      .groupBy(...Object.values(preferences));
+  }
+  type Audience = Awaited<ReturnType<typeof findAudiences>>[number];
+
+  function sendToAudience(row: NotificationDetails, audience: Audience) {
+    const {type, userId: recipientId} = row.notification;
+    const isSubscribed = getSubscribedTypes(audience).includes(type);
+    const recipients = audience.sessions.filter(([, userId]) =>
+      recipientId === null ? isSubscribed : userId === recipientId,
+    );
+    if (recipients.length === 0) {
+      return;
+    }
+    const message = JSON.stringify(renderNotification(row, audience.language));
+    for (const [tokenHash] of recipients) {
+      socketsBySession.get(tokenHash)?.forEach(socket => socket.send(message));
+    }
   }
 
   return {
@@ -61,23 +84,10 @@ export async function createLiveDelivery({database, clock}: Context) {
         clock.now(),
         gt(notifications.sequence, deliveredSequence),
       ).orderBy(notifications.sequence);
-      const recipients =
-        rows.length > 0
-          ? await findRecipients(rows.map(row => row.notification.sequence))
-          : [];
+      const audiences = rows.length > 0 ? await findAudiences() : [];
       for (const row of rows) {
-        const {sequence} = row.notification;
-        for (const {language, tokenHashes} of recipients.filter(
-          group => group.sequence === sequence,
-        )) {
-          const message = JSON.stringify(renderNotification(row, language));
-          for (const tokenHash of tokenHashes) {
-            socketsBySession
-              .get(tokenHash)
-              ?.forEach(socket => socket.send(message));
-          }
-        }
-        deliveredSequence = sequence;
+        audiences.forEach(audience => sendToAudience(row, audience));
+        deliveredSequence = row.notification.sequence;
       }
     },
 

@@ -57,6 +57,8 @@ export async function registerLiveSocket(
     app.websocketServer.clients.forEach(pingSocket);
     // Retries a delivery whose query failed.
     scheduleTask(delivery.deliverNewNotifications);
+    // No signal covers a session that expires, or that ends during the handshake.
+    scheduleTask(delivery.closeEndedSessions);
   }, HEARTBEAT_INTERVAL_MS);
 
   app.addHook('onClose', async () => {

@@ -1,23 +1,26 @@
-import type {Language} from '@halqa/contract';
+import type {Language, NotificationType} from '@halqa/contract';
 import {and, eq, sql, type SQL} from 'drizzle-orm';
-import {users} from '../accounts/tables';
-import {isExpectingUpdates} from '../applications/applicantUpdates';
+import type {UserRow} from '../accounts/tables';
 import type {Database} from '../database/connection';
 import {events} from '../events/tables';
 import {notifications} from './tables';
 
-/** Whether the joined row of users receives the joined row of notifications. */
-export const isRecipient = sql`case ${notifications.type}
-  when 'quiz' then ${users.notifyQuizzes}
-  when 'event' then ${users.notifyEvents}
-  when 'reminder' then ${users.notifyEvents}
-  when 'moderation' then ${users.role} = 'editor'
-  when 'application' then ${notifications.userId} = ${users.id}
-  else exists (
-    select from applications
-    where applications.event_id = ${notifications.eventId} and applications.user_id = ${users.id}
-      and applications.created_at <= ${notifications.createdAt} and ${isExpectingUpdates})
-  end`;
+/** The types of broadcast that user receives. */
+export function getSubscribedTypes(
+  user: Pick<UserRow, 'role' | 'notifyEvents' | 'notifyQuizzes'>,
+): NotificationType[] {
+  const types: NotificationType[] = [];
+  if (user.notifyQuizzes) {
+    types.push('quiz');
+  }
+  if (user.notifyEvents) {
+    types.push('event', 'reminder');
+  }
+  if (user.role === 'editor') {
+    types.push('moderation');
+  }
+  return types;
+}
 
 const publishedQuizzes = sql`quizzes where translation_group = ${notifications.quizGroup} and quizzes.status = 'published'`;
 

@@ -1,4 +1,4 @@
-import type {AppNotification, Language} from '@halqa/contract';
+import {selectText, type AppNotification, type Language} from '@halqa/contract';
 import type {EventRow} from '../events/tables';
 import type {NotificationDetails} from './notificationQueries';
 import {describeEvent, WORDING} from './wording';
@@ -24,7 +24,7 @@ function renderContent(
   language: Language,
 ): Content {
   const wording = WORDING[language];
-  const {type, storyCount, decision} = notification;
+  const {type, storyCount, decision, eventId, eventTitle} = notification;
   const quiz =
     quizzes?.find(candidate => candidate.language === language) ?? quizzes?.[0];
   if (quiz) {
@@ -39,23 +39,21 @@ function renderContent(
           body: `${wording.waitingStories} ${storyCount}`,
         };
   }
-  if (!event || type === 'quiz') {
-    throw new Error(`A notification of type ${type} has no target`);
-  }
-  if (type === 'event' || type === 'reminder') {
+  if (event && (type === 'event' || type === 'reminder')) {
     return renderEventAlert(type, event, language);
+  }
+  const update = type === 'changed' || type === 'cancelled' ? type : decision;
+  if (!update || !eventId || !eventTitle) {
+    throw new Error(`A notification of type ${type} has no target`);
   }
   // Phones are shared, so the lock screen does not show that a member applied.
   return {
-    id: event.id,
+    id: eventId,
     title: wording.updateTitle,
     body: wording.updateBody,
     detail: {
-      title:
-        wording.updates[
-          type === 'application' ? (decision ?? 'changed') : type
-        ],
-      body: describeEvent(event, language).title,
+      title: wording.updates[update],
+      body: selectText(event?.title ?? eventTitle, language),
     },
   };
 }

@@ -1,15 +1,18 @@
 import type {notificationRoutes} from '@halqa/contract';
-import {and, eq, gt, isNull, or, sql} from 'drizzle-orm';
+import {and, eq, gt, isNull, or} from 'drizzle-orm';
+import {equalsAny} from '../database/queries';
 import type {Handlers} from '../http/handlers';
 import {createCursor, createOrdering, loadPage} from '../http/pagination';
-import {addMilliseconds, DAY_MS} from '../runtime/clock';
 import type {Context} from '../runtime/context';
-import {isRecipient, selectValidNotifications} from './notificationQueries';
+import {getRetentionStart} from './cleanup';
+import {
+  getSubscribedTypes,
+  selectValidNotifications,
+} from './notificationQueries';
 import {listPlannedReminders} from './reminders';
 import {renderNotification} from './rendering';
 import {devices, notifications} from './tables';
 
-const LISTED_AGE_MS = 60 * DAY_MS;
 const ordering = createOrdering(
   notifications.sequence,
   notifications.id,
@@ -38,11 +41,14 @@ export function createNotificationHandlers(
 
     listMyNotifications({query, session: {user}}) {
       const now = clock.now();
+      const isSubscribedBroadcast = and(
+        isNull(notifications.userId),
+        equalsAny(notifications.type, getSubscribedTypes(user)),
+      );
       const filters = and(
-        or(isNull(notifications.userId), eq(notifications.userId, user.id)),
-        gt(notifications.createdAt, addMilliseconds(now, -LISTED_AGE_MS)),
+        or(isSubscribedBroadcast, eq(notifications.userId, user.id)),
+        gt(notifications.createdAt, getRetentionStart(now)),
         gt(notifications.sequence, query.after),
-        sql`(select ${isRecipient} from users where users.id = ${user.id})`,
       );
       return loadPage(query, {
         loadRows: ({cursor, rowLimit}) =>

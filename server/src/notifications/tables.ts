@@ -1,10 +1,17 @@
-import {notificationTypes} from '@halqa/contract';
-import {bigint, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {notificationTypes, type LocalizedText} from '@halqa/contract';
+import {
+  bigint,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {sessions, userReference} from '../accounts/tables';
 import {instant, language, primaryId} from '../database/columns';
-import {eventReference} from '../events/tables';
 
-/** One row however many members it is for. Text is built when a row is read. */
+/** A broadcast is one row for all members. Text is built when a row is read. */
 export const notifications = pgTable(
   'notifications',
   {
@@ -12,10 +19,13 @@ export const notifications = pgTable(
     sequence: bigint({mode: 'number'}).generatedAlwaysAsIdentity().unique(),
     key: text().notNull().unique(),
     type: text({enum: notificationTypes}).notNull(),
-    /** Set only for a decision, which is for one member. */
+    /** The applicant that an update is for; null for a broadcast. */
     userId: userReference(),
     decision: text({enum: ['accepted', 'declined']}),
-    eventId: eventReference(),
+    /** No foreign key: a cancellation is still delivered after its event is deleted. */
+    eventId: uuid(),
+    /** Set for an update to an applicant. */
+    eventTitle: jsonb().$type<LocalizedText>(),
     /** The start that a reminder is for. */
     eventStartsAt: instant(),
     quizGroup: uuid(),

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {EditorQuestion, QuizInput} from '@halqa/contract';
-import {eq} from 'drizzle-orm';
+import {and, eq, isNotNull} from 'drizzle-orm';
 import {recordChange} from '../changes/recordChange';
 import type {Transaction} from '../database/connection';
 import {createOnce} from '../database/createOnce';
@@ -29,6 +29,20 @@ function assignQuestionIds(
   });
 }
 
+async function wasGroupPublished(
+  transaction: Transaction,
+  translationGroup: string,
+) {
+  const publishedCount = await transaction.$count(
+    quizzes,
+    and(
+      eq(quizzes.translationGroup, translationGroup),
+      isNotNull(quizzes.publishedAt),
+    ),
+  );
+  return publishedCount > 0;
+}
+
 type QuizWrite = {id: string; input: QuizInput; previous?: QuizRow; now: Date};
 
 async function writeQuiz(
@@ -55,6 +69,10 @@ async function writeQuiz(
     version: (previous?.version ?? 0) + 1,
   };
   const {version, questions, translationGroup} = row;
+  const isFirstPublication =
+    isPublished &&
+    !previous?.publishedAt &&
+    !(await wasGroupPublished(transaction, translationGroup));
 
   await transaction
     .insert(quizzes)
@@ -74,7 +92,8 @@ async function writeQuiz(
     await transaction
       .insert(quizVersions)
       .values({quizId: id, version, questions});
-    // One key for a quiz and its translation, so only the first publication notifies.
+  }
+  if (isFirstPublication) {
     await publishNotifications(
       transaction,
       [
