@@ -65,11 +65,11 @@ export function updateAlbum(
   });
 }
 
-export async function deleteAlbum(
+export function deleteAlbum(
   {database, clock, mediaStore}: Context,
   id: string,
 ) {
-  const deletedItems = await database.transaction(async transaction => {
+  return database.transaction(async transaction => {
     await lockAlbum(transaction, id);
     const items = await transaction
       .delete(mediaItems)
@@ -81,7 +81,6 @@ export async function deleteAlbum(
       {id, type: 'album', version: null, wasPublic: true},
       clock.now(),
     );
-    return items;
+    await mediaStore.removeFiles(items.map(item => item.fileId));
   });
-  await mediaStore.removeFiles(deletedItems.map(item => item.fileId));
 }

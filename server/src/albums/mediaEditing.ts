@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {rename} from 'node:fs/promises';
 import {limits, type RouteRequest} from '@halqa/contract';
 import {count, eq, max, sql} from 'drizzle-orm';
 import {recordChange} from '../changes/recordChange';
@@ -26,7 +25,7 @@ async function storeUpload(
 ) {
   if (upload.format === 'video') {
     const details = await inspectUploadedVideo(upload.filePath);
-    await rename(upload.filePath, mediaStore.getQueuedVideoPath(fileId));
+    await mediaStore.queueVideo(fileId, upload.filePath);
     return {...details, type: 'video', status: 'processing'} as const;
   }
   const size = await mediaStore.publishFiles(fileId, outputDirectory =>
@@ -35,51 +34,76 @@ async function storeUpload(
   return {...size, durationSec: null, type: 'photo', status: 'ready'} as const;
 }
 
-/** Returns the existing row when an earlier try of this upload was stored. */
+type MediaIds = Pick<MediaRow, 'id' | 'albumId'>;
+
+/** The row that an earlier try of this upload stored. */
+async function findStoredUpload(executor: Executor, {id, albumId}: MediaIds) {
+  const [row] = await selectMediaItem(executor, id);
+  if (row && row.albumId !== albumId) {
+    throw new ApiError('idTaken');
+  }
+  return row;
+}
+
+/** Throws if the album is missing or full. */
+async function requireFreePosition(executor: Executor, albumId: string) {
+  const {itemCount, lastPosition} = await executor
+    .select({
+      itemCount: count(mediaItems.id),
+      lastPosition: max(mediaItems.position),
+    })
+    .from(albums)
+    .leftJoin(mediaItems, eq(mediaItems.albumId, albums.id))
+    .where(eq(albums.id, albumId))
+    .groupBy(albums.id)
+    .then(requireRow);
+  if (itemCount >= limits.itemsPerAlbum) {
+    throw new ApiError('albumFull');
+  }
+  return (lastPosition ?? 0) + 1;
+}
+
 async function appendMediaRow(
   transaction: Transaction,
   row: Omit<MediaRow, 'position'>,
 ) {
   await lockAlbum(transaction, row.albumId);
-  const [existingRow] = await selectMediaItem(transaction, row.id);
+  const existingRow = await findStoredUpload(transaction, row);
   if (existingRow) {
-    if (existingRow.albumId !== row.albumId) {
-      throw new ApiError('idTaken');
-    }
     return existingRow;
   }
-  const {itemCount, lastPosition} = await transaction
-    .select({itemCount: count(), lastPosition: max(mediaItems.position)})
-    .from(mediaItems)
-    .where(eq(mediaItems.albumId, row.albumId))
-    .then(requireRow);
-  if (itemCount >= limits.itemsPerAlbum) {
-    throw new ApiError('albumFull');
-  }
+  const position = await requireFreePosition(transaction, row.albumId);
   if (row.status === 'processing') {
     await enqueueJobs(transaction, 'convertVideos', [{}]);
   }
   return transaction
     .insert(mediaItems)
-    .values({...row, position: (lastPosition ?? 0) + 1})
+    .values({...row, position})
     .returning()
     .then(requireRow);
 }
 
-export function addMediaItem(
+export async function addMediaItem(
   context: Context,
   {params, query, request}: HandlerInput<'uploadAlbumMedia'>,
 ) {
   const {database, mediaStore} = context;
   const fileId = randomUUID();
+  const ids = {id: query.mediaId ?? fileId, albumId: params.id};
+  // Checked first to avoid encoding a file for nothing, and again under the lock.
+  const existingRow = await findStoredUpload(database, ids);
+  if (existingRow) {
+    return existingRow;
+  }
+  await requireFreePosition(database, ids.albumId);
+
   return mediaStore.runInWorkDirectory(async workDirectory => {
     const upload = await receiveUpload(request, workDirectory, 'photoOrVideo');
     let storedRow: MediaRow | undefined;
     try {
       const row = {
         ...(await storeUpload(context, upload, fileId)),
-        id: query.mediaId ?? fileId,
-        albumId: params.id,
+        ...ids,
         fileId,
       };
       storedRow = await database.transaction(transaction =>
@@ -134,11 +158,11 @@ export function updateMediaItem(
   });
 }
 
-export async function deleteMediaItem(
+export function deleteMediaItem(
   {database, clock, mediaStore}: Context,
   id: string,
 ) {
-  const {fileId} = await database.transaction(async transaction => {
+  return database.transaction(async transaction => {
     const item = await transaction
       .delete(mediaItems)
       .where(eq(mediaItems.id, id))
@@ -149,7 +173,6 @@ export async function deleteMediaItem(
       {id, type: 'media', version: null, wasPublic: item.status === 'ready'},
       clock.now(),
     );
-    return item;
+    await mediaStore.removeFiles([item.fileId]);
   });
-  await mediaStore.removeFiles([fileId]);
 }

@@ -4,11 +4,31 @@ import {writeVideoFiles} from '../media/videoEncoding';
 import type {Context} from '../runtime/context';
 import {mediaItems, type MediaRow} from './tables';
 
-type ConversionError = {syscall?: string; stderr?: string};
+type ConversionError = {
+  code?: unknown;
+  signal?: string;
+  syscall?: string;
+  stderr?: Buffer;
+};
 
-/** A full disk or a missing ffmpeg is no fault of the video, which stays queued. */
-function isEnvironmentFault({syscall, stderr = ''}: ConversionError): boolean {
-  return syscall !== undefined || stderr.includes('No space left on device');
+// A service manager signals the whole process group, so ffmpeg can exit first.
+const FFMPEG_INTERRUPTED_EXIT_CODE = 255;
+
+/** A full disk, a missing ffmpeg or a shutdown is no fault of the video, which stays queued. */
+function isEnvironmentFault({
+  code,
+  signal,
+  syscall,
+  stderr,
+}: ConversionError): boolean {
+  const wasInterrupted =
+    code === FFMPEG_INTERRUPTED_EXIT_CODE ||
+    signal === 'SIGTERM' ||
+    signal === 'SIGINT';
+  const isDiskFull = /No space left on device|quota exceeded/.test(
+    String(stderr),
+  );
+  return wasInterrupted || isDiskFull || syscall !== undefined;
 }
 
 async function convertVideo(

@@ -1,6 +1,7 @@
 import {readdir, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
-import {lt} from 'drizzle-orm';
+import {eq, lt} from 'drizzle-orm';
+import {mediaItems} from '../albums/tables';
 import {addMilliseconds, DAY_MS, HOUR_MS} from '../runtime/clock';
 import type {Context} from '../runtime/context';
 import {deleteReleasedImages, deleteUnusedImages} from './imageUses';
@@ -9,11 +10,25 @@ import {images} from './tables';
 // An unsent draft on an editor's phone can refer to an uploaded image.
 const UNUSED_IMAGE_LIFETIME_MS = 90 * DAY_MS;
 // Longer than the time limit of a conversion.
-const WORK_DIRECTORY_LIFETIME_MS = 6 * HOUR_MS;
+const TEMPORARY_FILE_LIFETIME_MS = 6 * HOUR_MS;
+
+async function deleteStaleEntries(directory: string, keptNames: string[] = []) {
+  for (const name of await readdir(directory)) {
+    const entryPath = path.join(directory, name);
+    // An upload that ends meanwhile removes its own entry.
+    const stats = await stat(entryPath).catch(() => null);
+    // File times come from the system's clock, not from the injected one.
+    const isStale =
+      stats && Date.now() - stats.mtimeMs > TEMPORARY_FILE_LIFETIME_MS;
+    if (isStale && !keptNames.includes(name)) {
+      await rm(entryPath, {recursive: true, force: true});
+    }
+  }
+}
 
 /** Removes what a killed process or an abandoned draft left behind. */
 export async function deleteUnusedMedia(context: Context) {
-  const {clock, mediaStore} = context;
+  const {database, clock, mediaStore} = context;
   await deleteReleasedImages(context);
   await deleteUnusedImages(
     context,
@@ -22,14 +37,13 @@ export async function deleteUnusedMedia(context: Context) {
       addMilliseconds(clock.now(), -UNUSED_IMAGE_LIFETIME_MS),
     ),
   );
-  for (const name of await readdir(mediaStore.workRootDirectory)) {
-    const workDirectory = path.join(mediaStore.workRootDirectory, name);
-    // File times come from the system's clock, not from the injected one.
-    if (
-      Date.now() - (await stat(workDirectory)).mtimeMs >
-      WORK_DIRECTORY_LIFETIME_MS
-    ) {
-      await rm(workDirectory, {recursive: true, force: true});
-    }
-  }
+  await deleteStaleEntries(mediaStore.workRootDirectory);
+  const queuedVideos = await database
+    .select({fileId: mediaItems.fileId})
+    .from(mediaItems)
+    .where(eq(mediaItems.status, 'processing'));
+  await deleteStaleEntries(
+    mediaStore.queueDirectory,
+    queuedVideos.map(video => video.fileId),
+  );
 }

@@ -3,10 +3,15 @@ import {readFile} from 'node:fs/promises';
 import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
 
-const [inputPath = '', outputPath = ''] = process.argv.slice(2);
+const [inputPath = '', maxSide] = process.argv.slice(2);
 const {width, height, data} = await decodeHeic({
   buffer: await readFile(inputPath),
 });
-await sharp(data, {raw: {width, height, channels: 4}})
-  .jpeg({quality: 95})
-  .toFile(outputPath);
+const png = await sharp(data, {raw: {width, height, channels: 4}})
+  .resize(Number(maxSide), Number(maxSide), {
+    fit: 'inside',
+    withoutEnlargement: true,
+  })
+  .png({compressionLevel: 0})
+  .toBuffer();
+process.stdout.write(png);

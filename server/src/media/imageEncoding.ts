@@ -5,6 +5,7 @@ import {getImageFileName, limits, THUMB_FILE_NAME} from '@halqa/contract';
 import pLimit from 'p-limit';
 import sharp, {type ResizeOptions} from 'sharp';
 import {ApiError} from '../http/ApiError';
+import {assignIccProfile} from './iccProfile';
 import type {Upload} from './receiveUpload';
 import {runProgram} from './runProgram';
 
@@ -17,22 +18,26 @@ const FULL_QUALITY = 78;
 const THUMB_QUALITY = 70;
 const MAX_THUMB_BYTES = 40_000;
 const HEIC_TIMEOUT_MS = 120_000;
+const MAX_PNG_BYTES = 32 * 1024 * 1024;
 
 // One image at a time leaves cores and libuv threads free for readers.
 const encodingQueue = pLimit(1);
+sharp.concurrency(1);
 sharp.cache(false);
 
-async function convertHeicToJpeg(filePath: string): Promise<string> {
-  const jpegPath = `${filePath}.jpg`;
-  await runProgram(
+async function convertHeicToPng(filePath: string, maxSide: number) {
+  const {stdout} = await runProgram(
     process.execPath,
-    ['--import', 'tsx', 'heicProcess.ts', filePath, jpegPath],
+    ['--import', 'tsx', 'heicProcess.ts', filePath, String(maxSide)],
     {
       cwd: path.dirname(fileURLToPath(import.meta.url)),
       timeout: HEIC_TIMEOUT_MS,
+      maxBuffer: MAX_PNG_BYTES,
     },
   );
-  return jpegPath;
+  // The decoder ignores the profile, which is Display P3 on an iPhone.
+  const {icc} = await sharp(filePath).metadata();
+  return icc ? assignIccProfile(stdout, icc) : stdout;
 }
 
 /** Lowers quality and size together until the file is within MAX_THUMB_BYTES. */
@@ -68,7 +73,7 @@ async function encodeImage(
   const {maxSide, thumb} = PRESETS[preset];
   // sharp drops all metadata. Some phones write JPEGs that raise harmless warnings.
   const full = await sharp(
-    format === 'heic' ? await convertHeicToJpeg(filePath) : filePath,
+    format === 'heic' ? await convertHeicToPng(filePath, maxSide) : filePath,
     {failOn: 'error'},
   )
     .autoOrient()

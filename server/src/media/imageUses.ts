@@ -53,11 +53,13 @@ export async function deleteUnusedImages(
   const isUnused = notExists(
     database.select().from(imageUses).where(eq(imageUses.imageId, images.id)),
   );
-  const deletedImages = await database
-    .delete(images)
-    .where(and(condition, isUnused))
-    .returning();
-  await mediaStore.removeFiles(deletedImages.map(image => image.id));
+  await database.transaction(async transaction => {
+    const deletedImages = await transaction
+      .delete(images)
+      .where(and(condition, isUnused))
+      .returning();
+    await mediaStore.removeFiles(deletedImages.map(image => image.id));
+  });
 }
 
 /** Runs after a write has committed, so a failure is left to the hourly cleanup. */

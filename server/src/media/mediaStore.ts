@@ -10,17 +10,22 @@ export async function openMediaStore(mediaDirectory: string) {
   const publicDirectory = path.join(mediaDirectory, 'public');
   const queueDirectory = path.join(mediaDirectory, 'queued');
   const workRootDirectory = path.join(mediaDirectory, 'work');
-  for (const directory of [
-    publicDirectory,
-    queueDirectory,
-    workRootDirectory,
-  ]) {
-    await mkdir(directory, {recursive: true}).catch(error => {
-      throw new StartupError(
-        `MEDIA_DIR must be a writable directory (${error.code}).`,
-      );
-    });
+
+  async function createDirectories() {
+    for (const directory of [
+      publicDirectory,
+      queueDirectory,
+      workRootDirectory,
+    ]) {
+      await mkdir(directory, {recursive: true});
+    }
   }
+  await createDirectories().catch(error => {
+    throw new StartupError(
+      `MEDIA_DIR must be a writable directory (${error.code}).`,
+    );
+  });
+
   const removePath = (target: string) =>
     rm(target, {recursive: true, force: true});
   const getQueuedVideoPath = (fileId: string) =>
@@ -29,6 +34,8 @@ export async function openMediaStore(mediaDirectory: string) {
   async function runInWorkDirectory<Result>(
     action: (workDirectory: string) => Promise<Result>,
   ) {
+    // An operator may have removed one of them to free disk space.
+    await createDirectories();
     const workDirectory = await mkdtemp(workRootDirectory + path.sep);
     try {
       return await action(workDirectory);
@@ -58,9 +65,16 @@ export async function openMediaStore(mediaDirectory: string) {
         return result;
       }),
 
+    queueVideo: (fileId: string, filePath: string) =>
+      rename(filePath, getQueuedVideoPath(fileId)),
+
     removeQueuedVideo: (fileId: string) =>
       removePath(getQueuedVideoPath(fileId)),
 
+    /**
+     * Call it before the deletion of the rows commits. A failure then keeps the
+     * rows for a retry, instead of leaving files served that no row names.
+     */
     async removeFiles(fileIds: string[]) {
       for (const fileId of fileIds) {
         await removePath(path.join(publicDirectory, fileId));

@@ -33,8 +33,33 @@ const RULES = {
 } as const;
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+// A phone that loses its signal sends nothing to close the connection.
+export const UPLOAD_IDLE_TIMEOUT_MS = 120_000;
 
 export type Upload = {filePath: string; format: 'image' | 'heic' | 'video'};
+
+async function saveFilePart(
+  request: FastifyRequest,
+  filePath: string,
+  maxBytes: number,
+) {
+  // request.file() never settles if the client has already disconnected.
+  if (request.raw.destroyed) {
+    throw new ApiError('damagedFile');
+  }
+  const part = await request
+    .file({limits: {fileSize: maxBytes}})
+    .catch(() => undefined);
+  if (!part) {
+    throw new ApiError('invalidInput', {file: {code: 'required'}});
+  }
+  const output = createWriteStream(filePath);
+  await pipeline(part.file, output).catch(error => {
+    // Only the disk's errors name a system call; the rest are a cut-off request.
+    throw error.syscall ? error : new ApiError('damagedFile');
+  });
+  return {byteCount: output.bytesWritten, isTruncated: part.file.truncated};
+}
 
 /** Streams the request's file to disk. Its name and declared type are ignored. */
 export async function receiveUpload(
@@ -52,20 +77,20 @@ export async function receiveUpload(
   if (!request.isMultipart()) {
     throw new ApiError('unsupportedContentType');
   }
-  const part = await request
-    .file({limits: {fileSize: maxBytes}})
-    .catch(() => undefined);
-  if (!part) {
-    throw new ApiError('invalidInput', {file: {code: 'required'}});
-  }
 
   const filePath = path.join(workDirectory, 'upload');
-  const output = createWriteStream(filePath);
-  await pipeline(part.file, output).catch(error => {
-    // Only the disk's errors name a system call; the rest are a cut-off request.
-    throw error.syscall ? error : new ApiError('damagedFile');
+  const {socket} = request.raw;
+  socket.setTimeout(UPLOAD_IDLE_TIMEOUT_MS);
+  const {byteCount, isTruncated} = await saveFilePart(
+    request,
+    filePath,
+    maxBytes,
+  ).finally(() => {
+    socket.setTimeout(0);
+    // A phone reads the response only after it has sent the whole body.
+    request.raw.unpipe().resume();
   });
-  if (part.file.truncated) {
+  if (isTruncated) {
     throw new ApiError(tooLarge);
   }
 
@@ -74,7 +99,7 @@ export async function receiveUpload(
   if (!format || (format === 'video' && accepted === 'photo')) {
     throw new ApiError(unsupported);
   }
-  if (format !== 'video' && output.bytesWritten > limits.photoBytes) {
+  if (format !== 'video' && byteCount > limits.photoBytes) {
     throw new ApiError('photoTooLarge');
   }
   return {filePath, format};

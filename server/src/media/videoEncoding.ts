@@ -5,57 +5,85 @@ import {ApiError} from '../http/ApiError';
 import {HOUR_MS, MINUTE_MS} from '../runtime/clock';
 import {writeImageFiles} from './imageEncoding';
 import {runProgram} from './runProgram';
+import {INPUT_OPTIONS, probeVideo} from './videoProbe';
 
-// The whitelists stop a crafted playlist from making ffmpeg open other files or hosts.
-const INPUT_OPTIONS =
-  '-v error -protocol_whitelist file -format_whitelist mov,matroska -i'.split(
-    ' ',
-  );
-// At most 1280x720 or 720x1280. ffmpeg applies the rotation before this filter.
-const SCALE_FILTER =
-  "scale='min(iw,if(gte(iw,ih),1280,720))':'min(ih,if(gte(iw,ih),720,1280))':force_original_aspect_ratio=decrease:force_divisible_by=2";
+const MAX_LONG_SIDE = 1280;
+const MAX_SHORT_SIDE = 720;
 const OUTPUT_OPTIONS = [
-  `-map 0:v:0 -map 0:a:0? -vf ${SCALE_FILTER} -fpsmax 30`,
+  '-map 0:V:0 -map 0:a:0? -fpsmax 30',
   '-c:v libx264 -preset veryfast -crf 26 -maxrate 2M -bufsize 4M -pix_fmt yuv420p',
   '-c:a aac -b:a 96k -ac 2',
   '-map_metadata -1 -map_chapters -1 -movflags +faststart',
 ].flatMap(line => line.split(' '));
+const POSTER_OPTIONS = '-vf thumbnail=30 -frames:v 1'.split(' ');
+// Recent phones record HDR by default, which looks grey if only cut to 8 bits.
+const TONE_MAPPING_FILTERS = [
+  'zscale=transfer=linear:npl=203',
+  'format=gbrpf32le',
+  'zscale=primaries=bt709',
+  'tonemap=mobius:param=0.7:desat=0',
+  'zscale=transfer=bt709:matrix=bt709:range=limited',
+];
 
-type ProbeOutput = {
-  streams: {width: number; height: number}[];
-  format: {duration?: string};
-};
+type Size = {width: number; height: number};
 
-async function probeVideo(filePath: string) {
-  const output = await runProgram(
-    'ffprobe',
-    [
-      ...INPUT_OPTIONS,
-      filePath,
-      ...'-select_streams v:0 -show_entries stream=width,height:format=duration -of json'.split(
-        ' ',
-      ),
-    ],
-    {timeout: MINUTE_MS},
+/** At most 720p in either orientation, with the even sides that H.264 requires. */
+function getOutputSize({width, height}: Size): Size {
+  const scale = Math.min(
+    1,
+    MAX_LONG_SIDE / Math.max(width, height),
+    MAX_SHORT_SIDE / Math.min(width, height),
   );
-  const {
-    streams: [stream],
-    format,
-  }: ProbeOutput = JSON.parse(output);
-  if (!stream) {
-    throw new ApiError('damagedFile');
-  }
-  // A WebM file recorded in a browser states no duration.
-  const durationSec = Math.max(1, Math.round(Number(format.duration ?? 0)));
-  return {width: stream.width, height: stream.height, durationSec};
+  const scaleSide = (side: number) =>
+    Math.max(2, 2 * Math.floor(Math.round(side * scale) / 2));
+  return {width: scaleSide(width), height: scaleSide(height)};
 }
 
-export function inspectUploadedVideo(filePath: string) {
-  return probeVideo(filePath).catch(error => {
+/** The zscale filter is an optional part of an ffmpeg build. */
+async function supportsToneMapping(): Promise<boolean> {
+  const {stdout} = await runProgram('ffmpeg', ['-filters'], {
+    timeout: MINUTE_MS,
+  });
+  return stdout.includes(' zscale ');
+}
+
+/** The size and duration that the video will have after its conversion. */
+export async function inspectUploadedVideo(filePath: string) {
+  const {size, durationSec} = await probeVideo(filePath).catch(error => {
     throw new ApiError(
       error.code === 'ENOENT' ? 'ffmpegMissing' : 'damagedFile',
     );
   });
+  return {...getOutputSize(size), durationSec};
+}
+
+async function encodeVideo(
+  inputPath: string,
+  outputPath: string,
+  signal: AbortSignal,
+) {
+  const {size, isHdr} = await probeVideo(inputPath);
+  const {width, height} = getOutputSize(size);
+  const filters = [`scale=${width}:${height}`, 'setsar=1'];
+  if (isHdr && (await supportsToneMapping())) {
+    filters.push(...TONE_MAPPING_FILTERS);
+  }
+  const {stderr} = await runProgram(
+    'ffmpeg',
+    [
+      ...INPUT_OPTIONS,
+      inputPath,
+      '-vf',
+      filters.join(),
+      ...OUTPUT_OPTIONS,
+      outputPath,
+    ],
+    {timeout: HOUR_MS, signal},
+  );
+  // ffmpeg converts the start of a truncated file and exits with 0.
+  if (stderr.includes('partial file')) {
+    throw new ApiError('damagedFile');
+  }
 }
 
 /** Writes the H.264 file and its poster, and returns their size and duration. */
@@ -66,22 +94,10 @@ export async function writeVideoFiles(
 ) {
   const videoPath = path.join(outputDirectory, VIDEO_FILE_NAME);
   const posterPath = path.join(outputDirectory, 'poster.png');
+  await encodeVideo(filePath, videoPath, signal);
   await runProgram(
     'ffmpeg',
-    [...INPUT_OPTIONS, filePath, ...OUTPUT_OPTIONS, videoPath],
-    {timeout: HOUR_MS, signal},
-  );
-  await runProgram(
-    'ffmpeg',
-    [
-      ...INPUT_OPTIONS,
-      videoPath,
-      '-vf',
-      'thumbnail=30',
-      '-frames:v',
-      '1',
-      posterPath,
-    ],
+    [...INPUT_OPTIONS, videoPath, ...POSTER_OPTIONS, posterPath],
     {timeout: MINUTE_MS, signal},
   );
   await writeImageFiles(
@@ -90,5 +106,6 @@ export async function writeVideoFiles(
     outputDirectory,
   );
   await rm(posterPath);
-  return probeVideo(videoPath);
+  const {size, durationSec} = await probeVideo(videoPath);
+  return {...size, durationSec};
 }
