@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {formatVenueTime} from '../../server/src/events/venueTime';
 import {addMilliseconds, HOUR_MS} from '../../server/src/runtime/clock';
+import {insertMember} from './insertMember';
 import type {TestBackend} from './testBackend';
 
 export const STORY_BODY =
@@ -103,4 +104,79 @@ export function buildQuiz(overrides = {}) {
 
 export function createQuiz(backend: TestBackend, overrides = {}) {
   return backend.editor.call('createQuiz', {body: buildQuiz(overrides)});
+}
+
+/** A required text field whose English label is its id. */
+export function buildField(id: string, {options = [], ...overrides} = {}) {
+  return {
+    id,
+    label: {en: id},
+    type: 'text',
+    required: true,
+    options: options.map(optionId => ({
+      id: optionId,
+      label: {en: `Option ${optionId}`},
+    })),
+    ...overrides,
+  };
+}
+
+/** The times of a two-hour event that takes applications until it starts. */
+export function buildEventTimes(backend: TestBackend, hoursFromNow: number) {
+  const startsAt = getVenueTime(backend, hoursFromNow);
+  return {
+    startsAt,
+    applyDeadline: startsAt,
+    endsAt: getVenueTime(backend, hoursFromNow + 2),
+  };
+}
+
+export function updateEvent(backend: TestBackend, event, overrides = {}) {
+  return backend.editor.call('updateEvent', {
+    params: {id: event.id},
+    body: {...event, ...overrides},
+  });
+}
+
+export function updateQuiz(backend: TestBackend, quiz, overrides = {}) {
+  return backend.editor.call('updateQuiz', {
+    params: {id: quiz.id},
+    body: {...quiz, ...overrides},
+  });
+}
+
+/** Resolves with the response, whatever its status. */
+export function sendApplication(member, event, overrides = {}) {
+  return member.send('createApplication', {
+    params: {id: event.id},
+    body: {id: randomUUID(), answers: {}, ...overrides},
+  });
+}
+
+/** A new member, with the application that they submitted to event. */
+export async function createApplicant(
+  backend: TestBackend,
+  event,
+  {answers = {}, ...profile} = {},
+) {
+  const member = await insertMember(backend, profile);
+  const application = await member.call('createApplication', {
+    params: {id: event.id},
+    body: {id: randomUUID(), answers},
+  });
+  return {...member, application};
+}
+
+/** Resolves with the response, whatever its status. */
+export function sendDecision(backend: TestBackend, application, status) {
+  return backend.editor.send('decideApplication', {
+    params: {id: application.id},
+    body: {status},
+  });
+}
+
+export function createAlbum(backend: TestBackend, overrides = {}) {
+  return backend.editor.call('createAlbum', {
+    body: {title: {en: 'Summer workshop', ar: 'ورشة الصيف'}, ...overrides},
+  });
 }
