@@ -156,6 +156,24 @@ describe('with SMTP down', () => {
     expect(await getOutcome(requestCode())).toBe('202');
   });
 
+  test("a failed job does not store the recipient's address", async () => {
+    const member = await backend.createMember();
+    vi.spyOn(backend.context.mailer, 'send').mockRejectedValueOnce(
+      new Error(`550 ${member.user.email} is unknown`),
+    );
+    await queueMailJob(member);
+    await expect
+      .poll(
+        () =>
+          runQuery(
+            backend.databaseUrl,
+            "select last_error from graphile_worker.jobs where task_identifier = 'mailApplicant'",
+          ),
+        POLL_OPTIONS,
+      )
+      .toEqual([{last_error: 'Sending mail failed'}]);
+  });
+
   test('a queued mail is sent once SMTP is back', async () => {
     const member = await backend.createMember();
     const expectedCount = countMails(member) + 1;

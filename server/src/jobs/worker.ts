@@ -19,7 +19,12 @@ export async function startWorker(context: Context) {
   const shutdown = new AbortController();
   const taskList: Record<JobName, (payload: unknown) => Promise<void>> = {
     mailApplicant: payload =>
-      mailApplicant(context, payload as JobPayloads['mailApplicant']),
+      mailApplicant(context, payload as JobPayloads['mailApplicant']).catch(
+        cause => {
+          // The job row keeps this message, and an SMTP error quotes the address.
+          throw new Error('Sending mail failed', {cause});
+        },
+      ),
     convertVideos: () => convertQueuedVideos(context, shutdown.signal),
     sendDueNotifications: () => sendDueNotifications(context),
     async deleteExpiredData() {
