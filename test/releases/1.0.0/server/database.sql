@@ -678,108 +678,108 @@ CREATE TABLE public.users (
 
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 
-INSERT INTO drizzle.__drizzle_migrations VALUES (1, '820eca2a3b513a2d6bc6524cbb894a43538102a6851cec91dde7f2e84222434b', 1799431169464);
-INSERT INTO drizzle.__drizzle_migrations VALUES (2, '67cc690255f78cb8950c0dd31121b700f4df5844c9bcf13d2a928d41dbf39b91', 1799431171419);
+INSERT INTO drizzle.__drizzle_migrations VALUES (1, 'f5b73b073ace5de61b08a7c0818ccd0549a499a44adc38a59a3d635682caa6fe', 1799431634199);
+INSERT INTO drizzle.__drizzle_migrations VALUES (2, '67cc690255f78cb8950c0dd31121b700f4df5844c9bcf13d2a928d41dbf39b91', 1799431635693);
 
-INSERT INTO graphile_worker._private_known_crontabs VALUES ('sendDueNotifications', '2027-01-08 18:02:06.097+00', NULL);
-INSERT INTO graphile_worker._private_known_crontabs VALUES ('convertVideos', '2027-01-08 18:02:06.097+00', NULL);
-INSERT INTO graphile_worker._private_known_crontabs VALUES ('deleteExpiredData', '2027-01-08 18:02:06.097+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs VALUES ('sendDueNotifications', '2027-01-08 18:11:16.072+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs VALUES ('convertVideos', '2027-01-08 18:11:16.072+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs VALUES ('deleteExpiredData', '2027-01-08 18:11:16.072+00', NULL);
 
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (1, 'convertVideos');
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (2, 'mailApplicant');
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (4, 'sendDueNotifications');
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (5, 'deleteExpiredData');
 
-INSERT INTO graphile_worker.migrations VALUES (1, '2027-01-08 18:02:05.715724+00', true);
-INSERT INTO graphile_worker.migrations VALUES (2, '2027-01-08 18:02:05.728525+00', false);
-INSERT INTO graphile_worker.migrations VALUES (3, '2027-01-08 18:02:05.734547+00', true);
-INSERT INTO graphile_worker.migrations VALUES (4, '2027-01-08 18:02:05.738423+00', false);
-INSERT INTO graphile_worker.migrations VALUES (5, '2027-01-08 18:02:05.741665+00', false);
-INSERT INTO graphile_worker.migrations VALUES (6, '2027-01-08 18:02:05.744842+00', false);
-INSERT INTO graphile_worker.migrations VALUES (7, '2027-01-08 18:02:05.748564+00', false);
-INSERT INTO graphile_worker.migrations VALUES (8, '2027-01-08 18:02:05.751467+00', false);
-INSERT INTO graphile_worker.migrations VALUES (9, '2027-01-08 18:02:05.755173+00', false);
-INSERT INTO graphile_worker.migrations VALUES (10, '2027-01-08 18:02:05.758553+00', false);
-INSERT INTO graphile_worker.migrations VALUES (11, '2027-01-08 18:02:05.759673+00', true);
-INSERT INTO graphile_worker.migrations VALUES (12, '2027-01-08 18:02:05.79049+00', false);
-INSERT INTO graphile_worker.migrations VALUES (13, '2027-01-08 18:02:05.793086+00', true);
-INSERT INTO graphile_worker.migrations VALUES (14, '2027-01-08 18:02:05.79699+00', true);
-INSERT INTO graphile_worker.migrations VALUES (15, '2027-01-08 18:02:05.799769+00', false);
-INSERT INTO graphile_worker.migrations VALUES (16, '2027-01-08 18:02:05.802103+00', true);
-INSERT INTO graphile_worker.migrations VALUES (17, '2027-01-08 18:02:05.807515+00', false);
-INSERT INTO graphile_worker.migrations VALUES (18, '2027-01-08 18:02:05.811256+00', false);
-INSERT INTO graphile_worker.migrations VALUES (19, '2027-01-08 18:02:05.814761+00', true);
+INSERT INTO graphile_worker.migrations VALUES (1, '2027-01-08 18:11:15.718193+00', true);
+INSERT INTO graphile_worker.migrations VALUES (2, '2027-01-08 18:11:15.7323+00', false);
+INSERT INTO graphile_worker.migrations VALUES (3, '2027-01-08 18:11:15.745988+00', true);
+INSERT INTO graphile_worker.migrations VALUES (4, '2027-01-08 18:11:15.755773+00', false);
+INSERT INTO graphile_worker.migrations VALUES (5, '2027-01-08 18:11:15.761423+00', false);
+INSERT INTO graphile_worker.migrations VALUES (6, '2027-01-08 18:11:15.764752+00', false);
+INSERT INTO graphile_worker.migrations VALUES (7, '2027-01-08 18:11:15.770297+00', false);
+INSERT INTO graphile_worker.migrations VALUES (8, '2027-01-08 18:11:15.773191+00', false);
+INSERT INTO graphile_worker.migrations VALUES (9, '2027-01-08 18:11:15.780997+00', false);
+INSERT INTO graphile_worker.migrations VALUES (10, '2027-01-08 18:11:15.784689+00', false);
+INSERT INTO graphile_worker.migrations VALUES (11, '2027-01-08 18:11:15.787991+00', true);
+INSERT INTO graphile_worker.migrations VALUES (12, '2027-01-08 18:11:15.830179+00', false);
+INSERT INTO graphile_worker.migrations VALUES (13, '2027-01-08 18:11:15.832477+00', true);
+INSERT INTO graphile_worker.migrations VALUES (14, '2027-01-08 18:11:15.83577+00', true);
+INSERT INTO graphile_worker.migrations VALUES (15, '2027-01-08 18:11:15.837655+00', false);
+INSERT INTO graphile_worker.migrations VALUES (16, '2027-01-08 18:11:15.841185+00', true);
+INSERT INTO graphile_worker.migrations VALUES (17, '2027-01-08 18:11:15.845385+00', false);
+INSERT INTO graphile_worker.migrations VALUES (18, '2027-01-08 18:11:15.84819+00', false);
+INSERT INTO graphile_worker.migrations VALUES (19, '2027-01-08 18:11:15.850755+00', true);
 
-INSERT INTO public.albums VALUES ('0c32a65b-4f19-4fe2-b205-a88985729d7c', '{"ar": "عنوان", "en": "A label"}', 'عنوان a label', NULL, NULL, '2027-01-08 18:02:07.091+00', 1);
+INSERT INTO public.albums VALUES ('216fd7f5-cb24-43ab-8d52-7893ea6083d3', '{"ar": "عنوان", "en": "A label"}', 'عنوان a label', NULL, NULL, '2027-01-08 18:11:17.102+00', 1);
 
-INSERT INTO public.applications VALUES ('24c8e773-90b9-48d7-9164-021e7ce66f5e', '9d14ce9b-5aa6-414f-9493-79d74fc1ecd9', 'dd5e3e02-79f4-4c06-a94e-e9b03a17f63b', 'a8b10af9-ed4e-4d45-aff9-b8542a25bba5', '{"text": "نص", "multi": ["first"], "yesNo": false, "number": 19, "single": "first", "longText": "Two\nlines"}', 'withdrawn', '2027-01-08 18:02:06.929+00', '2027-01-08 18:02:06.952+00');
-INSERT INTO public.applications VALUES ('f0437e84-1026-4643-8c60-beb90cd4a0e0', '8fb72cc8-7d85-4585-8e6f-f60350be3613', 'dd5e3e02-79f4-4c06-a94e-e9b03a17f63b', '94cbad76-bb4d-4ff8-a681-55ebb19cfa4c', '{"text": "نص", "multi": ["first"], "yesNo": false, "number": 19, "single": "first", "longText": "Two\nlines"}', 'submitted', '2027-01-08 18:02:07.069+00', '2027-01-08 18:02:07.069+00');
+INSERT INTO public.applications VALUES ('78a97a00-c772-4797-9443-e01e48d092dd', 'f8004e63-3f20-4ec0-928b-0c2b8bee0881', 'a49b81e0-3e1d-462f-821d-e455add204ca', 'c18394e6-e37d-42a8-a839-32d4c41e6e03', '{"text": "نص", "multi": ["first"], "yesNo": false, "number": 19, "single": "first", "longText": "Two\nlines"}', 'withdrawn', '2027-01-08 18:11:16.908+00', '2027-01-08 18:11:16.931+00');
+INSERT INTO public.applications VALUES ('7933f0df-c899-41a4-b7c8-def3d7fb299a', '6d2bc77b-dd27-4368-a1ca-3a654d65faaa', 'a49b81e0-3e1d-462f-821d-e455add204ca', 'f80be261-3fd7-48a9-873b-832cbbea47ce', '{"text": "نص", "multi": ["first"], "yesNo": false, "number": 19, "single": "first", "longText": "Two\nlines"}', 'submitted', '2027-01-08 18:11:17.072+00', '2027-01-08 18:11:17.072+00');
 
-INSERT INTO public.articles VALUES ('796f3371-e98e-4cbb-94c7-d57ea3e76e2c', 'post', 'A daily post', 'The body of a daily post.', 'The body of a daily post.', 1, '837b74b6-18d7-4c8c-940d-334ccac2c806', 'en', '/media/bd961fde-8634-4756-ae51-fd641fc5466f/16x12.webp', 'published', '2027-01-08 18:02:06.665+00', '796f3371-e98e-4cbb-94c7-d57ea3e76e2c', '59a95776-96d0-417b-b1b1-ea9e6164796e', '2027-01-08 18:02:06.665+00', 1);
+INSERT INTO public.articles VALUES ('2c5535f8-0c4c-42f1-a101-591a82a96a20', 'post', 'A daily post', 'The body of a daily post.', 'The body of a daily post.', 1, '74f3b384-46e3-4fae-9fb4-841761478f7f', 'en', '/media/c45e8d01-676e-4cc3-ac59-cd32d7fb69fc/16x12.webp', 'published', '2027-01-08 18:11:16.578+00', '2c5535f8-0c4c-42f1-a101-591a82a96a20', '976bc3e7-95d8-4294-9e51-398ad71ddff6', '2027-01-08 18:11:16.578+00', 1);
 
-INSERT INTO public.attempts OVERRIDING SYSTEM VALUE VALUES ('472e8232-f66c-4c18-b1ef-7e4dccf19aa1', '5896fc42-c566-4062-920b-52af019d903c', 1, 'dd5e3e02-79f4-4c06-a94e-e9b03a17f63b', '{0,0,0,1}', 3, 4, '2027-01-08 18:02:06.871+00', 1);
+INSERT INTO public.attempts OVERRIDING SYSTEM VALUE VALUES ('9e7ce623-d32b-41f0-956d-a8bc1ccd18ec', 'bac8d9f2-135f-4716-8586-7924859758b2', 1, 'a49b81e0-3e1d-462f-821d-e455add204ca', '{0,0,0,1}', 3, 4, '2027-01-08 18:11:16.843+00', 1);
 
-INSERT INTO public.changes VALUES ('da1ca482-c91d-4e75-99a2-d64eb860c67e', 'story', NULL, NULL, '2027-01-08');
+INSERT INTO public.changes VALUES ('0fd63243-2cfe-42e0-808d-a7602c541155', 'story', NULL, NULL, '2027-01-08');
 
-INSERT INTO public.devices VALUES ('v3e7b2SALlxP0cXD3o7Ek1ixxFMH6K7lHwsZHuelTvI', '46a1f8d8-15da-4573-b3be-53e6a96a1c71', 'ios', 'ar');
+INSERT INTO public.devices VALUES ('3rI2dHrB_MlnPINHHBxpSvZJC9R7ZFt3pGajiGC-xUA', 'b6c0e070-909f-4d27-b5ee-7c7cebfa0ea0', 'ios', 'ar');
 
-INSERT INTO public.event_forms VALUES ('a8b10af9-ed4e-4d45-aff9-b8542a25bba5', '9d14ce9b-5aa6-414f-9493-79d74fc1ecd9', 1, '[{"id": "text", "type": "text", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "longText", "type": "longText", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "number", "type": "number", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "single", "type": "single", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "multi", "type": "multi", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "yesNo", "type": "yesNo", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}]');
-INSERT INTO public.event_forms VALUES ('94cbad76-bb4d-4ff8-a681-55ebb19cfa4c', '8fb72cc8-7d85-4585-8e6f-f60350be3613', 1, '[{"id": "text", "type": "text", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "longText", "type": "longText", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "number", "type": "number", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "single", "type": "single", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "multi", "type": "multi", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "yesNo", "type": "yesNo", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}]');
+INSERT INTO public.event_forms VALUES ('c18394e6-e37d-42a8-a839-32d4c41e6e03', 'f8004e63-3f20-4ec0-928b-0c2b8bee0881', 1, '[{"id": "text", "type": "text", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "longText", "type": "longText", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "number", "type": "number", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "single", "type": "single", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "multi", "type": "multi", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "yesNo", "type": "yesNo", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}]');
+INSERT INTO public.event_forms VALUES ('f80be261-3fd7-48a9-873b-832cbbea47ce', '6d2bc77b-dd27-4368-a1ca-3a654d65faaa', 1, '[{"id": "text", "type": "text", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "longText", "type": "longText", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "number", "type": "number", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "single", "type": "single", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "multi", "type": "multi", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "yesNo", "type": "yesNo", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}]');
 
-INSERT INTO public.events VALUES ('9d14ce9b-5aa6-414f-9493-79d74fc1ecd9', '{"ar": "تدريب الأقران", "en": "Peer training"}', '{"ar": "يوم من التدريب.", "en": "A day of practice."}', '{"ar": "مركز الشباب", "en": "Youth centre"}', 'تدريب الاقران peer training مركز الشباب youth centre', NULL, 'Asia/Amman', '2027-01-11 18:02:00+00', '2027-01-11 21:02:00+00', '2027-01-09 18:02:00+00', NULL, 'published', 'a8b10af9-ed4e-4d45-aff9-b8542a25bba5', 1);
-INSERT INTO public.events VALUES ('8fb72cc8-7d85-4585-8e6f-f60350be3613', '{"ar": "تدريب الأقران", "en": "Peer training"}', '{"ar": "يوم من التدريب.", "en": "A day of practice."}', '{"ar": "مركز الشباب", "en": "Youth centre"}', 'تدريب الاقران peer training مركز الشباب youth centre', NULL, 'Asia/Amman', '2027-01-11 18:02:00+00', '2027-01-11 21:02:00+00', '2027-01-09 18:02:00+00', NULL, 'published', '94cbad76-bb4d-4ff8-a681-55ebb19cfa4c', 1);
+INSERT INTO public.events VALUES ('f8004e63-3f20-4ec0-928b-0c2b8bee0881', '{"ar": "تدريب الأقران", "en": "Peer training"}', '{"ar": "يوم من التدريب.", "en": "A day of practice."}', '{"ar": "مركز الشباب", "en": "Youth centre"}', 'تدريب الاقران peer training مركز الشباب youth centre', NULL, 'Asia/Amman', '2027-01-11 18:11:00+00', '2027-01-11 21:11:00+00', '2027-01-09 18:11:00+00', NULL, 'published', 'c18394e6-e37d-42a8-a839-32d4c41e6e03', 1);
+INSERT INTO public.events VALUES ('6d2bc77b-dd27-4368-a1ca-3a654d65faaa', '{"ar": "تدريب الأقران", "en": "Peer training"}', '{"ar": "يوم من التدريب.", "en": "A day of practice."}', '{"ar": "مركز الشباب", "en": "Youth centre"}', 'تدريب الاقران peer training مركز الشباب youth centre', NULL, 'Asia/Amman', '2027-01-11 18:11:00+00', '2027-01-11 21:11:00+00', '2027-01-09 18:11:00+00', NULL, 'published', 'f80be261-3fd7-48a9-873b-832cbbea47ce', 1);
 
-INSERT INTO public.image_uses VALUES ('796f3371-e98e-4cbb-94c7-d57ea3e76e2c', 'bd961fde-8634-4756-ae51-fd641fc5466f');
+INSERT INTO public.image_uses VALUES ('2c5535f8-0c4c-42f1-a101-591a82a96a20', 'c45e8d01-676e-4cc3-ac59-cd32d7fb69fc');
 
-INSERT INTO public.images VALUES ('bd961fde-8634-4756-ae51-fd641fc5466f', '/media/bd961fde-8634-4756-ae51-fd641fc5466f/16x12.webp', false, '2027-01-08 18:02:06.649+00');
+INSERT INTO public.images VALUES ('c45e8d01-676e-4cc3-ac59-cd32d7fb69fc', '/media/c45e8d01-676e-4cc3-ac59-cd32d7fb69fc/16x12.webp', false, '2027-01-08 18:11:16.562+00');
 
 INSERT INTO public.key_fingerprints VALUES ('64782dfaa8ced254dd54dd023ad11c7ba1c6e5c5bd68f3ab677e76cceb230847');
 
-INSERT INTO public.media_items VALUES ('1e5c579c-d6bd-4cf9-8587-139bd1c0cd8e', '0c32a65b-4f19-4fe2-b205-a88985729d7c', '1e5c579c-d6bd-4cf9-8587-139bd1c0cd8e', 'photo', 'ready', 16, 12, NULL, 1);
+INSERT INTO public.media_items VALUES ('e64e1ce5-fb49-4633-8e04-463c20c4e2d5', '216fd7f5-cb24-43ab-8d52-7893ea6083d3', 'e64e1ce5-fb49-4633-8e04-463c20c4e2d5', 'photo', 'ready', 16, 12, NULL, 1);
 
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('31ea355b-74dd-4e9e-8b96-e23134a77b5d', 1, 'report:bf4aeda6-7c88-4189-a01a-e7a37a936aae', 'moderation', NULL, NULL, NULL, NULL, NULL, NULL, NULL, '2027-01-08 00:00:00+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('006b9f16-a985-4518-b62c-a1ec915b4ef7', 2, 'quiz:5896fc42-c566-4062-920b-52af019d903c', 'quiz', NULL, NULL, NULL, NULL, NULL, '5896fc42-c566-4062-920b-52af019d903c', NULL, '2027-01-08 18:02:06.845+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('ceecb737-30e3-4d8a-9827-a0edf4a6b05b', 3, 'event:9d14ce9b-5aa6-414f-9493-79d74fc1ecd9', 'event', NULL, NULL, '9d14ce9b-5aa6-414f-9493-79d74fc1ecd9', NULL, NULL, NULL, NULL, '2027-01-08 18:02:06.89+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('90ceec28-b0f2-488e-afd8-b255de331de0', 4, 'waiting:2027-01-08', 'moderation', NULL, NULL, NULL, NULL, NULL, NULL, 2, '2027-01-08 18:02:06.913+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('4d85b721-942b-4dda-8b81-8d0e0ab73a51', 5, 'event:8fb72cc8-7d85-4585-8e6f-f60350be3613', 'event', NULL, NULL, '8fb72cc8-7d85-4585-8e6f-f60350be3613', NULL, NULL, NULL, NULL, '2027-01-08 18:02:07.041+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('291a533c-6471-49b2-a96f-00a445245195', 1, 'report:03cdc07e-2b4b-4235-ba21-b348f20e8dc9', 'moderation', NULL, NULL, NULL, NULL, NULL, NULL, NULL, '2027-01-08 00:00:00+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('b7161dfe-6639-4e6c-8709-4d7676fa5a41', 2, 'quiz:bac8d9f2-135f-4716-8586-7924859758b2', 'quiz', NULL, NULL, NULL, NULL, NULL, 'bac8d9f2-135f-4716-8586-7924859758b2', NULL, '2027-01-08 18:11:16.813+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('4a3a588b-7f5e-4547-acb0-988da129b5f0', 3, 'event:f8004e63-3f20-4ec0-928b-0c2b8bee0881', 'event', NULL, NULL, 'f8004e63-3f20-4ec0-928b-0c2b8bee0881', NULL, NULL, NULL, NULL, '2027-01-08 18:11:16.865+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('8903a29e-1275-40cd-9e49-d99b8017e500', 4, 'waiting:2027-01-08', 'moderation', NULL, NULL, NULL, NULL, NULL, NULL, 2, '2027-01-08 18:11:16.89+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('4bc41fc9-1307-4d20-943d-b3cce3ea56f4', 5, 'event:6d2bc77b-dd27-4368-a1ca-3a654d65faaa', 'event', NULL, NULL, '6d2bc77b-dd27-4368-a1ca-3a654d65faaa', NULL, NULL, NULL, NULL, '2027-01-08 18:11:17.033+00');
 
 INSERT INTO public.pages VALUES ('about', '{}', '[]', 1);
 INSERT INTO public.pages VALUES ('help', '{"ar": "عنوان", "en": "A label"}', '[{"name": {"ar": "عنوان", "en": "A label"}, "phone": "116", "details": {"ar": "عنوان", "en": "A label"}}]', 2);
 
-INSERT INTO public.quiz_versions VALUES ('5896fc42-c566-4062-920b-52af019d903c', 1, '[{"id": "eb61f17f-0f3f-4034-bfbc-683620764030", "text": "Question text 1", "options": ["Right 1", "Wrong 1"], "explanation": "Explanation 1", "correctIndex": 0}, {"id": "2abeb282-9451-4ee6-bbf1-a85081f5f531", "text": "Question text 2", "options": ["Right 2", "Wrong 2"], "explanation": "Explanation 2", "correctIndex": 0}, {"id": "5365b46e-c7f3-4e9e-9ec4-abed83828bf7", "text": "Question text 3", "options": ["Right 3", "Wrong 3"], "explanation": "Explanation 3", "correctIndex": 0}, {"id": "0976ba23-a8c4-405d-bff7-709a9d29b645", "text": "Question text 4", "options": ["Right 4", "Wrong 4"], "explanation": "Explanation 4", "correctIndex": 0}]');
+INSERT INTO public.quiz_versions VALUES ('bac8d9f2-135f-4716-8586-7924859758b2', 1, '[{"id": "3e4636a1-11a4-405b-9d13-71e989c62982", "text": "Question text 1", "options": ["Right 1", "Wrong 1"], "explanation": "Explanation 1", "correctIndex": 0}, {"id": "beab31ef-e247-4b77-8e27-36211a04200a", "text": "Question text 2", "options": ["Right 2", "Wrong 2"], "explanation": "Explanation 2", "correctIndex": 0}, {"id": "08bd0ce3-24b3-460d-8fb1-365586f225a5", "text": "Question text 3", "options": ["Right 3", "Wrong 3"], "explanation": "Explanation 3", "correctIndex": 0}, {"id": "82483640-8fd8-426b-8504-bcfc923c9edf", "text": "Question text 4", "options": ["Right 4", "Wrong 4"], "explanation": "Explanation 4", "correctIndex": 0}]');
 
-INSERT INTO public.quizzes VALUES ('5896fc42-c566-4062-920b-52af019d903c', 'A quiz', 'Four questions.', 'a quiz four questions.', 'en', 'published', '[{"id": "eb61f17f-0f3f-4034-bfbc-683620764030", "text": "Question text 1", "options": ["Right 1", "Wrong 1"], "explanation": "Explanation 1", "correctIndex": 0}, {"id": "2abeb282-9451-4ee6-bbf1-a85081f5f531", "text": "Question text 2", "options": ["Right 2", "Wrong 2"], "explanation": "Explanation 2", "correctIndex": 0}, {"id": "5365b46e-c7f3-4e9e-9ec4-abed83828bf7", "text": "Question text 3", "options": ["Right 3", "Wrong 3"], "explanation": "Explanation 3", "correctIndex": 0}, {"id": "0976ba23-a8c4-405d-bff7-709a9d29b645", "text": "Question text 4", "options": ["Right 4", "Wrong 4"], "explanation": "Explanation 4", "correctIndex": 0}]', '5896fc42-c566-4062-920b-52af019d903c', '2027-01-08 18:02:06.845+00', '2027-01-08 18:02:06.845+00', 1);
+INSERT INTO public.quizzes VALUES ('bac8d9f2-135f-4716-8586-7924859758b2', 'A quiz', 'Four questions.', 'a quiz four questions.', 'en', 'published', '[{"id": "3e4636a1-11a4-405b-9d13-71e989c62982", "text": "Question text 1", "options": ["Right 1", "Wrong 1"], "explanation": "Explanation 1", "correctIndex": 0}, {"id": "beab31ef-e247-4b77-8e27-36211a04200a", "text": "Question text 2", "options": ["Right 2", "Wrong 2"], "explanation": "Explanation 2", "correctIndex": 0}, {"id": "08bd0ce3-24b3-460d-8fb1-365586f225a5", "text": "Question text 3", "options": ["Right 3", "Wrong 3"], "explanation": "Explanation 3", "correctIndex": 0}, {"id": "82483640-8fd8-426b-8504-bcfc923c9edf", "text": "Question text 4", "options": ["Right 4", "Wrong 4"], "explanation": "Explanation 4", "correctIndex": 0}]', 'bac8d9f2-135f-4716-8586-7924859758b2', '2027-01-08 18:11:16.813+00', '2027-01-08 18:11:16.813+00', 1);
 
-INSERT INTO public.search_documents VALUES ('796f3371-e98e-4cbb-94c7-d57ea3e76e2c', 'article', '2027-01-08 18:02:06.665+00', '''#231'' ''bodi'' ''daili'' ''post''');
-INSERT INTO public.search_documents VALUES ('ead0250e-6a6a-4606-81f3-cd362bfe0be0', 'story', '2027-01-08 00:00:00+00', '''#231'' ''اسهل'' ''امر'' ''اول'' ''بكثير'' ''توقعت'' ''ثير'' ''حيا'' ''حيات'' ''طلبت'' ''كان'' ''كثير'' ''لاول'' ''مره'' ''مساعد'' ''مما'' ''وكان''');
-INSERT INTO public.search_documents VALUES ('b6b5e2a1-58f2-4f6c-828c-d19cda66114f', 'story', '2027-01-08 00:00:00+00', '''#231'' ''ask'' ''easier'' ''fear'' ''first'' ''help'' ''time''');
+INSERT INTO public.search_documents VALUES ('2c5535f8-0c4c-42f1-a101-591a82a96a20', 'article', '2027-01-08 18:11:16.578+00', '''#115'' ''bodi'' ''daili'' ''post''');
+INSERT INTO public.search_documents VALUES ('1c7b282b-b5cf-4a5d-a6f7-b0a35eb8fb45', 'story', '2027-01-08 00:00:00+00', '''#115'' ''اسهل'' ''امر'' ''اول'' ''بكثير'' ''توقعت'' ''ثير'' ''حيا'' ''حيات'' ''طلبت'' ''كان'' ''كثير'' ''لاول'' ''مره'' ''مساعد'' ''مما'' ''وكان''');
+INSERT INTO public.search_documents VALUES ('c4e32ac5-f973-4c46-b667-a95c6eb85966', 'story', '2027-01-08 00:00:00+00', '''#115'' ''ask'' ''easier'' ''fear'' ''first'' ''help'' ''time''');
 
-INSERT INTO public.sessions VALUES ('v0XNUcR541-M190x7Y6h_9xgCrQkX1j6c7BKbDN6uD0', '59a95776-96d0-417b-b1b1-ea9e6164796e', '2027-04-08');
-INSERT INTO public.sessions VALUES ('v3e7b2SALlxP0cXD3o7Ek1ixxFMH6K7lHwsZHuelTvI', 'dd5e3e02-79f4-4c06-a94e-e9b03a17f63b', '2027-04-08');
+INSERT INTO public.sessions VALUES ('YIdRFgUToDsC6nQAKZQZwvnJWJtq6xNmjbwy0cV3ff0', '976bc3e7-95d8-4294-9e51-398ad71ddff6', '2027-04-08');
+INSERT INTO public.sessions VALUES ('3rI2dHrB_MlnPINHHBxpSvZJC9R7ZFt3pGajiGC-xUA', 'a49b81e0-3e1d-462f-821d-e455add204ca', '2027-04-08');
 
-INSERT INTO public.sign_in_attempts VALUES ('24de3a93-33ad-4579-9fd1-704ce98156b2', '5elJlazfRa6ScLHhbRQ9SbnlMWQMfLXXjrLmhsub4UA', 'code', '2027-01-08 19:02:06.176+00');
-INSERT INTO public.sign_in_attempts VALUES ('580dc533-abb5-4794-b303-b632e86d4126', 'Gi5gIuqYDS2cMP5r96AFkUjQSz1nVfbDAl9X-q-PL0E', 'code', '2027-01-08 19:02:06.433+00');
+INSERT INTO public.sign_in_attempts VALUES ('5c7af867-bcce-465c-9db2-a2beab508285', '5elJlazfRa6ScLHhbRQ9SbnlMWQMfLXXjrLmhsub4UA', 'code', '2027-01-08 19:11:16.126+00');
+INSERT INTO public.sign_in_attempts VALUES ('4a4fcff8-3332-47cd-ae61-8c885583a2e7', 'Gi5gIuqYDS2cMP5r96AFkUjQSz1nVfbDAl9X-q-PL0E', 'code', '2027-01-08 19:11:16.349+00');
 
-INSERT INTO public.stories VALUES ('ead0250e-6a6a-4606-81f3-cd362bfe0be0', '7gl6i4wV82VC2JYqXlC2-vqnIPBWXmsecVuIINNGvV0', 'approved', '837b74b6-18d7-4c8c-940d-334ccac2c806', NULL, 'طلبت المساعدة لأول مرة في حياتي،
+INSERT INTO public.stories VALUES ('1c7b282b-b5cf-4a5d-a6f7-b0a35eb8fb45', 'sZ_MxkU6Df-UeUJS8FA6-Q5mUoIAgybMRqG3bNgvYJc', 'approved', '74f3b384-46e3-4fae-9fb4-841761478f7f', NULL, 'طلبت المساعدة لأول مرة في حياتي،
 وكان الأمر أسهل بكثير مما توقعت.', 'ar', 'grief', NULL, 0, '{}', 1, 2, '2027-01-08', '2027-01-08', 2);
-INSERT INTO public.stories VALUES ('881c296d-d131-4f8d-804a-eb18840217af', 'pu5EbgiQTzJ7OGK1XTw6Fwl2GhuCg2UVuu3Uzg6OEN4', 'deleted', NULL, NULL, '', NULL, NULL, NULL, 0, '{}', NULL, NULL, '2027-01-08', NULL, 1);
-INSERT INTO public.stories VALUES ('7e5157ed-e139-4fe4-b443-6d591f238897', 'hI7OXFKl37nrnbpCyePPvFyEcg5UJ4AhSxb_KQZsr2Q', 'pending', '837b74b6-18d7-4c8c-940d-334ccac2c806', 'A title', 'I asked for help for the first time, and it was easier than I had feared.', 'en', NULL, NULL, 0, '{}', 4, NULL, '2027-01-08', NULL, 1);
-INSERT INTO public.stories VALUES ('b6b5e2a1-58f2-4f6c-828c-d19cda66114f', 'rHvaPupaDYE1ci_F6j8o-YrbXAs0cljybpsXLF5FF3U', 'approved', '837b74b6-18d7-4c8c-940d-334ccac2c806', NULL, 'I asked for help for the first time, and it was easier than I had feared.', 'en', NULL, NULL, 1, '{}', 7, 6, '2027-01-08', '2027-01-08', 2);
-INSERT INTO public.stories VALUES ('da1ca482-c91d-4e75-99a2-d64eb860c67e', 'VY_JS1BHjT-VwVGazXxX4v_SCeJIvTGd4Hf4DjlcMkg', 'rejected', '837b74b6-18d7-4c8c-940d-334ccac2c806', NULL, 'I asked for help for the first time, and it was easier than I had feared.', 'en', 'grief', 'spam', 0, '{}', 8, 9, '2027-01-08', '2027-01-08', 3);
+INSERT INTO public.stories VALUES ('d024b675-c758-4f0a-8ccf-4ef5acdcc17e', 'sR6cmF46N95Ggk7dMmIZgng3w8bl0HPSSpVhOgHRbJI', 'deleted', NULL, NULL, '', NULL, NULL, NULL, 0, '{}', NULL, NULL, '2027-01-08', NULL, 1);
+INSERT INTO public.stories VALUES ('391e3fcd-512a-4f6c-980e-72678f2b6741', '1CtsS-ZBERatXkl_KuclBUORGtWZd0lmYRcQf9mBI1M', 'pending', '74f3b384-46e3-4fae-9fb4-841761478f7f', 'A title', 'I asked for help for the first time, and it was easier than I had feared.', 'en', NULL, NULL, 0, '{}', 4, NULL, '2027-01-08', NULL, 1);
+INSERT INTO public.stories VALUES ('c4e32ac5-f973-4c46-b667-a95c6eb85966', '2w0zSmW6wfFteqyb42Rbh1MNjwPIsZe6V8F8GVytFpY', 'approved', '74f3b384-46e3-4fae-9fb4-841761478f7f', NULL, 'I asked for help for the first time, and it was easier than I had feared.', 'en', NULL, NULL, 1, '{}', 7, 6, '2027-01-08', '2027-01-08', 2);
+INSERT INTO public.stories VALUES ('0fd63243-2cfe-42e0-808d-a7602c541155', '43EpG6ZXRN4uVbEP1rpLnRU6rnCkI5pK9uSf7XXzcjg', 'rejected', '74f3b384-46e3-4fae-9fb4-841761478f7f', NULL, 'I asked for help for the first time, and it was easier than I had feared.', 'en', 'grief', 'spam', 0, '{}', 8, 9, '2027-01-08', '2027-01-08', 3);
 
-INSERT INTO public.story_reports VALUES ('b6b5e2a1-58f2-4f6c-828c-d19cda66114f', '0lcc3Q0pM8xsoQ_qPDY1N1CeZVcu6kPBm-gVGMA3rn8', 'harmful', false, '2027-01-08');
+INSERT INTO public.story_reports VALUES ('c4e32ac5-f973-4c46-b667-a95c6eb85966', 'Zj-TeDnjVLxCOcOD21j2MDADXI9NWbE7o1EMKv6CT2I', 'harmful', false, '2027-01-08');
 
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('837b74b6-18d7-4c8c-940d-334ccac2c806', '{"ar": "الصحة النفسية", "en": "Wellbeing"}', '{"ar": "التوتر والنوم والمشاعر، وكيف نطلب الدعم.", "en": "Stress, sleep, feelings, and how to ask for support."}', 1, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('674d2bfc-f032-4412-a170-2c216eaab0bb', '{"ar": "الصحة", "en": "Health"}', '{"ar": "إجابات واضحة عن الجسم والعناية به.", "en": "Clear answers about your body and how to care for it."}', 2, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('2588ebcb-318d-4f55-b63b-a34bf3ebca4a', '{"ar": "الحقوق", "en": "Rights"}', '{"ar": "ما يحق لك، وكيفية المطالبة به بأمان.", "en": "What you are entitled to, and how to claim it safely."}', 3, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('4dcfb83e-778a-4057-bf9f-2e83f67e30ef', '{"ar": "المهارات", "en": "Skills"}', '{"ar": "الإصغاء والتعبير واتخاذ القرار والقيادة.", "en": "Listening, speaking up, deciding and leading."}', 4, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('54ce8824-7acb-4dda-a8cf-f61d78fb18f6', '{"ar": "العائلة", "en": "Family"}', '{"ar": "الحياة في البيت ومع أقرب الناس.", "en": "Life at home and the people closest to you."}', 5, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('bbe35579-0cf0-408f-bbdd-0d6e8d14432f', '{"ar": "المدرسة", "en": "School"}', '{"ar": "الدراسة والامتحانات والمعلمون والأصدقاء.", "en": "Classes, exams, teachers and friends."}', 6, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('b9aca194-fa31-4952-899b-bd2b61f62f27', '{"ar": "العمل", "en": "Work"}', '{"ar": "البحث عن أول عمل والتقدم فيه.", "en": "Finding a first job and growing in it."}', 7, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('de9fa1bb-4937-4986-ae7a-63cd5d66f273', '{"ar": "الشبكة", "en": "Network"}', '{"ar": "أخبار الشبكة وحلقاتها.", "en": "News from the network and its circles."}', 8, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('74f3b384-46e3-4fae-9fb4-841761478f7f', '{"ar": "الصحة النفسية", "en": "Wellbeing"}', '{"ar": "التوتر والنوم والمشاعر، وكيف نطلب الدعم.", "en": "Stress, sleep, feelings, and how to ask for support."}', 1, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('76a85817-b51a-4b76-abab-61eb7467462a', '{"ar": "الصحة", "en": "Health"}', '{"ar": "إجابات واضحة عن الجسم والعناية به.", "en": "Clear answers about your body and how to care for it."}', 2, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('a24f5b8c-0eeb-4cd7-b7cf-81c77c295897', '{"ar": "الحقوق", "en": "Rights"}', '{"ar": "ما يحق لك، وكيفية المطالبة به بأمان.", "en": "What you are entitled to, and how to claim it safely."}', 3, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('cc9a9b13-67f7-496f-93d7-6f9fd02dbd85', '{"ar": "المهارات", "en": "Skills"}', '{"ar": "الإصغاء والتعبير واتخاذ القرار والقيادة.", "en": "Listening, speaking up, deciding and leading."}', 4, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('8a98508b-5a8c-4bdb-b5ed-ceef94557c26', '{"ar": "العائلة", "en": "Family"}', '{"ar": "الحياة في البيت ومع أقرب الناس.", "en": "Life at home and the people closest to you."}', 5, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('60180855-6f3a-4b5b-8127-a5972a9f3d5f', '{"ar": "المدرسة", "en": "School"}', '{"ar": "الدراسة والامتحانات والمعلمون والأصدقاء.", "en": "Classes, exams, teachers and friends."}', 6, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('87a72ff1-a434-4969-a65e-52a584271b65', '{"ar": "العمل", "en": "Work"}', '{"ar": "البحث عن أول عمل والتقدم فيه.", "en": "Finding a first job and growing in it."}', 7, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('4a77ccd4-579f-455a-add3-e8aa6c4f4938', '{"ar": "الشبكة", "en": "Network"}', '{"ar": "أخبار الشبكة وحلقاتها.", "en": "News from the network and its circles."}', 8, 1);
 
-INSERT INTO public.users VALUES ('59a95776-96d0-417b-b1b1-ea9e6164796e', 'first-editor@example.org', 'Test Editor', 'test editor first-editor@example.org', 'editor', 'en', true, true, NULL, '2027-01-08');
-INSERT INTO public.users VALUES ('dd5e3e02-79f4-4c06-a94e-e9b03a17f63b', 'release-member@example.org', 'ليلى', 'ليلي release-member@example.org', 'member', 'en', true, true, '$argon2id$v=19$m=19456,t=2,p=1$frDWmIemNrHaWzW2l/IXOw$ETEUNxSq0K5XIhB/lU1FTuvsZMHVvqGR7FTyEO4JmZw', '2027-01-08');
+INSERT INTO public.users VALUES ('976bc3e7-95d8-4294-9e51-398ad71ddff6', 'first-editor@example.org', 'Test Editor', 'test editor first-editor@example.org', 'editor', 'en', true, true, NULL, '2027-01-08');
+INSERT INTO public.users VALUES ('a49b81e0-3e1d-462f-821d-e455add204ca', 'release-member@example.org', 'ليلى', 'ليلي release-member@example.org', 'member', 'en', true, true, '$argon2id$v=19$m=19456,t=2,p=1$pjRUdasTUuZh/90w+xh/HA$lZvUdc8e8WqBS1W4hXqRYhqzt8rlEd49KbGLq0C1888', '2027-01-08');
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
 
@@ -944,6 +944,8 @@ CREATE INDEX articles_by_topic ON public.articles USING btree (topic, language, 
 CREATE INDEX articles_drafts ON public.articles USING btree (updated_at, id) WHERE (status = 'draft'::text);
 
 CREATE INDEX articles_last_edited ON public.articles USING btree (updated_at, id);
+
+CREATE INDEX articles_last_edited_by_kind ON public.articles USING btree (kind, updated_at, id);
 
 CREATE INDEX articles_newest ON public.articles USING btree (published_at, id) WHERE (status = 'published'::text);
 
