@@ -24,8 +24,9 @@ export async function enqueueJobs<Name extends JobName>(
 ) {
   // Lower runs first: a backlog of mail must not delay reminders.
   const priority = name === 'mailApplicant' ? 1 : 0;
+  const jobs = payloads.map(payload => ({identifier: name, payload, priority}));
   await executor.execute(
-    sql`select count(graphile_worker.add_job(${name}, payload, priority => ${priority}))
-      from json_array_elements(${JSON.stringify(payloads)}::json) as payload`,
+    sql`select count(*) from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(jobs)}::json)))`,
   );
 }
