@@ -36,7 +36,11 @@ export type Device = {
   operatingSystem: OperatingSystem;
   /** "ar" when the phone is set to Arabic, otherwise "en". */
   language: Language;
+  /** An IANA name, such as Asia/Amman. */
+  timeZone: string;
   appVersion: string;
+  /** Makes the system's own dialogs and bars follow the app's theme. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   hideSplash(): void;
 };
 

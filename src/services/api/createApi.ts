@@ -1,0 +1,142 @@
+import {
+  buildRoutePath,
+  errorBodySchema,
+  routes,
+  type RouteInput,
+  type RouteName,
+  type RouteResponse,
+} from '@halqa/contract';
+import axios, {type AxiosRequestConfig} from 'axios';
+import {RequestError} from './RequestError';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+const DOWNLOAD_TIMEOUT_MS = 180_000;
+
+type ApiOptions = {
+  apiUrl: string;
+  getToken(): string | null;
+  onUnauthenticated(): void;
+  onReachability(isReachable: boolean): void;
+};
+
+type RequestParts = {
+  params?: Record<string, unknown>;
+  query?: object;
+  body?: unknown;
+};
+type SendOptions = AxiosRequestConfig & {isGuest?: boolean};
+
+export function createApi({
+  apiUrl,
+  getToken,
+  onUnauthenticated,
+  onReachability,
+}: ApiOptions) {
+  const client = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+  });
+
+  function createOfflineError() {
+    onReachability(false);
+    return new RequestError('offline');
+  }
+
+  async function sendRequest(
+    name: RouteName,
+    input: unknown,
+    {isGuest, ...config}: SendOptions = {},
+  ) {
+    const {params, query, body} = input as RequestParts;
+    const {method, access} = routes[name];
+    const token = isGuest ? null : getToken();
+    const {status, headers, data} = await client
+      .request({
+        method,
+        url: buildRoutePath(name, params),
+        params: query,
+        data: body,
+        ...config,
+        headers: {
+          ...config.headers,
+          ...(token && {Authorization: `Bearer ${token}`}),
+        },
+      })
+      .catch(error => {
+        throw axios.isCancel(error)
+          ? new RequestError('cancelled')
+          : createOfflineError();
+      });
+
+    // A proxy's error page or a Wi-Fi login page is not our server answering.
+    const isDownload = config.responseType === 'arraybuffer';
+    const error =
+      status < 300 ? undefined : errorBodySchema.safeParse(data).data?.error;
+    const isOurAnswer = isDownload
+      ? !String(headers['content-type']).includes('html')
+      : Boolean(error) || (status < 300 && typeof data === 'object');
+    if (!isOurAnswer) {
+      throw createOfflineError();
+    }
+    onReachability(true);
+
+    if (token && token !== getToken() && access !== 'anyone') {
+      // The session ended meanwhile, so its answer must be neither shown nor stored.
+      throw new RequestError('cancelled');
+    }
+    if (status === 401 && token) {
+      onUnauthenticated();
+    }
+    if (status >= 300) {
+      throw new RequestError(error?.code ?? 'internal', {
+        status,
+        fields: error?.fields,
+      });
+    }
+    return data;
+  }
+
+  return {
+    request: <Name extends RouteName>(
+      name: Name,
+      input: RouteInput<Name>,
+      options?: Pick<SendOptions, 'isGuest' | 'timeout'>,
+    ): Promise<RouteResponse<Name>> => sendRequest(name, input, options),
+
+    uploadFile: <Name extends 'uploadImage' | 'uploadAlbumMedia'>(
+      name: Name,
+      input: RouteInput<Name>,
+      {
+        form,
+        signal,
+        onProgress,
+      }: {
+        form: FormData;
+        signal?: AbortSignal;
+        onProgress?: (fraction: number) => void;
+      },
+    ): Promise<RouteResponse<Name>> =>
+      sendRequest(name, input, {
+        data: form,
+        // React Native adds the boundary; without the header axios sends a form type.
+        headers: {'Content-Type': 'multipart/form-data'},
+        timeout: 0,
+        signal,
+        onUploadProgress: event => onProgress?.(event.progress ?? 0),
+      }),
+
+    async downloadFile(
+      name: 'exportApplications',
+      input: RouteInput<typeof name>,
+    ) {
+      return new Uint8Array(
+        await sendRequest(name, input, {
+          responseType: 'arraybuffer',
+          timeout: DOWNLOAD_TIMEOUT_MS,
+        }),
+      );
+    },
+  };
+}
+export type Api = ReturnType<typeof createApi>;

@@ -1,0 +1,66 @@
+import {updateActivity} from '../store/activity';
+import {updateRuntime} from '../store/runtime';
+import {selectOwnerId} from '../store/selectors';
+import type {CoreServices} from './coreServices';
+
+export const PIN_LENGTH = 4;
+const FREE_TRY_COUNT = 3;
+const FIRST_DELAY_MS = 30_000;
+const MAX_DELAY_MS = 3_600_000;
+
+type StoredPin = {pin: string; wrongTryCount: number; retryAt: number};
+
+export function getPinKey(userId: string): string {
+  return `pin:${userId}`;
+}
+
+function getRetryDelayMs(wrongTryCount: number): number {
+  return wrongTryCount < FREE_TRY_COUNT
+    ? 0
+    : Math.min(
+        FIRST_DELAY_MS * 2 ** (wrongTryCount - FREE_TRY_COUNT),
+        MAX_DELAY_MS,
+      );
+}
+
+export function createPinLock({store, platform: {secrets}}: CoreServices) {
+  const getOwnerId = () => selectOwnerId(store.getState());
+  const storePin = (value: StoredPin) =>
+    secrets.setItem(getPinKey(getOwnerId()), JSON.stringify(value));
+
+  async function setPin(pin: string) {
+    const ownerId = getOwnerId();
+    await storePin({pin, wrongTryCount: 0, retryAt: 0});
+    store.dispatch(updateRuntime({unlockedUserId: ownerId}));
+    store.dispatch(updateActivity({ownerId, hasPin: true}));
+    await store.flush();
+  }
+
+  return {
+    setPin,
+
+    async removePin() {
+      const ownerId = getOwnerId();
+      store.dispatch(updateActivity({ownerId, hasPin: false}));
+      await store.flush();
+      await secrets.removeItem(getPinKey(ownerId));
+    },
+
+    /** The count of wrong tries is stored, so restarting the app does not reset it. */
+    async unlock(pin: string): Promise<{isUnlocked: boolean; retryAt: number}> {
+      const value = await secrets.getItem(getPinKey(getOwnerId()));
+      const stored: StoredPin | null = JSON.parse(value ?? 'null');
+      if (!stored || stored.retryAt > Date.now()) {
+        return {isUnlocked: false, retryAt: stored?.retryAt ?? 0};
+      }
+      if (pin === stored.pin) {
+        await setPin(pin);
+        return {isUnlocked: true, retryAt: 0};
+      }
+      const wrongTryCount = stored.wrongTryCount + 1;
+      const retryAt = Date.now() + getRetryDelayMs(wrongTryCount);
+      await storePin({pin: stored.pin, wrongTryCount, retryAt});
+      return {isUnlocked: false, retryAt};
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import {
+  createTaskQueue,
+  ignoreFailure,
+  retryUntilSuccess,
+} from '../utils/async';
+import {createId} from '../utils/createId';
+import type {KeyValueStorage} from './platform';
+
+/** A UTF-16 unit takes 3 bytes at most, so this length stays under 1 MB. */
+export const MAX_VALUE_LENGTH = 300_000;
+
+function splitIntoChunks(value: string): string[] {
+  const chunks: string[] = [];
+  for (let start = 0; start < value.length;) {
+    const endsInsidePair = /[\uD800-\uDBFF]/.test(
+      value.charAt(start + MAX_VALUE_LENGTH - 1),
+    );
+    const end = start + MAX_VALUE_LENGTH - (endsInsidePair ? 1 : 0);
+    chunks.push(value.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
+
+/**
+ * Storage for the state that must not be lost. A large value is stored in
+ * chunks, and its own key then holds the JSON array of their keys.
+ */
+export function createStateStorage(
+  storage: KeyValueStorage,
+  freeSpace: () => Promise<void>,
+) {
+  const enqueueWrite = createTaskQueue();
+  let latestValue: string | undefined;
+  let storedValue: string | undefined;
+  let hasWriteFailed = false;
+
+  async function readValue(key: string): Promise<string | null> {
+    const value = await storage.getItem(key);
+    if (!value?.startsWith('[')) {
+      return value;
+    }
+    const chunkKeys: string[] = JSON.parse(value);
+    const chunks = await Promise.all(
+      chunkKeys.map(chunkKey => storage.getItem(chunkKey)),
+    );
+    return chunks.join('');
+  }
+
+  async function removeUnusedChunks(key: string) {
+    const chunkKeys = (await storage.getAllKeys()).filter(candidate =>
+      candidate.startsWith(`${key}:`),
+    );
+    const usedKeys = chunkKeys.length > 0 ? await storage.getItem(key) : null;
+    for (const chunkKey of chunkKeys.filter(
+      candidate => !usedKeys?.includes(candidate),
+    )) {
+      await storage.removeItem(chunkKey);
+    }
+  }
+
+  async function writeValue(key: string, value: string) {
+    const chunks =
+      value.length > MAX_VALUE_LENGTH ? splitIntoChunks(value) : [];
+    const chunkKeys: string[] = [];
+    try {
+      for (const chunk of chunks) {
+        const chunkKey = `${key}:${createId()}`;
+        await storage.setItem(chunkKey, chunk);
+        chunkKeys.push(chunkKey);
+      }
+      // The previous value stays whole until this one write replaces it.
+      await storage.setItem(
+        key,
+        chunks.length > 0 ? JSON.stringify(chunkKeys) : value,
+      );
+      storedValue = value;
+    } finally {
+      await removeUnusedChunks(key);
+    }
+  }
+
+  return {
+    /** Never rejects: redux-persist would take that as empty state and overwrite it. */
+    getItem: (key: string) => retryUntilSuccess(() => readValue(key)),
+
+    setItem(key: string, value: string): Promise<void> {
+      latestValue = value;
+      return enqueueWrite(async () => {
+        const valueToStore = latestValue ?? value;
+        if (valueToStore !== storedValue) {
+          await writeValue(key, valueToStore)
+            .catch(() => freeSpace().then(() => writeValue(key, valueToStore)))
+            .catch(ignoreFailure);
+        }
+        hasWriteFailed = valueToStore !== storedValue;
+      });
+    },
+
+    removeItem: (key: string) => storage.removeItem(key),
+
+    isUpToDate: () => !hasWriteFailed,
+  };
+}
+export type StateStorage = ReturnType<typeof createStateStorage>;
