@@ -1,4 +1,4 @@
-// Babel inlines the value; metro.config.js validates it for release builds.
+// Babel inlines the value; metro.config.cjs validates it for release builds.
 declare const process: {env: {HALQA_API_URL?: string}};
 
 const DEFAULT_API_URL = 'http://localhost:4000';

@@ -1,0 +1,25 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+type Props = Omit<PressableProps, 'style' | 'onPress'> & {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+};
+
+export function Touchable({style, onPress, ...props}: Props) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      onPress={() => onPress()}
+      style={({pressed}) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({pressed: {opacity: 0.65}});

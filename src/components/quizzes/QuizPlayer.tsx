@@ -1,0 +1,112 @@
+import type {Language, Question} from '@halqa/contract';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Button, Column, ProgressBar} from '../basics';
+import {OptionRow} from '../forms/OptionRow';
+import {ScrollBody} from '../layout/ScrollBody';
+import {ButtonRow, StackScreen} from '../layout/StackScreen';
+
+export type QuizProgress = {questionIndex: number; answers: number[]};
+export const initialProgress: QuizProgress = {questionIndex: 0, answers: []};
+
+type Props = {
+  quiz: {title: string; language: Language; questions: Question[]};
+  progress: QuizProgress;
+  onProgress: (progress: QuizProgress) => void;
+  onSubmit: () => void;
+};
+
+export function QuizPlayer({
+  quiz: {title, language, questions},
+  progress: {questionIndex, answers},
+  onProgress,
+  onSubmit,
+}: Props) {
+  const {t} = useTranslation();
+  const question = questions[questionIndex];
+  const position = t('common.position', {
+    index: questionIndex + 1,
+    total: questions.length,
+  });
+  // Next needs an answer, so answers never has a gap.
+  const isAnswered = questionIndex < answers.length;
+  const moveBy = (step: number) =>
+    onProgress({questionIndex: questionIndex + step, answers});
+
+  function chooseOption(optionIndex: number) {
+    const newAnswers = [...answers];
+    newAnswers[questionIndex] = optionIndex;
+    onProgress({questionIndex, answers: newAnswers});
+  }
+
+  return (
+    <StackScreen
+      isModal
+      title={title}
+      actions={
+        <AppText
+          variant="meta"
+          color="inkSoft"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.position}>
+          {position}
+        </AppText>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            isOutlined
+            label={t('quizzes.back')}
+            isDisabled={questionIndex === 0}
+            onPress={() => moveBy(-1)}
+          />
+          {questionIndex < questions.length - 1 ? (
+            <Button
+              label={t('common.next')}
+              isDisabled={!isAnswered}
+              onPress={() => moveBy(1)}
+            />
+          ) : (
+            <Button
+              label={t('quizzes.submit')}
+              isDisabled={!isAnswered}
+              onPress={onSubmit}
+            />
+          )}
+        </ButtonRow>
+      }>
+      <View style={styles.progress}>
+        <ProgressBar
+          label={position}
+          fraction={(questionIndex + 1) / questions.length}
+        />
+      </View>
+      <ScrollBody key={questionIndex} gap={12} padding={20}>
+        <AppText variant="label" color="accent">
+          {t('quizzes.questionNumber', {number: questionIndex + 1})}
+        </AppText>
+        <AppText role="heading" variant="title" language={language}>
+          {question?.text}
+        </AppText>
+        <Column gap={12} role="radiogroup" style={styles.options}>
+          {question?.options.map((option, index) => (
+            <OptionRow
+              key={index}
+              label={option}
+              language={language}
+              isSelected={answers[questionIndex] === index}
+              onPress={() => chooseOption(index)}
+            />
+          ))}
+        </Column>
+      </ScrollBody>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: {paddingEnd: 8},
+  progress: {paddingHorizontal: 20, paddingTop: 16, paddingBottom: 8},
+  options: {marginTop: 12},
+});

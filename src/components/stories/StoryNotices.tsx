@@ -1,0 +1,46 @@
+import type {Story} from '@halqa/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../context/services';
+import {selectActivity} from '../../store/selectors';
+import {Notice, TextButton} from '../basics';
+import {EyeOffIcon, LifeBuoyIcon} from '../icons';
+
+type Props = {story: Story; onReveal: () => void};
+
+export function useIsReported(storyId: string): boolean {
+  return useAppSelector(state =>
+    selectActivity(state).reportedStoryIds.includes(storyId),
+  );
+}
+
+/** Stands in for the title and text until the reader asks for them. */
+export function FoldedStory({story, onReveal}: Props) {
+  const {t} = useTranslation();
+  const isReported = useIsReported(story.id);
+  return (
+    <Notice
+      icon={EyeOffIcon}
+      text={
+        story.contentNote && !isReported
+          ? t(`stories.mentions.${story.contentNote}`)
+          : t('stories.youReported')
+      }
+      action={{label: t('common.show'), onPress: onReveal}}
+      actionColor="story"
+    />
+  );
+}
+
+export function HelpLink() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <TextButton
+      icon={LifeBuoyIcon}
+      color="story"
+      label={t('help.title')}
+      onPress={() => navigation.navigate('Help')}
+    />
+  );
+}

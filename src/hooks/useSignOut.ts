@@ -1,0 +1,53 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useOverlays} from '../context/overlays';
+import {useServices} from '../context/services';
+import type {RootState} from '../store/createStore';
+import {selectDrafts, selectOwnerId} from '../store/selectors';
+import {useAction} from './useAction';
+
+function hasUnsentWork(state: RootState): boolean {
+  const ownerId = selectOwnerId(state);
+  return (
+    Object.keys(selectDrafts(state)).length > 0 ||
+    [...state.queue, ...state.uploads].some(item => item.ownerId === ownerId)
+  );
+}
+
+export function useReturnToMore() {
+  const navigation = useNavigation();
+  return () =>
+    navigation.navigate(
+      'Tabs',
+      {screen: 'MoreTab', params: {screen: 'More', pop: true}},
+      {pop: true},
+    );
+}
+
+export function useSignOut(
+  occasion: 'thisPhone' | 'everywhere' | 'forgottenPin',
+) {
+  const {t} = useTranslation();
+  const {store, account} = useServices();
+  const {askToConfirm} = useOverlays();
+  const returnToMore = useReturnToMore();
+  return useAction(async () => {
+    // Whoever lacks the PIN must not learn from this warning that a draft exists.
+    const warning =
+      occasion === 'forgottenPin' || hasUnsentWork(store.getState())
+        ? `\n\n${t('account.unsentWarning')}`
+        : '';
+    if (
+      await askToConfirm({
+        title: t('account.signOutTitle'),
+        message: t(`account.signOutMessages.${occasion}`) + warning,
+        confirmLabel: t('account.signOut'),
+      })
+    ) {
+      await (occasion === 'everywhere'
+        ? account.signOutEverywhere()
+        : account.signOut());
+      returnToMore();
+    }
+  });
+}
