@@ -1,0 +1,70 @@
+import {newPasswordSchema} from '@halqa/contract';
+import {useState} from 'react';
+import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {AppText, Button} from '../../components/basics';
+import {ScrollBody} from '../../components/layout/ScrollBody';
+import {StackScreen} from '../../components/layout/StackScreen';
+import {useOverlays} from '../../context/overlays';
+import {useAppLanguage, useMember, useServices} from '../../context/services';
+import {useAction} from '../../hooks/useAction';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import type {ScreenProps} from '../../navigation/types';
+import {CodeStep} from './CodeStep';
+import {PasswordField} from './PasswordField';
+
+const schema = z.object({password: newPasswordSchema});
+
+export function SetPasswordScreen({navigation}: ScreenProps<'SetPassword'>) {
+  const {t} = useTranslation();
+  const {api} = useServices();
+  const {showToast} = useOverlays();
+  const locale = useAppLanguage();
+  const email = useMember()?.email ?? '';
+  const [password, setPassword] = useState<string>();
+  const {form, submitForm} = useValidatedForm(schema, {password: ''});
+  const submit = useAction(() =>
+    submitForm(async values => {
+      await api.request('requestCode', {body: {email, locale}});
+      setPassword(values.password);
+    }),
+  );
+
+  function finishChange() {
+    showToast(t('auth.passwordSet'));
+    navigation.goBack();
+  }
+
+  if (password) {
+    return (
+      <CodeStep
+        details={{email, password}}
+        onBack={() => setPassword(undefined)}
+        onVerified={finishChange}
+      />
+    );
+  }
+  return (
+    <StackScreen
+      title={t('account.setPassword')}
+      footer={
+        <Button
+          label={t('auth.emailCode')}
+          isBusy={submit.isRunning}
+          onPress={submit.run}
+        />
+      }>
+      <ScrollBody>
+        <AppText color="inkSoft">{t('auth.resetMessage')}</AppText>
+        <FormProvider {...form}>
+          <PasswordField
+            isNew
+            label={t('auth.passwordLabels.reset')}
+            onSubmit={submit.run}
+          />
+        </FormProvider>
+      </ScrollBody>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,164 @@
+import {
+  displayNameSchema,
+  emailSchema,
+  newPasswordSchema,
+  passwordSignInSchema,
+} from '@halqa/contract';
+import {useState} from 'react';
+import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {z} from 'zod';
+import {AppText, Button, Row, TextButton} from '../../components/basics';
+import {TextField} from '../../components/forms/TextField';
+import {useAppLanguage, useServices} from '../../context/services';
+import {useAction} from '../../hooks/useAction';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import type {ScreenProps} from '../../navigation/types';
+import {getErrorCode} from '../../services/api/RequestError';
+import {AuthLayout} from './AuthLayout';
+import {CodeStep, type AccountDetails} from './CodeStep';
+import {PasswordField} from './PasswordField';
+
+type Mode = 'code' | 'password' | 'register' | 'reset';
+
+const SCHEMAS: Record<Mode, z.ZodType<AccountDetails>> = {
+  code: z.object({email: emailSchema}),
+  password: passwordSignInSchema,
+  register: z.object({
+    email: emailSchema,
+    displayName: displayNameSchema,
+    password: z.preprocess(
+      password => password || undefined,
+      newPasswordSchema.optional(),
+    ),
+  }),
+  reset: z.object({email: emailSchema, password: newPasswordSchema}),
+};
+
+export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
+  const {t} = useTranslation();
+  const {api, account} = useServices();
+  const locale = useAppLanguage();
+  const [mode, setMode] = useState<Mode>('code');
+  const [mailedDetails, setMailedDetails] = useState<AccountDetails>();
+  const {form, submitForm} = useValidatedForm(SCHEMAS[mode], {
+    email: '',
+    displayName: '',
+    password: '',
+  });
+
+  function switchMode(newMode: Mode) {
+    form.clearErrors();
+    form.resetField('password');
+    setMode(newMode);
+  }
+
+  async function signInWithPassword({email, password = ''}: AccountDetails) {
+    try {
+      await account.signInWithPassword({email, password});
+      navigation.goBack();
+    } catch (error) {
+      if (getErrorCode(error) !== 'wrongPassword') {
+        throw error;
+      }
+      form.setError('password', {message: t('errors.wrongPassword')});
+    }
+  }
+
+  async function requestCode(details: AccountDetails) {
+    await api.request('requestCode', {body: {email: details.email, locale}});
+    setMailedDetails(details);
+  }
+
+  const submit = useAction(() =>
+    submitForm(mode === 'password' ? signInWithPassword : requestCode),
+  );
+
+  if (mailedDetails) {
+    return (
+      <CodeStep
+        details={mailedDetails}
+        onBack={() => setMailedDetails(undefined)}
+        onVerified={navigation.goBack}
+      />
+    );
+  }
+  const isWelcome = mode === 'code' || mode === 'password';
+  return (
+    <AuthLayout
+      isCompact={mode !== 'code'}
+      title={t(isWelcome ? 'auth.welcome' : `auth.${mode}Title`)}
+      message={t(
+        isWelcome
+          ? `auth.reasons.${route.params.reason}`
+          : `auth.${mode}Message`,
+      )}>
+      <FormProvider {...form}>
+        <TextField
+          name="email"
+          label={t('auth.email')}
+          language="en"
+          placeholder="you@example.org"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={() => submit.run()}
+        />
+        {mode === 'register' && (
+          <TextField
+            name="displayName"
+            label={t('auth.displayName')}
+            hint={t('auth.displayNameHint')}
+          />
+        )}
+        {mode !== 'code' && (
+          <PasswordField
+            label={t(`auth.passwordLabels.${mode}`)}
+            isNew={mode !== 'password'}
+            onSubmit={submit.run}
+          />
+        )}
+      </FormProvider>
+      <Button
+        label={t(mode === 'password' ? 'auth.signIn' : 'auth.emailCode')}
+        isBusy={submit.isRunning}
+        onPress={submit.run}
+      />
+      {mode === 'code' && (
+        <Button
+          isOutlined
+          label={t('auth.usePassword')}
+          onPress={() => switchMode('password')}
+        />
+      )}
+      {mode === 'password' && (
+        <Row isWrapping style={styles.passwordLinks}>
+          <TextButton
+            label={t('auth.useCode')}
+            onPress={() => switchMode('code')}
+          />
+          <TextButton
+            label={t('auth.forgotPassword')}
+            onPress={() => switchMode('reset')}
+          />
+        </Row>
+      )}
+      <Row isWrapping gap={4} style={styles.accountLink}>
+        <AppText color="inkSoft">
+          {t(isWelcome ? 'auth.newHere' : 'auth.haveAccount')}
+        </AppText>
+        <TextButton
+          label={t(isWelcome ? 'auth.registerTitle' : 'auth.signIn')}
+          onPress={() => switchMode(isWelcome ? 'register' : 'code')}
+        />
+      </Row>
+    </AuthLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  passwordLinks: {justifyContent: 'space-between'},
+  accountLink: {justifyContent: 'center'},
+});

@@ -1,0 +1,150 @@
+import {detectLanguage, truncateText} from '@halqa/contract';
+import {useNavigation} from '@react-navigation/native';
+import moment from 'moment';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  AppText,
+  Badge,
+  Card,
+  Dot,
+  IconButton,
+  Notice,
+  Row,
+  type BadgeProps,
+} from '../../components/basics';
+import {
+  CheckIcon,
+  ClockIcon,
+  CloudOffIcon,
+  PencilIcon,
+  TrashIcon,
+  XIcon,
+} from '../../components/icons';
+import {useOverlays} from '../../context/overlays';
+import {useAppLanguage, useServices} from '../../context/services';
+import {useAction} from '../../hooks/useAction';
+import {useDraft} from '../../hooks/useDraft';
+import {useFormats} from '../../hooks/useFormats';
+import {describeErrorCode} from '../../i18n/errorText';
+import {queueStoryDeletion} from '../../services/queue/storyQueue';
+import {draftPrefixes} from '../../store/drafts';
+import type {StoryEntry} from './useMyStories';
+
+type Props = {entry: StoryEntry; isUpdated: boolean};
+
+const PREVIEW_LENGTH = 100;
+
+const BADGES: Record<StoryEntry['status'], Omit<BadgeProps, 'label'>> = {
+  draft: {color: 'story', icon: PencilIcon},
+  queued: {color: 'inkSoft', icon: CloudOffIcon},
+  pending: {color: 'warn', icon: ClockIcon},
+  approved: {color: 'ok', icon: CheckIcon},
+  rejected: {color: 'danger', icon: XIcon},
+};
+
+export function MyStoryCard({
+  entry: {id, status, input, story, errorCode},
+  isUpdated,
+}: Props) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const {askToConfirm} = useOverlays();
+  const {formatDay} = useFormats();
+  const {discardDraft} = useDraft(draftPrefixes.story + id);
+  const language = detectLanguage(input.body, useAppLanguage());
+
+  async function editStory() {
+    const mayEdit =
+      status !== 'approved' ||
+      (await askToConfirm({
+        title: t('myStories.editPublishedTitle'),
+        message: t('myStories.editPublishedMessage'),
+        confirmLabel: t('common.continue'),
+        color: 'story',
+      }));
+    if (mayEdit) {
+      navigation.navigate('StoryComposer', {
+        draftId: id,
+        storyId: status === 'draft' ? undefined : id,
+      });
+    }
+  }
+
+  const deletion = useAction(async () => {
+    if (
+      await askToConfirm({
+        title: t('myStories.deleteTitle'),
+        message: t('myStories.deleteMessage'),
+        confirmLabel: t('common.delete'),
+      })
+    ) {
+      await (status === 'draft'
+        ? discardDraft()
+        : queueStoryDeletion(services, id));
+    }
+  });
+
+  return (
+    <Card gap={4}>
+      <Row gap={0} style={styles.header}>
+        <Row isFlexible isWrapping>
+          <Badge
+            {...BADGES[status]}
+            label={t(`myStories.statuses.${status}`)}
+          />
+          {story && (
+            <AppText variant="meta" color="inkSoft">
+              {formatDay(moment.utc(story.createdAt))}
+            </AppText>
+          )}
+          {isUpdated && <Dot label={t('common.updated')} />}
+        </Row>
+        <IconButton
+          icon={PencilIcon}
+          color="inkSoft"
+          label={t('common.edit')}
+          onPress={editStory}
+        />
+        <IconButton
+          icon={TrashIcon}
+          color="inkSoft"
+          label={t('common.delete')}
+          onPress={deletion.run}
+        />
+      </Row>
+      {input.title ? (
+        <AppText variant="action" weight="bold" language={language}>
+          {input.title}
+        </AppText>
+      ) : null}
+      <AppText color="inkSoft" language={language}>
+        {truncateText(input.body, PREVIEW_LENGTH)}
+      </AppText>
+      {story?.reason ? (
+        <Notice
+          text={t(`myStories.reasons.${story.reason}`)}
+          actionColor="story"
+          action={
+            story.reason === 'support'
+              ? {
+                  label: t('help.title'),
+                  onPress: () => navigation.navigate('Help'),
+                }
+              : {label: t('myStories.editAndResend'), onPress: editStory}
+          }
+        />
+      ) : null}
+      {errorCode ? (
+        <Notice
+          color="warn"
+          lead={t('common.notSentLead')}
+          text={describeErrorCode(t, errorCode)}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({header: {marginTop: -10, marginEnd: -10}});
