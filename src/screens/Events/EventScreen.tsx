@@ -1,0 +1,150 @@
+import {isOpenForApplications, type NetworkEvent} from '@halqa/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {
+  AppText,
+  Badge,
+  Button,
+  IconButton,
+  ListRow,
+  Notice,
+  Row,
+  RowGroup,
+} from '../../components/basics';
+import {Paragraphs} from '../../components/content/Paragraphs';
+import {getApplicationBadge} from '../../components/events/applicationBadge';
+import {
+  CalendarPlusIcon,
+  ImagesIcon,
+  ShareIcon,
+  UsersIcon,
+} from '../../components/icons';
+import {CoverScreen} from '../../components/layout/CoverScreen';
+import {PendingScreen} from '../../components/layout/PendingScreen';
+import {usePlatform} from '../../context/services';
+import {useAction} from '../../hooks/useAction';
+import {useFormats} from '../../hooks/useFormats';
+import {useMemberAction} from '../../hooks/useMemberAction';
+import {useItem} from '../../hooks/useRouteQuery';
+import type {ScreenProps} from '../../navigation/types';
+import {createCalendarFile} from './calendarFile';
+import {getEventBadge} from './eventBadge';
+import {EventFacts} from './EventFacts';
+import {useMyApplications} from './useMyApplications';
+import {isEventOver, useVenueTimes} from './venueTime';
+
+function ApplyFooter({event}: {event: NetworkEvent}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const runAsMember = useMemberAction();
+  const status = useMyApplications().getActiveStatus(event.id);
+  if (status && event.status !== 'cancelled') {
+    const {label, ...badge} = getApplicationBadge(t, status);
+    return (
+      <Notice
+        {...badge}
+        lead={t('events.yourApplication')}
+        text={label}
+        action={{
+          label: t('common.view'),
+          onPress: () => navigation.navigate('MyApplications'),
+        }}
+      />
+    );
+  }
+  return (
+    <Button
+      label={t('events.apply')}
+      isDisabled={!isOpenForApplications(event, new Date())}
+      onPress={() =>
+        runAsMember('apply', () =>
+          navigation.navigate('ApplicationForm', {eventId: event.id}),
+        )
+      }
+    />
+  );
+}
+
+function EventActions({event}: {event: NetworkEvent}) {
+  const {t} = useTranslation();
+  const {sharing} = usePlatform();
+  const {day, hours} = useVenueTimes(event);
+  const addToCalendar = useAction(() =>
+    sharing.shareFile(createCalendarFile(event)),
+  );
+  const share = useAction(() =>
+    sharing.shareText({
+      title: event.title,
+      message: [event.title, day, hours, event.location].join('\n'),
+    }),
+  );
+  return (
+    <>
+      {event.status === 'published' && !isEventOver(event) && (
+        <IconButton
+          icon={CalendarPlusIcon}
+          background="scrim"
+          label={t('events.addToCalendar')}
+          onPress={addToCalendar.run}
+        />
+      )}
+      <IconButton
+        icon={ShareIcon}
+        background="scrim"
+        label={t('common.share')}
+        onPress={share.run}
+      />
+    </>
+  );
+}
+
+export function EventScreen({navigation, route}: ScreenProps<'Event'>) {
+  const {t} = useTranslation();
+  const {formatTimeUntil} = useFormats();
+  const {data: event, ...source} = useItem('event', route.params.id);
+  if (!event) {
+    return <PendingScreen title={t('events.event')} source={source} />;
+  }
+  const isOpen = isOpenForApplications(event, new Date());
+  const [albumId, secondAlbumId] = event.albumIds;
+  return (
+    <CoverScreen
+      item={event}
+      actions={<EventActions event={event} />}
+      footer={<ApplyFooter event={event} />}>
+      <Row isWrapping>
+        <Badge {...getEventBadge(t, event)} />
+        {isOpen && (
+          <AppText variant="meta" color="inkSoft">
+            {t('events.closes', {time: formatTimeUntil(event.applyDeadline)})}
+          </AppText>
+        )}
+      </Row>
+      <AppText role="heading" variant="title" language={event.language}>
+        {event.title}
+      </AppText>
+      <EventFacts event={event} />
+      {isOpen && event.placesLeft === 0 && (
+        <Notice color="warn" icon={UsersIcon} text={t('events.fullMessage')} />
+      )}
+      {albumId !== undefined && (
+        <RowGroup>
+          <ListRow
+            icon={ImagesIcon}
+            label={t('events.mediaCount', {total: event.mediaCount})}
+            onPress={() =>
+              secondAlbumId
+                ? navigation.navigate('Albums', {eventId: event.id})
+                : navigation.navigate('Album', {id: albumId})
+            }
+          />
+        </RowGroup>
+      )}
+      <Paragraphs
+        text={event.description}
+        language={event.language}
+        variant="reading"
+      />
+    </CoverScreen>
+  );
+}
