@@ -1,0 +1,6 @@
+import {build} from 'vite';
+import {createViteConfig} from '../../../dev/viteConfig';
+
+export default async function buildApp() {
+  await build(createViteConfig({isProduction: true}));
+}

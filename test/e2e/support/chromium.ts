@@ -1,0 +1,21 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+
+const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const programPath = process.env.PATH.split(path.delimiter)
+    .flatMap(directory => PROGRAM_NAMES.map(name => path.join(directory, name)))
+    .find(existsSync);
+  if (!programPath) {
+    throw new Error(
+      'Chromium is not on PATH; install it or set CHROMIUM_PATH.',
+    );
+  }
+  return programPath;
+}
+
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH || findChromium(),
+  args: ['--disable-gpu'],
+};
