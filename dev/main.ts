@@ -1,11 +1,12 @@
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {createServer} from 'vite';
+import {users} from '../server/src/accounts/tables';
 import {exitOnStartupError} from '../server/src/runtime/StartupError';
 import {startBackend} from './backend';
 import {databaseUrl} from './databaseAdmin';
 import {startMailPage} from './mailPage';
-import {loadSamplesOnce} from './samples/loadSamples';
+import {loadSamples} from './samples/loadSamples';
 import {testLogins} from './testLogins';
 import {createViteConfig} from './viteConfig';
 
@@ -24,7 +25,10 @@ async function main() {
     port: apiPort,
     writeLogLine: console.log,
   });
-  await loadSamplesOnce(backend);
+  if ((await backend.context.database.$count(users)) === 0) {
+    console.log('Adding sample content…');
+    await loadSamples(backend);
+  }
   const mailUrl = await startMailPage(backend.mail.messages, apiPort + 2);
   const vite = await createServer(
     createViteConfig({apiUrl: backend.url, port: apiPort + 1}),

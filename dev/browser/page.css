@@ -32,6 +32,7 @@ body {
 /* Like a phone: no scroll bars, no focus ring on inputs, a direction for each paragraph. */
 * {
   scrollbar-width: none;
+  overflow-anchor: none;
 }
 input,
 textarea {

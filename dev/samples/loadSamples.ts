@@ -1,4 +1,3 @@
-import {users} from '../../server/src/accounts/tables';
 import type {Backend} from '../backend';
 import {sampleQuizzes} from '../content/quizzes';
 import {testLogins} from '../testLogins';
@@ -38,11 +37,8 @@ async function loadQuizzes({editor, otherMembers}: SampleContext) {
   }
 }
 
-/** Fills a database that has no accounts, through the API. */
-export async function loadSamplesOnce(backend: Backend) {
-  if ((await backend.context.database.$count(users)) > 0) {
-    return;
-  }
+/** Adds the test logins and the sample content through the API. */
+export async function loadSamples(backend: Backend) {
   const {items: topics} = await backend.guest.call('listTopics');
   const context: SampleContext = {
     clock: backend.clock,
@@ -59,14 +55,14 @@ export async function loadSamplesOnce(backend: Backend) {
     getTopicId: key =>
       topics.find(topic => topic.name.toLowerCase() === key)?.id ?? key,
   };
-  for (const loadSamples of [
+  for (const loadContent of [
     loadArticles,
     loadStories,
     loadEvents,
     loadQuizzes,
     loadAlbums,
   ]) {
-    await loadSamples(context);
+    await loadContent(context);
     backend.clock.reset();
   }
 }

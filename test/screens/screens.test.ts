@@ -2,7 +2,7 @@ import {mkdir} from 'node:fs/promises';
 import {test as baseTest, expect} from '@playwright/test';
 import axe from 'axe-core';
 import sharp from 'sharp';
-import {loadSamplesOnce} from '../../dev/samples/loadSamples';
+import {loadSamples} from '../../dev/samples/loadSamples';
 import {testLogins} from '../../dev/testLogins';
 import {provideOpenPhone} from '../e2e/support/fixtures';
 import {startTestBackend} from '../support/testBackend';
@@ -15,10 +15,9 @@ const SMALL_SIZE = {width: 320, height: 568};
 
 const test = baseTest.extend({
   backend: [
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const backend = await startTestBackend();
-      await loadSamplesOnce(backend);
+      await loadSamples(backend);
       await provide({
         ...backend,
         member: await backend.register(testLogins.member),
@@ -46,7 +45,7 @@ function doubleTextSize() {
       key.startsWith('__reactFiber'),
     )[1];
     let scale = 2;
-    for (let depth = 0; depth < 3; depth += 1, fiber = fiber.return) {
+    for (let depth = 0; depth < 6; depth += 1, fiber = fiber.return) {
       scale = fiber.memoizedProps?.maxFontSizeMultiplier ?? scale;
     }
     const {fontSize, lineHeight} = getComputedStyle(element);

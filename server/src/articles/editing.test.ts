@@ -215,15 +215,13 @@ describe("the editor's list", () => {
   });
 
   it('finds an article among more matches than are listed by id', async () => {
-    await backend.context.database
-      .insert(searchDocuments)
-      .values(
-        Array.from({length: 1_100}, () => ({
-          id: randomUUID(),
-          type: 'article',
-          vector: 'boat',
-        })),
-      );
+    await backend.context.database.insert(searchDocuments).values(
+      Array.from({length: 1_100}, () => ({
+        id: randomUUID(),
+        type: 'article',
+        vector: 'boat',
+      })),
+    );
     const {id} = await createArticle(backend, {title: 'Boat'});
     expect(
       await editor.call('listEditorArticles', {query: {q: 'boat'}}),

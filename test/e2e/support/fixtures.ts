@@ -19,7 +19,6 @@ export async function provideOpenPhone({browser, backend}, provide) {
 
 /** Each test gets an empty backend, and fails on any uncaught error in the app. */
 export const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern
   async backend({}, provide) {
     const backend = await startTestBackend();
     await provide(backend);
