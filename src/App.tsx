@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
+import {AppState} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -43,7 +44,10 @@ export function createApp(platform: Platform) {
     useEffect(() => {
       prepareFirstScreen().then(setReady);
     }, []);
-    useEffect(() => (isReady ? syncWhileOpen(services) : undefined), [isReady]);
+    useEffect(
+      () => (isReady ? syncWhileOpen(services, AppState) : undefined),
+      [isReady],
+    );
 
     return (
       isReady && (

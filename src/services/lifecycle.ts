@@ -1,5 +1,5 @@
 import {focusManager} from '@tanstack/react-query';
-import {AppState} from 'react-native';
+import type {AppState} from 'react-native';
 import type {RootState} from '../store/createStore';
 import {setChangesSince} from '../store/offline';
 import {updateRuntime} from '../store/runtime';
@@ -71,7 +71,10 @@ export function watchState<Value>(
 }
 
 /** Keeps an open app in step with the server, until the result is called. */
-export function syncWhileOpen(services: Services): Unsubscribe {
+export function syncWhileOpen(
+  services: Services,
+  appState: Pick<typeof AppState, 'addEventListener'>,
+): Unsubscribe {
   const {
     platform,
     store,
@@ -130,7 +133,7 @@ export function syncWhileOpen(services: Services): Unsubscribe {
     }
   }
 
-  const appStateSubscription = AppState.addEventListener('change', status => {
+  const appStateSubscription = appState.addEventListener('change', status => {
     focusManager.setFocused(status === 'active');
     if (status === 'active') {
       resumeAll();
