@@ -1,11 +1,14 @@
-import type {Language} from '@halqa/contract';
+import {languages, type Language} from '@halqa/contract';
 import moment, {type Moment} from 'moment';
 import 'moment/locale/ar';
+import {hasLetters, isolateText} from '../utils/textDirection';
 
 // Digits stay 0-9. Loading a locale also makes it the global one, so undo that.
 moment.updateLocale('ar', {
   postformat: (text: string) => text.replace(/,/g, '،'),
-  relativeTime: {past: 'قبل %s'},
+  // The short names lack the definite article.
+  weekdaysShort: moment.localeData('ar').weekdays(),
+  relativeTime: {past: 'قبل %s', s: 'لحظات'},
 });
 moment.locale('en');
 
@@ -42,8 +45,13 @@ export function formatDuration(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+/** Parts in different scripts are isolated, or one would pull in the next one's digits. */
 export function joinDetails(
   ...parts: (string | false | null | undefined)[]
 ): string {
-  return parts.filter(Boolean).join(' · ');
+  const texts = parts.flatMap(part => part || []);
+  const hasBothScripts = languages.every(language =>
+    texts.some(text => hasLetters(text, language)),
+  );
+  return (hasBothScripts ? texts.map(isolateText) : texts).join(' · ');
 }

@@ -1,6 +1,7 @@
 import {
   getDirection,
   getParagraphLanguage,
+  type Direction,
   type Language,
 } from '@halqa/contract';
 import {StyleSheet, Text, type TextProps} from 'react-native';
@@ -13,7 +14,7 @@ import {
   type TextVariant,
 } from '../../theme/metrics';
 import type {ColorName} from '../../theme/palette';
-import {addDirectionMarks} from '../../utils/textDirection';
+import {addDirectionMarks, hasLetters} from '../../utils/textDirection';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -24,6 +25,14 @@ type Props = TextProps & {
   language?: Language;
   isCentered?: boolean;
 };
+
+/** Aligns a Text to the side on which language starts. */
+export function getAlignmentStyle(
+  language: Language,
+  layoutDirection: Direction,
+) {
+  return getDirection(language) === layoutDirection ? styles.start : styles.end;
+}
 
 export function AppText({
   variant = 'body',
@@ -43,16 +52,16 @@ export function AppText({
   const textLanguage = language
     ? getParagraphLanguage(text ?? '', language)
     : appLanguage;
-  const isOpposite =
-    language !== undefined && getDirection(textLanguage) !== direction;
+  // Phones clip Arabic glyphs to the shorter English line height.
+  const lineLanguage = hasLetters(text ?? '', 'ar') ? 'ar' : textLanguage;
 
   return (
     <Text
       {...props}
       style={[
-        getTextStyle(variant, textLanguage, {weight, scale}),
+        getTextStyle(variant, lineLanguage, {weight, scale}),
         {color: colors[color]},
-        isOpposite ? styles.end : styles.start,
+        language ? getAlignmentStyle(textLanguage, direction) : styles.start,
         isCentered && styles.center,
         style,
       ]}>
