@@ -4,7 +4,8 @@ import type {ColorName} from '../../theme/palette';
 import {ChipRow, Notice, type Choice} from '../basics';
 import {Field, useField, type FieldProps} from './Field';
 
-type Props<Value> = FieldProps & {choices: Choice<Value>[]; color?: ColorName};
+type RowProps = {color?: ColorName; scrollInset?: number};
+type Props<Value> = FieldProps & RowProps & {choices: Choice<Value>[]};
 
 export function ChipField<Value>({
   name,
@@ -12,6 +13,7 @@ export function ChipField<Value>({
   hint,
   choices,
   color,
+  scrollInset,
 }: Props<Value>) {
   const {value, setValue, frame} = useField<Value>(name);
   return (
@@ -21,12 +23,13 @@ export function ChipField<Value>({
         selected={value}
         onSelect={setValue}
         color={color}
+        scrollInset={scrollInset}
       />
     </Field>
   );
 }
 
-export function TopicField({color}: {color?: ColorName}) {
+export function TopicField(rowProps: RowProps) {
   const {t} = useTranslation();
   const {topics, status, refresh} = useTopics();
   if (status === 'failed') {
@@ -42,7 +45,7 @@ export function TopicField({color}: {color?: ColorName}) {
     <ChipField
       name="topic"
       label={t('common.topic')}
-      color={color}
+      {...rowProps}
       choices={topics.map(topic => ({value: topic.id, label: topic.name}))}
     />
   );

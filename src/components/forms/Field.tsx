@@ -9,7 +9,7 @@ import {View, type TextInput} from 'react-native';
 import type {Language} from '@halqa/contract';
 import {AppText, Column, Icon, Row} from '../basics';
 import {CircleAlertIcon} from '../icons';
-import {useRevealView} from '../layout/ScrollBody';
+import {useViewport} from '../layout/ScrollBody';
 
 export type FieldProps = {
   name: string;
@@ -37,16 +37,14 @@ export function useField<Value>(name: string) {
     field,
     fieldState: {error},
   } = useController({name});
-  const revealView = useRevealView();
+  const {revealView} = useViewport();
   const frameRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
 
   useImperativeHandle(field.ref, () => ({
     focus() {
       inputRef.current?.focus();
-      if (frameRef.current) {
-        revealView(frameRef.current);
-      }
+      revealView(frameRef.current);
     },
   }));
 
@@ -64,7 +62,7 @@ export function useField<Value>(name: string) {
 
 export function FieldError({error}: {error?: string}) {
   return error ? (
-    <Row gap={4} role="alert">
+    <Row gap={4} role="alert" aria-live="polite">
       <Icon icon={CircleAlertIcon} color="danger" size={15} />
       <Column isFlexible>
         <AppText variant="meta" color="danger">

@@ -21,6 +21,7 @@ export function SearchBox({label, ...props}: Props) {
       placeholder={label}
       minHeight={44}
       maxLength={limits.searchQueryLength}
+      inputMode="search"
       enterKeyHint="search"
       autoComplete="off"
       autoCorrect={false}

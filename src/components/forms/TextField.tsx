@@ -1,5 +1,5 @@
 import {detectLanguage, type Language} from '@halqa/contract';
-import {useState, type ReactNode, type Ref} from 'react';
+import {useEffect, useRef, useState, type ReactNode, type Ref} from 'react';
 import {
   StyleSheet,
   Text,
@@ -8,10 +8,11 @@ import {
   type TextInputProps,
 } from 'react-native';
 import {useAppTheme} from '../../context/appTheme';
-import {useAppLanguage} from '../../context/services';
+import {useAppLanguage, usePlatform} from '../../context/services';
 import {getTextStyle, radius} from '../../theme/metrics';
 import type {ColorName} from '../../theme/palette';
-import {Column} from '../basics';
+import {Column, getAlignmentStyle} from '../basics';
+import {useViewport} from '../layout/ScrollBody';
 import {Field, useField, type FieldProps} from './Field';
 
 export type TextBoxProps = TextInputProps & {
@@ -27,19 +28,45 @@ export type TextBoxProps = TextInputProps & {
   backdrop?: ReactNode;
 };
 
+const MIN_HEIGHT = 48;
+const MAX_HEIGHT = 260;
+const VIEWPORT_MARGIN = 16;
+
+/** One line of prose, such as a title, wraps as it grows but takes no line break. */
+function getWrappingProps(props: TextInputProps): TextInputProps {
+  const isProseLine =
+    !props.multiline &&
+    (props.inputMode ?? 'text') === 'text' &&
+    props.keyboardType === undefined &&
+    props.secureTextEntry === undefined;
+  return isProseLine
+    ? {
+        multiline: true,
+        submitBehavior: 'blurAndSubmit',
+        enterKeyHint: props.enterKeyHint ?? 'done',
+        onChangeText: text => props.onChangeText?.(text.replace(/\n/g, ' ')),
+      }
+    : {};
+}
+
 export function TextBox({
   language,
   focusColor = 'accent',
   hasError,
   leading,
   trailing,
-  minHeight = 48,
+  minHeight = MIN_HEIGHT,
   backdrop,
+  onFocus,
   onBlur,
-  ...props
+  ...inputProps
 }: TextBoxProps) {
+  const props = {...inputProps, ...getWrappingProps(inputProps)};
   const {colors, isDark} = useAppTheme();
   const appLanguage = useAppLanguage();
+  const {direction} = usePlatform().layout;
+  const viewport = useViewport();
+  const boxRef = useRef<View>(null);
   const [isFocused, setFocused] = useState(false);
   const textLanguage = detectLanguage(
     props.value?.slice(0, 500) ?? '',
@@ -48,18 +75,28 @@ export function TextBox({
   const {lineHeight, ...font} = getTextStyle('reading', textLanguage, {
     scale: 0.95,
   });
+  const textStyle = [styles.text, font, props.multiline && {lineHeight}];
   // Unlike Text, a TextInput does not swap left and right in a right-to-left layout.
-  const textStyle = [
-    styles.text,
-    font,
-    {minHeight, textAlign: textLanguage === 'ar' ? 'right' : 'left'} as const,
-    props.multiline && {lineHeight},
-  ];
+  const textAlign = textLanguage === 'ar' ? 'right' : 'left';
   const activeColor = hasError ? 'danger' : focusColor;
   const isOutlined = isFocused || hasError;
 
+  // A box with a backdrop grows with its text, and the system follows its cursor.
+  // Any other scrolls its own text, so all of it must fit above the keyboard.
+  const isBounded = backdrop === undefined;
+  const maxHeight = Math.max(
+    MIN_HEIGHT,
+    Math.min(MAX_HEIGHT, viewport.height - VIEWPORT_MARGIN),
+  );
+  useEffect(() => {
+    if (isFocused && isBounded) {
+      viewport.revealView(boxRef.current);
+    }
+  }, [isFocused, isBounded, viewport]);
+
   return (
     <View
+      ref={boxRef}
       style={[
         styles.box,
         isOutlined && styles.outlinedBox,
@@ -70,11 +107,16 @@ export function TextBox({
       ]}>
       {leading}
       <Column isFlexible>
-        {backdrop !== undefined && (
+        {!isBounded && (
           <Text
             aria-hidden
             textBreakStrategy="simple"
-            style={[textStyle, styles.backdrop]}>
+            style={[
+              textStyle,
+              styles.backdrop,
+              getAlignmentStyle(textLanguage, direction),
+              {minHeight},
+            ]}>
             {backdrop}
             {'\n\u200B'}
           </Text>
@@ -84,18 +126,21 @@ export function TextBox({
           cursorColor={colors[focusColor]}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           textAlignVertical={props.multiline ? 'top' : 'center'}
-          scrollEnabled={backdrop === undefined}
+          scrollEnabled={isBounded}
           {...props}
-          onFocus={() => setFocused(true)}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={event => {
             setFocused(false);
             onBlur?.(event);
           }}
           style={[
             textStyle,
-            {color: colors.ink},
-            backdrop === undefined
-              ? styles.boundedInput
+            {color: colors.ink, textAlign},
+            isBounded
+              ? {minHeight: Math.min(minHeight, maxHeight), maxHeight}
               : StyleSheet.absoluteFill,
           ]}
         />
@@ -125,6 +170,7 @@ export function TextField({
       <TextBox
         ref={inputRef}
         aria-label={label}
+        accessibilityHint={frame.error ?? hint}
         value={value ?? ''}
         onChangeText={setValue}
         onBlur={onBlur}
@@ -145,7 +191,5 @@ const styles = StyleSheet.create({
   },
   outlinedBox: {padding: 0, borderWidth: 2},
   text: {paddingHorizontal: 12, paddingTop: 10, paddingBottom: 10},
-  // Longer text scrolls inside the box, which keeps the cursor above the keyboard.
-  boundedInput: {maxHeight: 260},
   backdrop: {color: 'transparent'},
 });

@@ -37,7 +37,6 @@ export function CoverScreen({item, actions, footer, children}: Props) {
         <ScrollBody
           gap={0}
           padding={0}
-          scrollEventThrottle={50}
           onScroll={event =>
             setPastCover(
               event.nativeEvent.contentOffset.y > SOLID_HEADER_OFFSET,

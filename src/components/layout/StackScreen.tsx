@@ -100,9 +100,11 @@ export function StackScreen({
               style={styles.title}>
               {title}
             </AppText>
-            <Row gap={0} style={[styles.side, styles.actions]}>
-              {actions}
-            </Row>
+            <View style={styles.side}>
+              <Row gap={0} style={styles.actions}>
+                {actions}
+              </Row>
+            </View>
           </>
         )}
       </Row>
@@ -126,9 +128,10 @@ export function ButtonRow({children}: PropsWithChildren) {
 const styles = StyleSheet.create({
   screen: {flex: 1},
   header: {paddingHorizontal: 8, borderBottomWidth: 1},
-  side: {flexGrow: 1, minWidth: TOUCH_TARGET},
+  side: {flexGrow: 1},
   title: {flexShrink: 1},
-  actions: {justifyContent: 'flex-end'},
+  // As wide as the back button even when empty, which centres the title.
+  actions: {minWidth: TOUCH_TARGET, justifyContent: 'flex-end'},
   footer: {
     gap: 8,
     paddingHorizontal: 16,
