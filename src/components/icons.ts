@@ -15,6 +15,7 @@ export {default as CalendarXIcon} from 'lucide-react-native/icons/calendar-x';
 export {default as ChartBarIcon} from 'lucide-react-native/icons/chart-bar';
 export {default as CheckIcon} from 'lucide-react-native/icons/check';
 export {default as ChevronDownIcon} from 'lucide-react-native/icons/chevron-down';
+export {default as ChevronLeftIcon} from 'lucide-react-native/icons/chevron-left';
 export {default as ChevronRightIcon} from 'lucide-react-native/icons/chevron-right';
 export {default as CircleIcon} from 'lucide-react-native/icons/circle';
 export {default as CircleAlertIcon} from 'lucide-react-native/icons/circle-alert';

@@ -19,6 +19,8 @@ type Overlays = {
   askToConfirm(confirmation: Confirmation): Promise<boolean>;
   /** Resolves to undefined when the sheet is dismissed. */
   chooseOption<Value>(menu: Menu<Value>): Promise<Value | undefined>;
+  /** Closes the open sheet, if any, as a tap outside it does. */
+  dismissSheet(): void;
   showToast(text: string, action?: ToastMessage['action']): void;
 };
 
@@ -29,27 +31,35 @@ export function OverlaysProvider({children}: PropsWithChildren) {
   const [toast, setToast] = useState<ToastMessage | null>(null);
 
   const overlays = useMemo((): Overlays => {
+    let dismissOpenSheet: (() => void) | undefined;
+
     function openSheet<Result>(
+      dismissalResult: Result,
       renderSheet: (onResult: (result: Result) => void) => ReactNode,
     ) {
       Keyboard.dismiss();
       setToast(null);
-      return new Promise<Result>(resolve =>
-        setSheet(
-          renderSheet(result => {
-            setSheet(null);
-            resolve(result);
-          }),
-        ),
-      );
+      // The caller of a replaced sheet would otherwise wait forever.
+      dismissOpenSheet?.();
+      return new Promise<Result>(resolve => {
+        function closeSheet(result: Result) {
+          setSheet(null);
+          resolve(result);
+        }
+        dismissOpenSheet = () => closeSheet(dismissalResult);
+        setSheet(renderSheet(closeSheet));
+      });
     }
     return {
       askToConfirm: confirmation =>
-        openSheet(onResult => (
+        openSheet<boolean>(false, onResult => (
           <ConfirmSheet {...confirmation} onResult={onResult} />
         )),
-      chooseOption: menu =>
-        openSheet(onResult => <MenuSheet {...menu} onResult={onResult} />),
+      chooseOption: <Value,>(menu: Menu<Value>) =>
+        openSheet<Value | undefined>(undefined, onResult => (
+          <MenuSheet {...menu} onResult={onResult} />
+        )),
+      dismissSheet: () => dismissOpenSheet?.(),
       showToast: (text, action) => setToast({text, action}),
     };
   }, []);

@@ -5,6 +5,7 @@ import {
 import {useEffect, useState} from 'react';
 import {useAppTheme} from '../context/appTheme';
 import {useAppSelector, useServices} from '../context/services';
+import {useNavigationDraft} from '../hooks/useRestartDraft';
 import {acknowledgeExpiry} from '../store/session';
 import {openTarget, parseLink} from './openTarget';
 import {RootStack} from './RootStack';
@@ -20,6 +21,7 @@ export function AppNavigation() {
   const isCacheRestored = useAppSelector(
     state => state.runtime.isCacheRestored,
   );
+  const {restoredValues} = useNavigationDraft();
   useRefusalToasts(navigation);
 
   // The platform holds the tap or link that started the app until this subscribes.
@@ -49,6 +51,7 @@ export function AppNavigation() {
   return (
     <NavigationContainer
       ref={navigation}
+      initialState={restoredValues}
       theme={theme.navigation}
       direction={platform.layout.direction}
       onReady={() => {

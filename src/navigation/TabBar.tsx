@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {AppText, Dot, Icon, Touchable} from '../components/basics';
 import {
@@ -25,6 +25,9 @@ const ICONS = {
   MoreTab: LayoutGridIcon,
   EditorTab: SquarePenIcon,
 };
+
+// iOS has no trait for "tab", so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
@@ -70,7 +73,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             onPress={selectTab}
             style={styles.tab}>

@@ -29,8 +29,9 @@ export function renderEditorLayout({children}: LayoutProps) {
   });
 }
 
+/** Without animation, each platform uses its own transition. */
 export function useAnimationOptions(
-  animation: StackNavigationOptions['animation'],
+  animation?: StackNavigationOptions['animation'],
 ): StackNavigationOptions {
   return {animation: useReducedMotion() ? 'none' : animation};
 }
@@ -38,7 +39,7 @@ export function useAnimationOptions(
 /** Screens draw their own headers. */
 export function Stack({children}: PropsWithChildren) {
   const screenOptions = {
-    ...useAnimationOptions('default'),
+    ...useAnimationOptions(),
     headerShown: false,
     cardStyle: {flex: 1},
   };

@@ -37,7 +37,11 @@ export type TabParams = Record<
 /** Every screen. A name that several stacks register opens in the nearest one. */
 export type ScreenParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  SignIn: {reason: SignInReason};
+  /** destination is the root-stack screen that replaces sign-in on success. */
+  SignIn: {
+    reason: SignInReason;
+    destination?: {name: keyof ScreenParams; params?: object};
+  };
 
   Home: undefined;
   Article: {id: string};
@@ -92,6 +96,7 @@ export type ScreenParams = {
   EditorAlbums: undefined;
   AlbumEditor: EditorItemParams;
   AlbumMedia: {id: string};
+  MediaPreview: ScreenParams['MediaViewer'];
   EditorSettings: undefined;
   EditorTopics: undefined;
   TopicEditor: EditorItemParams;

@@ -3,7 +3,15 @@ import {sampleEvents} from '../../dev/content/events';
 import {samplePosts} from '../../dev/content/posts';
 import {sampleQuizzes} from '../../dev/content/quizzes';
 
-// A step is the message key of a button or tab, or a function of the phone.
+/** A step is the message key of a button or tab, or a function of the phone. */
+export async function runStep(phone, step) {
+  if (typeof step === 'function') {
+    return step(phone);
+  }
+  const role = step.startsWith('tabs.') ? 'tab' : 'button';
+  const name = new RegExp(`^${phone.t(step.replace('button:', ''))}`);
+  await phone.page.getByRole(role, {name}).first().click();
+}
 
 const tapSample = getText => phone => phone.tapText(getText(phone.language));
 const fillField = (key, text) => phone =>
@@ -94,11 +102,7 @@ export const catalog = {
     ],
     albums: [more, 'gallery.title'],
     album,
-    'media-viewer': [
-      ...album,
-      phone =>
-        phone.tapButton(phone.t('gallery.itemLabels.video', {number: 2})),
-    ],
+    'media-viewer': [...album, phone => phone.tapButton(/0:06/)],
     help: [more, 'help.title'],
     privacy: [more, 'privacy.title'],
     about: [more, 'about.title'],

@@ -6,7 +6,7 @@ import {loadSamples} from '../../dev/samples/loadSamples';
 import {testLogins} from '../../dev/testLogins';
 import {provideOpenPhone} from '../e2e/support/fixtures';
 import {startTestBackend} from '../support/testBackend';
-import {catalog} from './catalog';
+import {catalog, runStep} from './catalog';
 
 const OUTPUT_DIRECTORY = '.local/screens';
 const RENDER_DELAY_MS = 350;
@@ -28,15 +28,6 @@ const test = baseTest.extend({
   ],
   openPhone: provideOpenPhone,
 });
-
-async function runStep(phone, step) {
-  if (typeof step === 'function') {
-    return step(phone);
-  }
-  const role = step.startsWith('tabs.') ? 'tab' : 'button';
-  const name = new RegExp(`^${phone.t(step.replace('button:', ''))}`);
-  await phone.page.getByRole(role, {name}).first().click();
-}
 
 /** Runs in the page. A browser has no font scale, so this applies the phone's rule. */
 function doubleTextSize() {

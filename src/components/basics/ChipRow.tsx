@@ -2,7 +2,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Chip} from 'react-native-paper';
 import {useAppTheme} from '../../context/appTheme';
 import {useAppLanguage} from '../../context/services';
-import {getTextStyle, radius} from '../../theme/metrics';
+import {getTextStyle, radius, TOUCH_TARGET} from '../../theme/metrics';
 import type {ColorName} from '../../theme/palette';
 
 export type Choice<Value> = {value: Value; label: string};
@@ -16,7 +16,8 @@ type Props<Value> = {
   scrollInset?: number;
 };
 
-const HIT_SLOP = {top: 4, bottom: 4};
+const BORDER_WIDTH = 1;
+const LINE_HEIGHT = 24;
 
 export function ChipRow<Value>({
   choices,
@@ -35,7 +36,7 @@ export function ChipRow<Value>({
         mode="outlined"
         selected={isSelected}
         showSelectedCheck={false}
-        hitSlop={HIT_SLOP}
+        hitSlop={BORDER_WIDTH}
         onPress={() => onSelect(value)}
         style={[
           styles.chip,
@@ -62,7 +63,11 @@ export function ChipRow<Value>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scroller, {marginHorizontal: -scrollInset}]}
-      contentContainerStyle={[styles.row, {paddingHorizontal: scrollInset}]}>
+      contentContainerStyle={[
+        styles.row,
+        styles.scrollContent,
+        {paddingHorizontal: scrollInset},
+      ]}>
       {chips}
     </ScrollView>
   );
@@ -71,7 +76,13 @@ export function ChipRow<Value>({
 const styles = StyleSheet.create({
   scroller: {flexGrow: 0, flexShrink: 0, marginVertical: -4},
   row: {flexDirection: 'row', gap: 8, paddingVertical: 4},
+  // Fills the scroller, so that a short row starts on the right in Arabic.
+  scrollContent: {flexGrow: 1},
   wrapping: {flexWrap: 'wrap'},
-  chip: {maxWidth: 280, borderRadius: radius.round},
-  label: {lineHeight: 24, marginVertical: 6},
+  chip: {maxWidth: 280, borderWidth: BORDER_WIDTH, borderRadius: radius.round},
+  // A touch area ends at its parent's edge, so the chip itself has the full height.
+  label: {
+    lineHeight: LINE_HEIGHT,
+    marginVertical: (TOUCH_TARGET - LINE_HEIGHT) / 2 - BORDER_WIDTH,
+  },
 });

@@ -4,7 +4,13 @@ import {useAppTheme} from '../../context/appTheme';
 import {useIsRtl} from '../../context/services';
 import {radius} from '../../theme/metrics';
 import type {ColorName} from '../../theme/palette';
-import {ArrowLeftIcon, ChevronRightIcon, ListIcon, LogOutIcon} from '../icons';
+import {
+  ArrowLeftIcon,
+  ChevronLeftIcon,
+  ChevronRightIcon,
+  ListIcon,
+  LogOutIcon,
+} from '../icons';
 
 export type IconSource = LucideIcon;
 
@@ -17,6 +23,7 @@ type Props = {
 
 const DIRECTIONAL_ICONS = [
   ArrowLeftIcon,
+  ChevronLeftIcon,
   ChevronRightIcon,
   ListIcon,
   LogOutIcon,
