@@ -8,7 +8,6 @@ import {
 } from '@halqa/contract';
 import {stringify} from 'csv-stringify/sync';
 import {desc, eq} from 'drizzle-orm';
-import writeExcelFile from 'write-excel-file/node';
 import {users} from '../accounts/tables';
 import type {Database} from '../database/connection';
 import {requireRow} from '../database/queries';
@@ -17,8 +16,7 @@ import {getTimeZoneName} from '../events/timeZones';
 import {formatVenueTime} from '../events/venueTime';
 import {collectQuestions, isSameQuestion} from './exportColumns';
 import {applications} from './tables';
-
-const COLUMN_WIDTH = 28;
+import {encodeWorkbook} from './workbook';
 
 const WORDING = {
   en: {
@@ -114,25 +112,6 @@ async function buildTable(
   ];
 }
 
-function encodeWorkbook(table: string[][], language: Language) {
-  // The "@" format keeps a cell as text even after someone edits it.
-  const cells = table.map((row, rowIndex) =>
-    row.map(value => ({
-      value,
-      type: String,
-      format: '@',
-      wrap: true,
-      ...(rowIndex === 0 && {fontWeight: 'bold' as const}),
-    })),
-  );
-  return writeExcelFile(cells, {
-    sheet: WORDING[language].sheet,
-    rightToLeft: language === 'ar',
-    stickyRowsCount: 1,
-    columns: table[0]?.map(() => ({width: COLUMN_WIDTH})),
-  }).toBuffer();
-}
-
 function encodeCsv(table: string[][]) {
   return Buffer.from(
     stringify(table, {
@@ -169,6 +148,10 @@ export async function exportApplications(
     content:
       format === 'csv'
         ? encodeCsv(table)
-        : await encodeWorkbook(table, language),
+        : await encodeWorkbook({
+            name: WORDING[language].sheet,
+            isRightToLeft: language === 'ar',
+            table,
+          }),
   };
 }
