@@ -158,6 +158,9 @@ export type EditorEvent = z.infer<typeof editorEventSchema>;
 const timeZoneSchema = z.object({
   id: z.string(),
   name: z.string(),
+  city: z.string(),
+  /** Its city and countries in both languages, to search by. */
+  keywords: z.string(),
   utcOffset: z.number(),
 });
 export type TimeZone = z.infer<typeof timeZoneSchema>;

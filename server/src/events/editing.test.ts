@@ -86,6 +86,8 @@ describe('venue time', () => {
     expect(items).toContainEqual({
       id: 'Asia/Amman',
       name: 'توقيت الأردن',
+      city: 'عمّان',
+      keywords: 'عمّان Amman الأردن Jordan',
       utcOffset: 180,
     });
   });

@@ -1,5 +1,10 @@
-import type {Language, TimeZone} from '@halqa/contract';
+import {languages, type Language, type TimeZone} from '@halqa/contract';
 import moment from 'moment-timezone';
+import {ARABIC_CITY_NAMES} from './arabicCityNames';
+
+const COUNTRY_NAMES = languages.map(
+  language => new Intl.DisplayNames(language, {type: 'region'}),
+);
 
 // Building an Intl.DateTimeFormat is slow, and there are only some 600 zones.
 const arabicNames = new Map<string, string>();
@@ -22,8 +27,15 @@ function lookUpArabicName(timeZone: string): string | undefined {
   }
 }
 
+function getCityName(timeZone: string, language: Language): string {
+  const englishName = timeZone.replace(/^.*\//, '').replaceAll('_', ' ');
+  return language === 'ar'
+    ? (ARABIC_CITY_NAMES[timeZone] ?? englishName)
+    : englishName;
+}
+
 export function getTimeZoneName(timeZone: string, language: Language): string {
-  const city = timeZone.replace(/^.*\//, '').replaceAll('_', ' ');
+  const city = getCityName(timeZone, language);
   if (language === 'en') {
     return timeZone.includes('/') ? `${city} time` : city;
   }
@@ -31,6 +43,16 @@ export function getTimeZoneName(timeZone: string, language: Language): string {
     arabicNames.get(timeZone) ?? lookUpArabicName(timeZone) ?? `توقيت ${city}`;
   arabicNames.set(timeZone, name);
   return name;
+}
+
+function listKeywords(timeZone: string): string[] {
+  const countries = moment.tz.zone(timeZone)?.countries() ?? [];
+  return [
+    ...languages.map(language => getCityName(timeZone, language)),
+    ...countries.flatMap(code =>
+      COUNTRY_NAMES.map(names => names.of(code) ?? code),
+    ),
+  ];
 }
 
 export function listTimeZones(language: Language, now: Date): TimeZone[] {
@@ -41,6 +63,8 @@ export function listTimeZones(language: Language, now: Date): TimeZone[] {
     .map(id => ({
       id,
       name: getTimeZoneName(id, language),
+      city: getCityName(id, language),
+      keywords: listKeywords(id).join(' '),
       utcOffset: moment.tz(now, id).utcOffset(),
     }))
     .sort((first, second) => first.name.localeCompare(second.name, language));
