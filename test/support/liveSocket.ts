@@ -15,8 +15,10 @@ export async function openLiveSocket(
   const messages = [];
   socket.on('message', data => {
     const message = JSON.parse(data.toString());
-    messages.push(message);
-    onMessage?.(message);
+    if (message.type !== 'eventsChanged') {
+      messages.push(message);
+      onMessage?.(message);
+    }
   });
   const closeCode = new Promise(resolve => socket.on('close', resolve));
   await once(socket, 'open');

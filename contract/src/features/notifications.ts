@@ -19,6 +19,13 @@ export const notificationTypes = [
 ] as const;
 export type NotificationType = (typeof notificationTypes)[number];
 
+/** The types that each of a member's toggles turns on and off. */
+export const toggledTypes = {
+  notifyEvents: ['event', 'reminder'],
+  notifyQuizzes: ['quiz'],
+} as const;
+export type NotificationToggle = keyof typeof toggledTypes;
+
 /** A WebSocket client passes its token as the subprotocols ["bearer", token]. */
 export const SOCKET_PROTOCOL = 'bearer';
 export const SESSION_ENDED_CLOSE_CODE = 4401;
@@ -41,6 +48,13 @@ export const notificationSchema = alertSchema.extend({
   createdAt: z.string(),
 });
 export type AppNotification = z.infer<typeof notificationSchema>;
+
+/** "eventsChanged" tells a phone to plan its reminders again, and is never shown. */
+export const liveMessageSchema = z.union([
+  notificationSchema,
+  z.object({type: z.literal('eventsChanged')}),
+]);
+export type LiveMessage = z.infer<typeof liveMessageSchema>;
 
 const plannedReminderSchema = alertSchema.extend({showAt: z.string()});
 export type PlannedReminder = z.infer<typeof plannedReminderSchema>;
@@ -88,6 +102,6 @@ export const notificationRoutes = {
     path: '/live',
     access: 'member',
     transport: 'socket',
-    response: notificationSchema,
+    response: liveMessageSchema,
   },
 } as const satisfies RouteTable;

@@ -3,7 +3,7 @@ import pg from 'pg';
 import type {Context} from '../runtime/context';
 import type {Executor} from './connection';
 
-type Signal = 'notification_added' | 'session_ended';
+type Signal = 'notification_added' | 'session_ended' | 'events_changed';
 
 const RECONNECT_DELAY_MS = 1_000;
 

@@ -14,6 +14,7 @@ import {recordChange} from '../changes/recordChange';
 import type {Transaction} from '../database/connection';
 import {createOnce} from '../database/createOnce';
 import {buildSearchText, requireVersion} from '../database/queries';
+import {sendSignal} from '../database/signals';
 import {ApiError, createFieldError} from '../http/ApiError';
 import {enqueueJobs} from '../jobs/queue';
 import {deleteReleasedImages, setImageUses} from '../media/imageUses';
@@ -132,6 +133,9 @@ async function writeEvent(
     {id, type: 'event', version: isPublic ? row.version : null, wasPublic},
     now,
   );
+  if (isPublic || wasPublic) {
+    await sendSignal(transaction, 'events_changed');
+  }
 
   if (row.status !== 'published') {
     return;
@@ -198,6 +202,7 @@ export function cancelEvent({database, clock}: Context, id: string) {
         now,
       );
       await notifyApplicants(transaction, row, 'cancelled', now);
+      await sendSignal(transaction, 'events_changed');
     }
   });
 }
@@ -211,6 +216,7 @@ export async function deleteEvent(context: Context, id: string) {
     }
     await transaction.delete(events).where(eq(events.id, id));
     await deleteEventNotifications(transaction, id);
+    await sendSignal(transaction, 'events_changed');
     await setImageUses(transaction, id, {});
     await recordChange(
       transaction,

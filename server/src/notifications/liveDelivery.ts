@@ -1,4 +1,8 @@
-import {SESSION_ENDED_CLOSE_CODE, type Language} from '@halqa/contract';
+import {
+  SESSION_ENDED_CLOSE_CODE,
+  type Language,
+  type LiveMessage,
+} from '@halqa/contract';
 import type {WebSocket} from '@fastify/websocket';
 import {and, eq, gt, max, sql} from 'drizzle-orm';
 import {isSessionActive} from '../accounts/sessions';
@@ -88,6 +92,16 @@ export async function createLiveDelivery({database, clock}: Context) {
       for (const row of rows) {
         audiences.forEach(audience => sendToAudience(row, audience));
         deliveredSequence = row.notification.sequence;
+      }
+    },
+
+    /** Goes to everyone: only applicants are notified, but any phone may hold a reminder. */
+    async announceEventChange() {
+      const message = JSON.stringify({
+        type: 'eventsChanged',
+      } satisfies LiveMessage);
+      for (const sockets of socketsBySession.values()) {
+        sockets.forEach(socket => socket.send(message));
       }
     },
 

@@ -51,6 +51,7 @@ export async function registerLiveSocket(
 
   const stopListening = await listenForSignals(context, {
     notification_added: () => scheduleTask(delivery.deliverNewNotifications),
+    events_changed: () => scheduleTask(delivery.announceEventChange),
     session_ended: () => scheduleTask(delivery.closeEndedSessions),
   });
   const heartbeat = setInterval(() => {

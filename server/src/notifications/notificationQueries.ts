@@ -1,4 +1,8 @@
-import type {Language, NotificationType} from '@halqa/contract';
+import {
+  toggledTypes,
+  type Language,
+  type NotificationType,
+} from '@halqa/contract';
 import {and, eq, sql, type SQL} from 'drizzle-orm';
 import type {UserRow} from '../accounts/tables';
 import type {Database} from '../database/connection';
@@ -11,10 +15,10 @@ export function getSubscribedTypes(
 ): NotificationType[] {
   const types: NotificationType[] = [];
   if (user.notifyQuizzes) {
-    types.push('quiz');
+    types.push(...toggledTypes.notifyQuizzes);
   }
   if (user.notifyEvents) {
-    types.push('event', 'reminder');
+    types.push(...toggledTypes.notifyEvents);
   }
   if (user.role === 'editor') {
     types.push('moderation');

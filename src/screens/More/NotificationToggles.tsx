@@ -40,11 +40,11 @@ function useIsPermissionDenied(): boolean {
 
 function Toggle({name, icon, labelKey}: (typeof TOGGLES)[number]) {
   const {t} = useTranslation();
-  const {account} = useServices();
+  const {notifications} = useServices();
   const runAsMember = useMemberAction();
   const isOn = useMember()?.[name] ?? false;
   const update = useAction((value: boolean) =>
-    account.updateProfile({[name]: value}),
+    notifications.setToggle(name, value),
   );
   return (
     <SwitchRow

@@ -1,133 +1,81 @@
 import {
-  limits,
-  type AppNotification,
-  type Language,
-  type NotificationType,
-  type RouteName,
+  toggledTypes,
+  type LiveMessage,
+  type NotificationToggle,
 } from '@halqa/contract';
-import {updateActivity} from '../../store/activity';
-import {selectActivity, selectLanguage} from '../../store/selectors';
+import {selectUser} from '../../store/selectors';
+import {setUser} from '../../store/session';
 import {updateSettings} from '../../store/settings';
 import {createTaskQueue, ignoreFailure} from '../../utils/async';
-import {createId} from '../../utils/createId';
+import {RequestError} from '../api/RequestError';
 import type {CoreServices} from '../coreServices';
+import {catchUp, EVENT_ROUTES, showLiveNotification} from './alerts';
+import type {DeliveryContext} from './deliveryContext';
 import {openLiveSocket} from './liveSocket';
-import {cancelUnlessFired, planReminders} from './reminders';
-
-const EVENT_ROUTES: RouteName[] = [
-  'listEvents',
-  'getEvent',
-  'listMyApplications',
-];
-const AFFECTED_ROUTES: Partial<Record<NotificationType, RouteName[]>> = {
-  quiz: ['listQuizzes'],
-  moderation: ['getOverview', 'listModeratedStories'],
-};
+import {createDeviceRegistration} from './registration';
+import {planReminders} from './reminders';
 
 /** Shows each of the signed-in member's notifications once. */
 export function createNotificationDelivery(services: CoreServices) {
   const {platform, store, api, queries, credentials} = services;
   const {push} = platform;
   const enqueueTask = createTaskQueue();
+  // A second queue, so that signing out never waits for a task's requests.
+  const enqueuePhoneUpdate = createTaskQueue();
+  const registerDevice = createDeviceRegistration();
   let closeSocket: (() => void) | undefined;
   // While false, the cursor may be behind the socket, so a message cannot advance it.
   let isCaughtUp = false;
-  let phoneLocale: Language | undefined;
 
-  /** Tasks run one at a time, and only for the member who was signed in when asked. */
-  function runForMember(task: (ownerId: string) => Promise<void>) {
-    const ownerId = store.getState().session.user?.id;
-    return enqueueTask(async () => {
-      if (ownerId && ownerId === store.getState().session.user?.id) {
-        await task(ownerId);
-      }
-    }).catch(ignoreFailure);
-  }
-
-  async function showOnce(ownerId: string, notification: AppNotification) {
-    if (
-      notification.sequence <=
-      (selectActivity(store.getState()).shownSequence ?? 0)
-    ) {
+  /** Tasks run one at a time, and only within the session that asked for them. */
+  async function runInSession(
+    task: (context: DeliveryContext) => Promise<void>,
+  ) {
+    const ownerId = selectUser(store.getState())?.id;
+    const token = credentials.getToken();
+    if (!ownerId || !token) {
       return;
     }
-    const {hasFired} = await cancelUnlessFired(services, notification.key);
-    if (!hasFired) {
-      await push.showAlert(notification);
-    }
-    store.dispatch(
-      updateActivity({ownerId, shownSequence: notification.sequence}),
-    );
-    await store.flush();
-    queries.invalidateRoutes(
-      'listMyNotifications',
-      ...(AFFECTED_ROUTES[notification.type] ?? EVENT_ROUTES),
-    );
-  }
-
-  async function catchUp(ownerId: string) {
-    isCaughtUp = false;
-    const {shownSequence} = selectActivity(store.getState());
-    const locale = selectLanguage(store.getState());
-    const {items} = await api.request('listMyNotifications', {
-      query:
-        shownSequence === null
-          ? {limit: 1}
-          : {locale, after: shownSequence, limit: limits.maxPageSize},
-    });
-    if (shownSequence === null) {
-      const sequence = items[0]?.sequence ?? 0;
-      store.dispatch(
-        updateActivity({
-          ownerId,
-          shownSequence: sequence,
-          readSequence: sequence,
-        }),
-      );
-    } else {
-      for (const notification of items.reverse()) {
-        await showOnce(ownerId, notification);
+    function assertSameSession() {
+      if (
+        ownerId !== selectUser(store.getState())?.id ||
+        token !== credentials.getToken()
+      ) {
+        throw new RequestError('cancelled');
       }
     }
+    const updatePhone: DeliveryContext['updatePhone'] = update =>
+      enqueuePhoneUpdate(() => {
+        assertSameSession();
+        return update();
+      });
+
+    await enqueueTask(async () => {
+      try {
+        assertSameSession();
+        await task({...services, ownerId, updatePhone});
+      } catch (error) {
+        isCaughtUp = false;
+        throw error;
+      }
+    });
+  }
+
+  async function synchronize(context: DeliveryContext) {
+    await registerDevice(context);
+    await catchUp(context);
+    await planReminders(context);
     isCaughtUp = true;
   }
 
-  /** The phone registers on every start; the server only when something changed. */
-  async function registerDevice(ownerId: string) {
-    const locale = selectLanguage(store.getState());
-    const {registration} = selectActivity(store.getState());
-    const pushToken = registration?.pushToken ?? createId();
-    const {operatingSystem} = platform.device;
-    if (phoneLocale !== locale) {
-      await push.register(ownerId, pushToken, operatingSystem, locale);
-      phoneLocale = locale;
+  function handleMessage(context: DeliveryContext, message: LiveMessage) {
+    if (message.type === 'eventsChanged') {
+      queries.invalidateRoutes(...EVENT_ROUTES);
+      return isCaughtUp ? planReminders(context) : synchronize(context);
     }
-    if (registration?.locale !== locale) {
-      await api.request('registerDevice', {
-        body: {pushToken, platform: operatingSystem, locale},
-      });
-      // Mail follows the account's language.
-      await api.request('updateMe', {body: {locale}});
-      store.dispatch(
-        updateActivity({ownerId, registration: {pushToken, locale}}),
-      );
-    }
-  }
-
-  const synchronize = () =>
-    runForMember(async ownerId => {
-      await registerDevice(ownerId);
-      await catchUp(ownerId);
-      await planReminders(services, ownerId);
-    });
-
-  function receiveNotification(notification: AppNotification) {
-    runForMember(async ownerId => {
-      await (isCaughtUp ? showOnce(ownerId, notification) : catchUp(ownerId));
-      if (['event', 'changed', 'cancelled'].includes(notification.type)) {
-        await planReminders(services, ownerId);
-      }
-    });
+    return isCaughtUp
+      ? showLiveNotification(context, message)
+      : synchronize(context);
   }
 
   function disconnect() {
@@ -136,10 +84,15 @@ export function createNotificationDelivery(services: CoreServices) {
   }
 
   // A reminder that the phone fired by itself belongs in the list too.
-  push.onReceive(() => queries.invalidateRoutes('listMyNotifications'));
+  push.onReceive(({type}) => {
+    if (type === 'reminder') {
+      queries.invalidateRoutes('listMyNotifications');
+    }
+  });
 
   return {
-    synchronize,
+    /** Never rejects: the next start, resume, reconnect or background check repeats it. */
+    synchronize: () => runInSession(synchronize).catch(ignoreFailure),
     disconnect,
 
     connect() {
@@ -147,21 +100,31 @@ export function createNotificationDelivery(services: CoreServices) {
       const token = credentials.getToken();
       if (token) {
         closeSocket = openLiveSocket(platform.apiUrl, token, {
-          onNotification: receiveNotification,
-          onStateChange() {
-            isCaughtUp = false;
-            synchronize();
-          },
+          onStateChange: () => runInSession(synchronize),
+          onMessage: message =>
+            runInSession(context => handleMessage(context, message)),
         });
       }
     },
 
-    async unregister() {
+    unregister() {
       disconnect();
-      await enqueueTask(() => {
-        phoneLocale = undefined;
-        return push.unregister();
+      return enqueuePhoneUpdate(() => push.unregister());
+    },
+
+    /** What was published while a toggle was off is not replayed as alerts. */
+    setToggle(toggle: NotificationToggle, isOn: boolean) {
+      const update = runInSession(async () => {
+        const user = await api.request('updateMe', {body: {[toggle]: isOn}});
+        store.dispatch(setUser(user));
       });
+      // Enqueued now, so that no other catch-up can run in between.
+      runInSession(async context => {
+        await update;
+        await planReminders(context);
+        await catchUp(context, toggledTypes[toggle]);
+      }).catch(ignoreFailure);
+      return update;
     },
 
     /** Asks the system once, at a moment when the member can see the use of it. */

@@ -1,16 +1,17 @@
 import {
   buildRoutePath,
-  notificationSchema,
+  liveMessageSchema,
   SESSION_ENDED_CLOSE_CODE,
   SOCKET_PROTOCOL,
-  type AppNotification,
+  type LiveMessage,
 } from '@halqa/contract';
-import {getBackoffMs} from '../../utils/async';
+import {getBackoffMs, ignoreFailure} from '../../utils/async';
 
+/** When a handler rejects, the socket reconnects, and so onStateChange runs again. */
 type SocketHandlers = {
   /** Called on every connection, and when the server ends the session. */
-  onStateChange(): void;
-  onNotification(notification: AppNotification): void;
+  onStateChange(): Promise<void>;
+  onMessage(message: LiveMessage): Promise<void>;
 };
 
 /** Keeps a socket open, reconnecting with backoff, until the result is called. */
@@ -20,30 +21,32 @@ export function openLiveSocket(
   handlers: SocketHandlers,
 ) {
   const url = apiUrl.replace(/^http/, 'ws') + buildRoutePath('openLiveSocket');
-  let socket: WebSocket;
+  let currentSocket: WebSocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
   function connect() {
-    socket = new WebSocket(url, [SOCKET_PROTOCOL, token]);
-    socket.onopen = () => {
-      failureCount = 0;
-      handlers.onStateChange();
-    };
+    const socket = new WebSocket(url, [SOCKET_PROTOCOL, token]);
+    currentSocket = socket;
+    socket.onopen = () =>
+      handlers.onStateChange().then(
+        () => {
+          failureCount = 0;
+        },
+        () => socket.close(),
+      );
     socket.onmessage = ({data}) => {
       // A newer server may send a type that this version does not know.
-      const {data: notification} = notificationSchema.safeParse(
-        JSON.parse(data),
-      );
-      if (notification) {
-        handlers.onNotification(notification);
+      const {data: message} = liveMessageSchema.safeParse(JSON.parse(data));
+      if (message) {
+        handlers.onMessage(message).catch(() => socket.close());
       }
     };
     socket.onclose = ({code}) => {
       failureCount += 1;
       reconnectTimer = setTimeout(connect, getBackoffMs(failureCount));
       if (code === SESSION_ENDED_CLOSE_CODE) {
-        handlers.onStateChange();
+        handlers.onStateChange().catch(ignoreFailure);
       }
     };
   }
@@ -51,7 +54,9 @@ export function openLiveSocket(
   connect();
   return function closeSocket() {
     clearTimeout(reconnectTimer);
-    socket.onopen = socket.onmessage = socket.onclose = null;
-    socket.close();
+    currentSocket.onopen = null;
+    currentSocket.onmessage = null;
+    currentSocket.onclose = null;
+    currentSocket.close();
   };
 }

@@ -1,67 +1,93 @@
-import {limits} from '@halqa/contract';
+import {limits, type PlannedReminder} from '@halqa/contract';
 import {updateActivity} from '../../store/activity';
-import {selectActivity, selectLanguage} from '../../store/selectors';
-import type {CoreServices} from '../coreServices';
+import {
+  selectActivity,
+  selectLanguage,
+  selectUser,
+} from '../../store/selectors';
+import type {DeliveryContext} from './deliveryContext';
 
 // After the event has started, the server no longer sends its reminder.
-const FIRED_KEY_LIFETIME_MS = limits.reminderHours * 3_600_000;
+const FIRED_RECORD_LIFETIME_MS = limits.reminderHours * 3_600_000;
 
-/** Makes the phone's scheduled reminders match the server's plan. */
-export async function planReminders(
-  {api, store, platform: {push}}: CoreServices,
-  ownerId: string,
+/** A reminder that has a record, is due and is no longer scheduled has fired. */
+function getRecords({store, ownerId}: DeliveryContext) {
+  return selectActivity(store.getState(), ownerId).scheduledReminders;
+}
+
+function deleteRecord(context: DeliveryContext, key: string) {
+  const {store, ownerId} = context;
+  const scheduledReminders = {...getRecords(context)};
+  delete scheduledReminders[key];
+  store.dispatch(updateActivity({ownerId, scheduledReminders}));
+}
+
+async function cancelReminder(context: DeliveryContext, key: string) {
+  deleteRecord(context, key);
+  await context.platform.push.cancelReminder(key);
+}
+
+async function scheduleReminder(
+  context: DeliveryContext,
+  reminder: PlannedReminder,
 ) {
+  const {store, platform, ownerId} = context;
+  const {key, showAt} = reminder;
+  await platform.push.scheduleReminder(reminder);
+  if (!getRecords(context)[key]) {
+    const scheduledReminders = {...getRecords(context), [key]: {showAt}};
+    store.dispatch(updateActivity({ownerId, scheduledReminders}));
+  }
+}
+
+async function applyPlan(context: DeliveryContext, plan: PlannedReminder[]) {
+  const plannedKeys = new Set(plan.map(reminder => reminder.key));
+  for (const key of await context.platform.push.listScheduledKeys()) {
+    if (!plannedKeys.has(key)) {
+      await cancelReminder(context, key);
+    }
+  }
+  for (const reminder of plan) {
+    // One that is due by the phone's clock has fired, or is left to the server.
+    if (Date.parse(reminder.showAt) > Date.now()) {
+      await scheduleReminder(context, reminder);
+    }
+  }
+  for (const [key, {showAt}] of Object.entries(getRecords(context))) {
+    if (Date.now() - Date.parse(showAt) > FIRED_RECORD_LIFETIME_MS) {
+      deleteRecord(context, key);
+    }
+  }
+  await context.store.flush();
+}
+
+async function fetchPlan({api, store}: DeliveryContext) {
+  if (!selectUser(store.getState())?.notifyEvents) {
+    return [];
+  }
   const {items} = await api.request('listMyReminders', {
     query: {locale: selectLanguage(store.getState())},
   });
-  const reminders = items.filter(
-    reminder => Date.parse(reminder.showAt) > Date.now(),
-  );
-  const pendingKeys = await push.listScheduledKeys();
+  return items;
+}
 
-  for (const key of pendingKeys.filter(
-    pendingKey => !reminders.some(reminder => reminder.key === pendingKey),
-  )) {
-    await push.cancelReminder(key);
-  }
-  for (const reminder of reminders) {
-    await push.scheduleReminder(reminder);
-  }
-
-  const firedEntries = Object.entries(
-    selectActivity(store.getState(), ownerId).scheduledReminders,
-  ).filter(([key, {showAt}]) => {
-    const age = Date.now() - Date.parse(showAt);
-    return (
-      !pendingKeys.includes(key) && age >= 0 && age < FIRED_KEY_LIFETIME_MS
-    );
-  });
-  const plannedEntries = reminders.map(
-    ({key, showAt}) => [key, {showAt}] as const,
-  );
-  store.dispatch(
-    updateActivity({
-      ownerId,
-      scheduledReminders: Object.fromEntries([
-        ...firedEntries,
-        ...plannedEntries,
-      ]),
-    }),
-  );
+/** Makes the phone's scheduled reminders match the server's plan. */
+export async function planReminders(context: DeliveryContext) {
+  const plan = await fetchPlan(context);
+  await context.updatePhone(() => applyPlan(context, plan));
 }
 
 /** Cancels the phone's own copy of a reminder, unless it has already been shown. */
 export async function cancelUnlessFired(
-  {store, platform: {push}}: CoreServices,
+  context: DeliveryContext,
   key: string,
 ): Promise<{hasFired: boolean}> {
-  const scheduled = selectActivity(store.getState()).scheduledReminders[key];
-  if (!scheduled) {
+  if ((await context.platform.push.listScheduledKeys()).includes(key)) {
+    await cancelReminder(context, key);
     return {hasFired: false};
   }
-  if ((await push.listScheduledKeys()).includes(key)) {
-    await push.cancelReminder(key);
-    return {hasFired: false};
-  }
-  return {hasFired: Date.parse(scheduled.showAt) <= Date.now()};
+  const record = getRecords(context)[key];
+  return {
+    hasFired: record !== undefined && Date.parse(record.showAt) <= Date.now(),
+  };
 }

@@ -1,0 +1,135 @@
+import {
+  limits,
+  type AppNotification,
+  type NotificationType,
+  type RouteName,
+} from '@halqa/contract';
+import {updateActivity} from '../../store/activity';
+import {selectActivity, selectLanguage} from '../../store/selectors';
+import type {DeliveryContext} from './deliveryContext';
+import {cancelUnlessFired} from './reminders';
+
+export const EVENT_ROUTES: RouteName[] = [
+  'listEvents',
+  'getEvent',
+  'listMyApplications',
+];
+const AFFECTED_ROUTES: Partial<Record<NotificationType, RouteName[]>> = {
+  quiz: ['listQuizzes'],
+  moderation: ['getOverview', 'listModeratedStories'],
+};
+
+const ANNOUNCEMENT_TYPES: NotificationType[] = ['quiz', 'event', 'moderation'];
+// After weeks offline, a flood of announcements would bury a decision or a reminder.
+const MAX_ANNOUNCEMENTS_PER_CATCH_UP = 5;
+
+/** Shows notification unless the cursor has passed it, and advances the cursor. */
+function showOnce(context: DeliveryContext, notification: AppNotification) {
+  const {store, platform, ownerId, updatePhone} = context;
+  return updatePhone(async () => {
+    const {shownSequence} = selectActivity(store.getState(), ownerId);
+    if (notification.sequence <= (shownSequence ?? 0)) {
+      return;
+    }
+    const {hasFired} = await cancelUnlessFired(context, notification.key);
+    if (!hasFired) {
+      await platform.push.showAlert(notification);
+    }
+    store.dispatch(
+      updateActivity({ownerId, shownSequence: notification.sequence}),
+    );
+    await store.flush();
+  });
+}
+
+function invalidateAffectedRoutes(
+  {queries}: DeliveryContext,
+  notifications: AppNotification[],
+) {
+  queries.invalidateRoutes(
+    'listMyNotifications',
+    ...notifications.flatMap(({type}) => AFFECTED_ROUTES[type] ?? EVENT_ROUTES),
+  );
+}
+
+/** Only for a phone that is caught up: the cursor skips every earlier notification. */
+export async function showLiveNotification(
+  context: DeliveryContext,
+  notification: AppNotification,
+) {
+  invalidateAffectedRoutes(context, [notification]);
+  await showOnce(context, notification);
+}
+
+/** What existed before the first sign-in on this phone counts as shown and read. */
+async function initializeCursor({
+  api,
+  store,
+  queries,
+  ownerId,
+  updatePhone,
+}: DeliveryContext) {
+  const {items} = await api.request('listMyNotifications', {query: {limit: 1}});
+  const sequence = items[0]?.sequence ?? 0;
+  await updatePhone(() => {
+    store.dispatch(
+      updateActivity({
+        ownerId,
+        shownSequence: sequence,
+        readSequence: sequence,
+      }),
+    );
+    return store.flush();
+  });
+  queries.invalidateRoutes('listMyNotifications');
+}
+
+/** Every notification whose sequence is greater than after, newest first. */
+async function fetchMissedNotifications(
+  {api, store}: DeliveryContext,
+  after: number,
+) {
+  const locale = selectLanguage(store.getState());
+  const notifications: AppNotification[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await api.request('listMyNotifications', {
+      query: {locale, after, cursor, limit: limits.maxPageSize},
+    });
+    notifications.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return notifications;
+}
+
+/** Shows what the phone missed, oldest first. mutedTypes are passed without an alert. */
+export async function catchUp(
+  context: DeliveryContext,
+  mutedTypes: readonly NotificationType[] = [],
+) {
+  const {store, ownerId, updatePhone} = context;
+  const {shownSequence} = selectActivity(store.getState(), ownerId);
+  if (shownSequence === null) {
+    return initializeCursor(context);
+  }
+  const missed = await fetchMissedNotifications(context, shownSequence);
+  const [newest] = missed;
+  if (!newest) {
+    return;
+  }
+  invalidateAffectedRoutes(context, missed);
+
+  const unmuted = missed.filter(({type}) => !mutedTypes.includes(type));
+  const oldAnnouncements = unmuted
+    .filter(({type}) => ANNOUNCEMENT_TYPES.includes(type))
+    .slice(MAX_ANNOUNCEMENTS_PER_CATCH_UP);
+  for (const notification of unmuted.reverse()) {
+    if (!oldAnnouncements.includes(notification)) {
+      await showOnce(context, notification);
+    }
+  }
+  await updatePhone(() => {
+    store.dispatch(updateActivity({ownerId, shownSequence: newest.sequence}));
+    return store.flush();
+  });
+}

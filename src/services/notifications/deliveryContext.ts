@@ -1,0 +1,11 @@
+import type {CoreServices} from '../coreServices';
+
+/** What one delivery task works with. It is bound to the session that started it. */
+export type DeliveryContext = CoreServices & {
+  ownerId: string;
+  /**
+   * Runs a change to the phone's alerts or stored activity, or rejects if the
+   * session has ended. Signing out waits for update, so it must send no request.
+   */
+  updatePhone(update: () => Promise<unknown>): Promise<unknown>;
+};
