@@ -3,11 +3,22 @@ import moment, {type Moment} from 'moment';
 import 'moment/locale/ar';
 import {hasLetters, isolateText} from '../utils/textDirection';
 
+// moment misspells Monday, and its short names lack the definite article.
+const ARABIC_WEEKDAYS = [
+  'الأحد',
+  'الاثنين',
+  'الثلاثاء',
+  'الأربعاء',
+  'الخميس',
+  'الجمعة',
+  'السبت',
+];
+
 // Digits stay 0-9. Loading a locale also makes it the global one, so undo that.
 moment.updateLocale('ar', {
   postformat: (text: string) => text.replace(/,/g, '،'),
-  // The short names lack the definite article.
-  weekdaysShort: moment.localeData('ar').weekdays(),
+  weekdays: ARABIC_WEEKDAYS,
+  weekdaysShort: ARABIC_WEEKDAYS,
   relativeTime: {past: 'قبل %s', s: 'لحظات'},
 });
 moment.locale('en');

@@ -87,6 +87,7 @@ export const en = {
     endNotAfterStart: 'The end must be after the start',
     deadlineAfterStart: "The deadline can't be after the start",
     skippedTime: "The clocks change then, so this time doesn't exist",
+    timeInPast: 'Choose a time that is still to come',
     wrongAnswerCount: 'Answer every question',
   },
 };
@@ -177,6 +178,7 @@ export const ar = {
     endNotAfterStart: 'يجب أن تكون النهاية بعد البداية',
     deadlineAfterStart: 'لا يمكن أن ينتهي التقديم بعد بدء الفعالية',
     skippedTime: 'هذا الوقت غير موجود بسبب تغيير التوقيت',
+    timeInPast: 'يرجى اختيار موعد لم يمضِ بعد',
     wrongAnswerCount: 'يرجى الإجابة عن كل الأسئلة',
   },
 };
