@@ -4,6 +4,7 @@ import {findHandles} from './detectors/handles';
 import {findIntroductions} from './detectors/introductions';
 import {findLinks} from './detectors/links';
 import {findNumbers} from './detectors/numbers';
+import {findSignatures} from './detectors/signatures';
 import {findSpelledNumbers} from './detectors/spelledNumbers';
 import {createFoldedText, getSourceSpan} from './foldedText';
 import type {IdentifyingDetail} from './types';
@@ -47,6 +48,7 @@ export function findIdentifyingDetails(
     ...findNumbers(folded),
     ...findSpelledNumbers(folded),
     ...findIntroductions(folded),
+    ...findSignatures(folded),
     ...(displayName ? findDisplayNames(folded, displayName) : []),
   ];
   return mergeOverlaps(

@@ -41,9 +41,16 @@ const ANNOUNCED_EMAIL = new RegExp(
   'g',
 );
 
+// "My gmail is sample.name" gives the whole address; "my gmail is full" does not.
+const PROVIDER_ACCOUNT = new RegExp(
+  `${PROVIDER}(?: is|ي| تبعي| بتاعي| حقي)?[ :]{1,3}([a-z]{1,30}(?:[\\d_]|\\.\\w)(?:\\.?\\w){0,30})`,
+  'g',
+);
+
 export function findEmails({text}: FoldedText): IdentifyingDetail[] {
   return [
     ...findMatches(text, EMAIL),
     ...findMatches(text, ANNOUNCED_EMAIL).map(getTrailingGroupSpan),
+    ...findMatches(text, PROVIDER_ACCOUNT).map(getTrailingGroupSpan),
   ].map(({start, end}) => ({kind: 'email', start, end}));
 }

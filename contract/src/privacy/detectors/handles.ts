@@ -22,13 +22,14 @@ const CONNECTOR = createAlternation(`
 `);
 const PLATFORM = `(?:${LATIN_PLATFORM}|و?(?:[بع]?ال|لل|ب)?${ARABIC_PLATFORM}ي?)`;
 // The surrogate range admits an emoji between the platform and the username.
-const SEPARATOR = '[\\s:="«“(>\\uD800-\\uDFFF-]{1,6}';
+const SEPARATOR = '[\\s,،:="«“(>\\uD800-\\uDFFF-]{1,6}';
 const USERNAME = '\\w(?:[\\w.-]{0,30}\\w)?(?:#\\d{4})?';
 
 const MENTION = new RegExp(
   `(?<!\\w)@(?:${USERNAME}|${ARABIC_LETTER}(?:${ARABIC_LETTER}|\\w){1,30})`,
   'g',
 );
+const REDDIT_USERNAME = new RegExp(`(?<![\\w/])u/(?=\\w{3})${USERNAME}`, 'g');
 const PLATFORM_USERNAME = new RegExp(
   `${WORD_START}(${PLATFORM}${WORD_END}(?:,? ?${CONNECTOR}${WORD_END}){0,3}${SEPARATOR})(?!${LATIN_PLATFORM}\\b)(${USERNAME})`,
   'g',
@@ -100,6 +101,7 @@ export function findHandles(folded: FoldedText): IdentifyingDetail[] {
     ...findMatches(text, MENTION).filter(
       match => !AT_ABBREVIATION.test(match.text),
     ),
+    ...findMatches(text, REDDIT_USERNAME),
     ...findMatches(text, PLATFORM_USERNAME)
       .filter(match => isUsername(text, match))
       .map(getTrailingGroupSpan),

@@ -39,13 +39,19 @@ const ARABIC_NAME_CUE = [
 ].join('|');
 const NICKNAME_CUE = createAlternation(`
   call me, calls me, i'm called, im called, i am called, i go by, named me
-  know me as, knows me as, i'm known as, i am known as
+  know me as, knows me as, i'm known as, i am known as, i was named
   أدعى، أنا أدعى، ينادونني، ينادوني، بينادوني، نادوني، يسمونني، يسموني، سموني
   بيقولولي، بيقولوا لي، يقولولي، يصيحولي، كيعيطو ليا، يعيطولي
-  معكم، معاكم، وياكم، أخوكم، أختكم، خوكم، ختكم، محسوبكم، صديقتكم، صديقكم
+  بيندهولي، بينادولي، بنادوني، ينادولي، يناديني، تناديني، بتناديني، بيناديني
+  سماني، سمتني، أسماني، أسمتني، بيدلعوني، يدلعوني، دلعي، لقبي، كنيتي
+`);
+const SPEAKER_CUE = createAlternation(`
+  معكم، معاكم، وياكم، أخوكم، أختكم، خوكم، ختكم، محسوبكم، محسوبتكم، صديقتكم، صديقكم
   أخوكم في الله، أختكم في الله
   ma3kom, ma3akom, m3akom, ma3akum, akhokom, okhtkom
 `);
+const GREETING_CUE =
+  "(?:hi|hey|hello)(?: everyone| all| guys| there)?[,.!]? it'?s";
 const PRONOUN_CUE = createAlternation(`
   i am, i'm, im, this is, it's me, ana, أنا، آني، آنه
 `);
@@ -110,6 +116,13 @@ function isNameAfterNicknameCue(folded: FoldedText, word: Word): boolean {
   );
 }
 
+function isNameAfterSpeakerCue(folded: FoldedText, word: Word): boolean {
+  return (
+    isNameAfterNicknameCue(folded, word) ||
+    (!isOrdinaryWord(word.text) && isBeforeBiography(folded.text, word))
+  );
+}
+
 /** "I am Jordanian" and «أنا سعيد» are not introductions. */
 function isNameAfterPronoun(folded: FoldedText, word: Word): boolean {
   return (
@@ -131,7 +144,11 @@ const RULES: IntroductionRule[] = [
     isName: isNameAfterNicknameCue,
   },
   {
-    cuePattern: createCuePattern(`و?${PRONOUN_CUE}`),
+    cuePattern: createCuePattern(`و?${SPEAKER_CUE}`),
+    isName: isNameAfterSpeakerCue,
+  },
+  {
+    cuePattern: createCuePattern(`و?${PRONOUN_CUE}|${GREETING_CUE}`),
     isName: isNameAfterPronoun,
   },
 ];

@@ -29,12 +29,12 @@ const NUMBER = new RegExp(
   `${PUNCTUATED_PHONE.source}|(?:${PREFIX.source})?\\d(?:(?:${SEPARATOR.source})?\\d){3,200}`,
   'g',
 );
-const DIGITS_WITH_LETTER_O = /\b(?=o{0,2}\d)[o\d]{7,15}\b/g;
+const DIGITS_WITH_LETTER_O = /\b(?=o{0,2}\d)[o\d](?:[ -]?[o\d]){6,14}\b/g;
 const DIALING_PREFIX = /^\(?(?:\+|0(?![.٫]\d+$))/;
 
 const CONNECTOR = createAlternation(`
   is, was, number, no, card, me, on, at
-  هو، هي، رقم، على، ع، تبعي، بتاعي، حقي، مالي، ديالي، الخاص، بي، الوطنية، الشخصية
+  هو، هي، كان، الجديد، رقم، على، ع، تبعي، بتاعي، حقي، مالي، ديالي، الخاص، بي، الوطنية، الشخصية
 `);
 
 function createCuePattern(cues: string): RegExp {

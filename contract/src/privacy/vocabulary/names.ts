@@ -14,6 +14,13 @@ const firstNames = new Set(
   هند، هالة، هاجر، هديل، نور، نورة، نورا، نورهان، ندى، نادية، نسرين، ياسمين، يارا، تالا
   تسنيم، جنى، جود، جمانة، شهد، شيماء، إسراء، آلاء، أسماء، أميمة، إيمان، بتول، بشرى
   غادة، عبير، مها، مي، ميار، مروة، منار، منال، سناء، سمر، سلوى، سمية، زهراء، كوثر، دعاء
+  سامح، حازم، حاتم، معتز، معتصم، مؤيد، مجدي، حمدي، فتحي، صبحي، لطفي، فوزي، رمزي، رائد
+  أنور، أمجد، أدهم، أوس، براء، صهيب، عبيدة، قتيبة، طلال، مشعل، نايف، راكان، بشار، غيث
+  عدنان، رضوان، رياض، زهير، فراس، فؤاد، قاسم، هاشم، همام، سجاد، حمادة، حمادي، حمودي، ميدو
+  سندس، سجى، سهى، سهام، سوسن، سعاد، سميرة، سامية، شذى، شيرين، رنيم، ريتاج، ريهام، رحاب
+  ديما، دلال، داليا، لبنى، لجين، لمياء، ميساء، ميس، مرام، مايا، نجلاء، نجوى، نرمين، نوال
+  هيفاء، وئام، يمنى، أروى، أريج، أفنان، إيناس، تمارا، حفصة، حليمة، خولة
+  سوسو، ميمي، لولو، زوزو، دودو، توتة، نونو، فوفو
   mohammed, mohammad, mohamed, mohamad, muhammad, ahmed, ahmad, mahmoud, mustafa
   mostafa, ibrahim, ismail, yousef, youssef, yusuf, younes, yahya, musa, ayoub
   adam, khaled, khalid, omar, amr, ali, hassan, hasan, hussein, hamza, bilal
@@ -26,6 +33,11 @@ const firstNames = new Set(
   hajar, nour, noor, nora, noura, nada, nadia, yasmin, yasmine, yara, tala, jana
   shahd, israa, alaa, asma, iman, imane, amal, amina, amira, aya, farah, hana
   maha, maya, malak, marwa, mona, samar, zahra
+  sameh, hazem, hatem, moaz, muath, adham, amjad, anwar, bashar, firas, fouad
+  ghaith, hashem, jamal, kamal, majd, murad, nasser, qasim, rakan, saif, sufyan
+  talal, wael, wassim, zakaria, mido, arwa, areej, batool, bushra, dalia, dima
+  doaa, ghada, hadeel, hanan, haneen, jood, khawla, layan, lubna, lujain, manal
+  maram, nisreen, raghad, raneem, razan, ruba, saja, shaima, sundus, tasneem
   john, james, david, daniel, michael, george, peter, paul, joseph, thomas, tom
   sam, alex, chris, jack, ryan, mary, maria, anna, emma, emily, sophie, sofia
   hannah, laura, lucy, olivia, julia
@@ -38,6 +50,7 @@ const ambiguousNames = new Set(
   علي، سعيد، أمين، أمينة، عادل، صالح، سالم، ماهر، باسم، أمير، أميرة، جمال، كمال، رضا
   مالك، مؤمن، شريف، نبيل، ناصر، هادي، تركي، أشرف، أكرم، أمل، آية، منى، فرح، ملك، ملاك
   حنان، حنين، حياة، وفاء، صفاء، هناء، ولاء، وعد، سلام، إسلام، أحلام، بسمة، سحر، عائشة
+  مجد، جهاد، نادر، راشد، عامر، باسل، زينة، هيا، رحمة، شروق، أماني، ابتسام، إلهام، بيان
   will, may, hope, mark, grace, faith, joy, rose, bill, said
 `),
 );

@@ -1,0 +1,29 @@
+import {findIdentifyingDetails} from '@halqa/contract';
+import {describe, expect, it} from 'vitest';
+import {sampleArticles} from './articles';
+import {samplePosts} from './posts';
+import {sampleStories} from './stories';
+
+function findMatchedText({title = '', body}) {
+  return [title, body].flatMap(text =>
+    findIdentifyingDetails(text).map(({start, end}) => text.slice(start, end)),
+  );
+}
+
+describe('findIdentifyingDetails on the sample content', () => {
+  it('finds nothing in posts and articles', () => {
+    const translations = [...samplePosts, ...sampleArticles].flatMap(
+      ({en, ar}) => [en, ar],
+    );
+    expect(translations.flatMap(findMatchedText)).toEqual([]);
+  });
+
+  it('finds only the details that two stories hold to demonstrate moderation', () => {
+    expect(sampleStories.flatMap(findMatchedText)).toEqual([
+      'My name is Sample',
+      '@sample_handle',
+      'اسمي فلان',
+      '@sample_handle',
+    ]);
+  });
+});
