@@ -39,6 +39,8 @@ const deliveries = createChannel<PushPayload>();
 const openedLinks = createChannel<string>();
 const reminders = createStorage('phone:reminder:');
 
+const shownAlerts: PushPayload[] = [];
+
 const hasPermission = async () =>
   localStorage.getItem(PERMISSION_KEY) !== 'denied';
 
@@ -50,6 +52,7 @@ async function showAlert({
 }: PushPayload & Partial<Pick<Alert, 'title' | 'body'>>) {
   if (await hasPermission()) {
     showBanner(`${title ?? type}\n${body ?? ''}`, () => taps.emit({type, id}));
+    shownAlerts.push({type, id});
     deliveries.emit({type, id});
   }
 }
@@ -95,5 +98,5 @@ export const links: Links = {onOpen: openedLinks.subscribe};
 
 // For tests and the browser's console.
 Object.assign(window, {
-  phone: {firePush: showAlert, openLink: openedLinks.emit},
+  phone: {firePush: showAlert, openLink: openedLinks.emit, shownAlerts},
 });

@@ -29,14 +29,18 @@ type Props = {
   onPress: () => void;
 };
 
-function DetailLine({icon, text}: Detail) {
+function DetailLine({
+  icon,
+  text,
+  numberOfLines,
+}: Detail & {numberOfLines?: number}) {
   return (
     <Row gap={4} style={styles.shrinking}>
       <Icon icon={icon} size={14} />
       <AppText
         variant="meta"
         color="inkSoft"
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         style={styles.shrinking}>
         {text}
       </AppText>
@@ -68,10 +72,14 @@ export function EventRow({
         </AppText>
       </Column>
       <Column isFlexible gap={4}>
-        <AppText variant="action" language={language} numberOfLines={2}>
+        <AppText variant="action" language={language} numberOfLines={3}>
           {title}
         </AppText>
-        <DetailLine icon={MapPinIcon} text={location.split('\n')[0] ?? ''} />
+        <DetailLine
+          icon={MapPinIcon}
+          text={location.split('\n')[0] ?? ''}
+          numberOfLines={2}
+        />
         <Row isWrapping gap={4} style={styles.footer}>
           <DetailLine {...detail} />
           <Badge {...badge} />

@@ -2,6 +2,7 @@ import type {ApplicationStatus} from '@halqa/contract';
 import type {TFunction} from 'i18next';
 import type {BadgeProps} from '../basics';
 import {
+  ArrowUpIcon,
   BanIcon,
   CheckIcon,
   CircleAlertIcon,
@@ -10,10 +11,12 @@ import {
   XIcon,
 } from '../icons';
 
-/** "queued" and "returned" exist only on the phone. */
-export type ShownApplicationStatus = ApplicationStatus | 'queued' | 'returned';
+/** "sending", "queued" and "returned" exist only on the phone. */
+export type ShownApplicationStatus =
+  ApplicationStatus | 'sending' | 'queued' | 'returned';
 
 const STYLES = {
+  sending: {color: 'accent', icon: ArrowUpIcon},
   queued: {color: 'warn', icon: CloudOffIcon},
   returned: {color: 'danger', icon: CircleAlertIcon},
   submitted: {color: 'accent', icon: ClockIcon},

@@ -1,6 +1,11 @@
 export const en = {
   eventEditor: {
     new: 'New event',
+    sections: {
+      about: 'About the event',
+      schedule: 'Place and time',
+      applying: 'Applying',
+    },
     location: 'Place',
     locationHint: 'Put directions on a second line.',
     timeZone: 'Time zone',
@@ -24,6 +29,7 @@ export const en = {
     },
     required: 'Required',
     previewValid: 'These answers would be accepted. A preview sends nothing.',
+    duplicated: 'This is a copy. Choose its dates.',
     cancel: 'Cancel event',
     keep: 'Keep event',
     cancelTitle: 'Cancel this event?',
@@ -55,6 +61,7 @@ export const en = {
     export: 'Export',
     exportMessage:
       'The file holds names, addresses and answers. Share it with care.',
+    exporting: 'Preparing the file…',
     workbook: 'Excel workbook',
     csv: 'CSV file',
   },
@@ -63,6 +70,11 @@ export const en = {
 export const ar = {
   eventEditor: {
     new: 'فعالية جديدة',
+    sections: {
+      about: 'عن الفعالية',
+      schedule: 'المكان والموعد',
+      applying: 'التقديم',
+    },
     location: 'المكان',
     locationHint: 'السطر الثاني لتفاصيل الوصول.',
     timeZone: 'المنطقة الزمنية',
@@ -74,7 +86,7 @@ export const ar = {
     capacity: 'عدد المقاعد',
     capacityHint: 'يُترك فارغًا إن لم يكن هناك حد.',
     formHint:
-      'يصلكم دائمًا الاسم والبريد. وتبقى الإجابات السابقة محفوظة مهما تغيّر النموذج.',
+      'يصلك الاسم والبريد مع كل طلب، وتبقى الإجابات السابقة محفوظة مهما تغيّر النموذج.',
     answerType: 'نوع الإجابة',
     fieldTypes: {
       text: 'نص قصير',
@@ -86,6 +98,7 @@ export const ar = {
     },
     required: 'مطلوب',
     previewValid: 'هذه الإجابات مقبولة. المعاينة لا ترسل شيئًا.',
+    duplicated: 'هذه نسخة جديدة. يرجى تحديد مواعيدها.',
     cancel: 'إلغاء الفعالية',
     keep: 'إبقاء الفعالية',
     cancelTitle: 'إلغاء هذه الفعالية؟',
@@ -122,6 +135,7 @@ export const ar = {
     confirmMessage: 'يصل القرار إلى أصحاب الطلبات فورًا، في التطبيق وبالبريد.',
     export: 'تصدير',
     exportMessage: 'في الملف أسماء وعناوين وإجابات، فيُرجى الحذر عند مشاركته.',
+    exporting: 'جارٍ تجهيز الملف…',
     workbook: 'ملف Excel',
     csv: 'ملف CSV',
   },

@@ -8,6 +8,7 @@ export const en = {
     applied: 'Applied',
     cancelled: 'Cancelled',
     eventCancelled: 'Event cancelled',
+    removed: 'Removed event',
     empty: 'No events yet',
     emptyMessage: 'Workshops and gatherings will be announced here.',
     browse: 'Browse events',
@@ -32,9 +33,14 @@ export const en = {
     editorsSee: 'Editors will see your name, email address and answers.',
     noQuestions: 'This event asks no questions.',
     noAnswer: 'No answer',
+    formClosed: 'This event no longer takes applications.',
     formChanged: 'The form has changed. Check your answers and send it again.',
     returnedToast: "An application couldn't be sent.",
     outcomes: {
+      sending: {
+        title: 'Sending your application',
+        message: "It's saved on your phone, so you don't have to wait.",
+      },
       queued: {
         title: 'Saved on your phone',
         message:
@@ -55,6 +61,7 @@ export const en = {
     noApplicationsMessage:
       'When you apply to an event, you can follow it here.',
     applicationStatuses: {
+      sending: 'Sending…',
       queued: 'Waiting to send',
       returned: 'Not sent',
       submitted: 'Submitted',
@@ -67,6 +74,7 @@ export const en = {
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this application?',
     withdrawMessage: 'You can apply again until the deadline.',
+    withdrawClosedMessage: "The deadline has passed, so you can't apply again.",
   },
 };
 
@@ -80,6 +88,7 @@ export const ar = {
     applied: 'تم التقديم',
     cancelled: 'ملغاة',
     eventCancelled: 'أُلغيت الفعالية',
+    removed: 'فعالية محذوفة',
     empty: 'لا توجد فعاليات بعد',
     emptyMessage: 'سنعلن هنا عن الورش واللقاءات.',
     browse: 'تصفح الفعاليات',
@@ -92,7 +101,7 @@ export const ar = {
     inOtherLanguage_other: '{{count}} فعالية قادمة بالإنجليزية فقط.',
     mediaCount: '{{total}} في المعرض',
     until: '{{start}} حتى {{end}}',
-    closes: 'يُغلق {{time}}',
+    closes: 'يُغلق التقديم {{time}}',
     applyBy: 'التقديم حتى {{day}}',
     deadline: 'آخر موعد: {{deadlineDay}}، {{deadlineTime}}',
     places_zero: 'لا مقاعد',
@@ -111,9 +120,14 @@ export const ar = {
     editorsSee: 'سيرى المحررون اسمك وبريدك الإلكتروني وإجاباتك.',
     noQuestions: 'لا توجد أسئلة لهذه الفعالية.',
     noAnswer: 'بلا إجابة',
+    formClosed: 'أُغلق باب التقديم لهذه الفعالية.',
     formChanged: 'تغيّر النموذج. يرجى مراجعة إجاباتك وإعادة الإرسال.',
     returnedToast: 'تعذّر إرسال أحد طلباتك.',
     outcomes: {
+      sending: {
+        title: 'جارٍ إرسال طلبك',
+        message: 'طلبك محفوظ على هاتفك، فلا داعي للانتظار.',
+      },
       queued: {
         title: 'حُفظ طلبك على هاتفك',
         message: 'سيُرسل فور توفر الاتصال، ويجب أن يصل قبل آخر موعد.',
@@ -132,9 +146,10 @@ export const ar = {
     noApplications: 'لا توجد طلبات بعد',
     noApplicationsMessage: 'بعد التقديم لأي فعالية يمكنك متابعة طلبك هنا.',
     applicationStatuses: {
+      sending: 'جارٍ الإرسال…',
       queued: 'بانتظار الإرسال',
       returned: 'لم يُرسل',
-      submitted: 'تم الإرسال',
+      submitted: 'تم التقديم',
       accepted: 'مقبول',
       declined: 'غير مقبول',
       withdrawn: 'مسحوب',
@@ -144,5 +159,6 @@ export const ar = {
     withdraw: 'سحب الطلب',
     withdrawTitle: 'سحب هذا الطلب؟',
     withdrawMessage: 'يمكنك التقديم من جديد حتى آخر موعد.',
+    withdrawClosedMessage: 'انتهى موعد التقديم، فلن يمكنك التقديم من جديد.',
   },
 };

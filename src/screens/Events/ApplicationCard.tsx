@@ -38,18 +38,22 @@ export function ApplicationCard({
   const locale = useAppLanguage();
   const {discardDraft} = useDraft(draftPrefixes.application + eventId);
   const [showsAnswers, setShowsAnswers] = useRecyclingState(false, [id]);
+  const isOpen = Boolean(event && isOpenForApplications(event, new Date()));
 
   const withdrawal = useAction(async () => {
     if (
       await askToConfirm({
         title: t('events.withdrawTitle'),
-        message: t('events.withdrawMessage'),
+        message: t(
+          isOpen ? 'events.withdrawMessage' : 'events.withdrawClosedMessage',
+        ),
         confirmLabel: t('events.withdraw'),
       })
     ) {
-      await api
+      const withdrawnApplication = await api
         .request('withdrawApplication', {params: {id}, query: {locale}})
         .finally(() => queries.invalidateRoutes('listMyApplications'));
+      queries.replaceInLists('listMyApplications', id, withdrawnApplication);
     }
   });
 
@@ -79,6 +83,11 @@ export function ApplicationCard({
         )}
         {event && status === 'queued' && <DeadlineLine event={event} />}
       </Row>
+      {event === null && (
+        <AppText variant="heading" color="inkSoft">
+          {t('events.removed')}
+        </AppText>
+      )}
       {event && (
         <Touchable onPress={() => openEvent(event)}>
           <AppText variant="heading" language={event.language}>
@@ -105,21 +114,19 @@ export function ApplicationCard({
             onPress={() => setShowsAnswers(!showsAnswers)}
           />
         )}
-        {status === 'submitted' && (
+        {status === 'submitted' && event?.status !== 'cancelled' && (
           <TextButton
             color="danger"
             label={t('events.withdraw')}
             onPress={withdrawal.run}
           />
         )}
-        {status === 'returned' &&
-          event &&
-          isOpenForApplications(event, new Date()) && (
-            <TextButton
-              label={t('common.edit')}
-              onPress={() => navigation.navigate('ApplicationForm', {eventId})}
-            />
-          )}
+        {status === 'returned' && isOpen && (
+          <TextButton
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('ApplicationForm', {eventId})}
+          />
+        )}
         {status === 'returned' && (
           <TextButton
             color="danger"

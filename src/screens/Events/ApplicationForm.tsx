@@ -1,10 +1,14 @@
-import {createAnswersSchema, type NetworkEvent} from '@halqa/contract';
+import {
+  createAnswersSchema,
+  isOpenForApplications,
+  type NetworkEvent,
+} from '@halqa/contract';
 import {useEffect} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppText, Button, Notice} from '../../components/basics';
 import {AnswerField} from '../../components/events/AnswerField';
-import {EyeIcon} from '../../components/icons';
+import {EyeIcon, HourglassIcon} from '../../components/icons';
 import {ScrollBody} from '../../components/layout/ScrollBody';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {useServices} from '../../context/services';
@@ -34,6 +38,7 @@ export function ApplicationForm({event}: Props) {
     },
   );
   const refusal = initialDraft?.refusal;
+  const isOpen = isOpenForApplications(event, new Date());
 
   useEffect(() => {
     if (refusal) {
@@ -67,6 +72,7 @@ export function ApplicationForm({event}: Props) {
       footer={
         <Button
           label={t('events.submit')}
+          isDisabled={!isOpen}
           isBusy={submit.isRunning}
           onPress={submit.run}
         />
@@ -74,6 +80,13 @@ export function ApplicationForm({event}: Props) {
       <ScrollBody padding={20}>
         <AppText color="inkSoft">{joinDetails(event.title, day)}</AppText>
         {refusal && <RefusalNotice code={refusal.code} />}
+        {!refusal && !isOpen && (
+          <Notice
+            color="warn"
+            icon={HourglassIcon}
+            text={t('events.formClosed')}
+          />
+        )}
         {event.fields.length === 0 && (
           <AppText variant="reading">{t('events.noQuestions')}</AppText>
         )}

@@ -28,7 +28,9 @@ export function ApplicationFormScreen({
   }
   const badge = getApplicationBadge(t, status);
   const outcome =
-    status === 'queued' || status === 'submitted' ? status : 'decided';
+    status === 'sending' || status === 'queued' || status === 'submitted'
+      ? status
+      : 'decided';
   return (
     <StackScreen
       title={t('events.formTitle')}

@@ -1,4 +1,8 @@
-import {isOpenForApplications, type NetworkEvent} from '@halqa/contract';
+import {
+  isOpenForApplications,
+  type NetworkEvent,
+  type NotificationType,
+} from '@halqa/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
@@ -14,6 +18,7 @@ import {
 import {Paragraphs} from '../../components/content/Paragraphs';
 import {getApplicationBadge} from '../../components/events/applicationBadge';
 import {
+  CalendarClockIcon,
   CalendarPlusIcon,
   ImagesIcon,
   ShareIcon,
@@ -25,11 +30,13 @@ import {usePlatform} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
 import {useFormats} from '../../hooks/useFormats';
 import {useMemberAction} from '../../hooks/useMemberAction';
-import {useItem} from '../../hooks/useRouteQuery';
+import {useNotifications} from '../../hooks/useNotifications';
 import type {ScreenProps} from '../../navigation/types';
 import {createCalendarFile} from './calendarFile';
+import {DeletedEventScreen} from './DeletedEventScreen';
 import {getEventBadge} from './eventBadge';
 import {EventFacts} from './EventFacts';
+import {useFreshEvent} from './useFreshEvent';
 import {useMyApplications} from './useMyApplications';
 import {isEventOver, useVenueTimes} from './venueTime';
 
@@ -101,10 +108,22 @@ function EventActions({event}: {event: NetworkEvent}) {
 export function EventScreen({navigation, route}: ScreenProps<'Event'>) {
   const {t} = useTranslation();
   const {formatTimeUntil} = useFormats();
-  const {data: event, ...source} = useItem('event', route.params.id);
+  const {event, source} = useFreshEvent(route.params.id);
+  const {notifications} = useNotifications();
+  const findUpdate = (updateType: NotificationType) =>
+    notifications.find(
+      ({type, id}) => type === updateType && id === route.params.id,
+    )?.detail;
+
   if (!event) {
-    return <PendingScreen title={t('events.event')} source={source} />;
+    const cancellation = findUpdate('cancelled');
+    return event === null && cancellation ? (
+      <DeletedEventScreen cancellation={cancellation} />
+    ) : (
+      <PendingScreen title={t('events.event')} source={source} />
+    );
   }
+  const change = findUpdate('changed');
   const isOpen = isOpenForApplications(event, new Date());
   const [albumId, secondAlbumId] = event.albumIds;
   return (
@@ -123,6 +142,9 @@ export function EventScreen({navigation, route}: ScreenProps<'Event'>) {
       <AppText role="heading" variant="title" language={event.language}>
         {event.title}
       </AppText>
+      {change && event.status === 'published' && !isEventOver(event) && (
+        <Notice color="warn" icon={CalendarClockIcon} text={change.title} />
+      )}
       <EventFacts event={event} />
       {isOpen && event.placesLeft === 0 && (
         <Notice color="warn" icon={UsersIcon} text={t('events.fullMessage')} />

@@ -15,7 +15,7 @@ export function getEventBadge(
   if (event.status === 'cancelled') {
     return {label: t('events.cancelled'), color: 'danger'};
   }
-  if (applicationStatus === 'queued') {
+  if (applicationStatus === 'sending' || applicationStatus === 'queued') {
     return getApplicationBadge(t, applicationStatus);
   }
   if (applicationStatus) {

@@ -4,7 +4,7 @@ import {useAppLanguage, useAppSelector} from '../../context/services';
 import {useDrafts} from '../../hooks/useDraft';
 import {useList} from '../../hooks/useList';
 import {draftPrefixes} from '../../store/drafts';
-import {selectQueue} from '../../store/selectors';
+import {selectIsOffline, selectQueue} from '../../store/selectors';
 
 export type ApplicationEntry = {
   id: string;
@@ -22,6 +22,7 @@ export function useMyApplications() {
     query: {locale: useAppLanguage()},
   });
   const queue = useAppSelector(selectQueue);
+  const isOffline = useAppSelector(selectIsOffline);
   const drafts = useDrafts<RawAnswers>(draftPrefixes.application);
 
   const entries: ApplicationEntry[] = [
@@ -36,11 +37,16 @@ export function useMyApplications() {
           }
         : [],
     ),
-    ...queue.flatMap(({subjectId, request}) =>
-      request.name === 'createApplication' &&
-      !source.items.some(({id}) => id === request.input.body.id)
-        ? {...request.input.body, eventId: subjectId, status: 'queued' as const}
-        : [],
+    ...queue.flatMap(
+      ({subjectId, request, lastErrorCode}): ApplicationEntry | [] =>
+        request.name === 'createApplication' &&
+        !source.items.some(({id}) => id === request.input.body.id)
+          ? {
+              ...request.input.body,
+              eventId: subjectId,
+              status: isOffline || lastErrorCode ? 'queued' : 'sending',
+            }
+          : [],
     ),
     ...source.items.map(application => ({...application, application})),
   ];

@@ -32,11 +32,12 @@ export function useVenueTimes(event: NetworkEvent) {
     return isPhoneZone ? text : text + t('common.comma') + event.timeZoneName;
   }
 
+  const hours = addZoneName(range, 'startsAt');
   return {
     start,
     day: formatDate(start, 'weekdayAndDate'),
-    hours: addZoneName(range, 'startsAt'),
-    weekdayAndHours: formatDate(start, 'weekday') + t('common.comma') + range,
+    hours,
+    weekdayAndHours: formatDate(start, 'weekday') + t('common.comma') + hours,
     deadlineDay: formatDate(deadline, 'dayAndMonth'),
     deadlineTime: addZoneName(formatDate(deadline, 'time'), 'applyDeadline'),
   };

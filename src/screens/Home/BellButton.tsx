@@ -5,8 +5,8 @@ import {AppText, IconButton} from '../../components/basics';
 import {BellIcon} from '../../components/icons';
 import {useAppTheme} from '../../context/appTheme';
 import {useMemberAction} from '../../hooks/useMemberAction';
+import {useNotifications} from '../../hooks/useNotifications';
 import {radius} from '../../theme/metrics';
-import {useNotifications} from './useNotifications';
 
 export function BellButton() {
   const {t} = useTranslation();

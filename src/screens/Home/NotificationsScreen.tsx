@@ -1,6 +1,7 @@
 import type {AppNotification, NotificationType} from '@halqa/contract';
+import {useFocusEffect} from '@react-navigation/native';
 import moment from 'moment';
-import {useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
@@ -25,12 +26,13 @@ import {StackScreen} from '../../components/layout/StackScreen';
 import {ItemList} from '../../components/lists/ItemList';
 import {useServices} from '../../context/services';
 import {useFormats} from '../../hooks/useFormats';
+import {useNotifications} from '../../hooks/useNotifications';
 import {usePermissionPrompt} from '../../hooks/usePermissionPrompt';
+import {joinDetails} from '../../i18n/formats';
 import {openItem} from '../../navigation/openTarget';
 import type {ScreenProps} from '../../navigation/types';
 import {updateActivity} from '../../store/activity';
 import {selectOwnerId} from '../../store/selectors';
-import {useNotifications} from './useNotifications';
 
 const ICONS: Record<NotificationType, IconSource> = {
   quiz: LightbulbIcon,
@@ -53,19 +55,23 @@ export function NotificationsScreen({
   const newestSequence = notifications[0]?.sequence ?? 0;
   usePermissionPrompt();
 
-  useEffect(() => {
-    if (newestSequence > readSequence) {
-      store.dispatch(
-        updateActivity({
-          ownerId: selectOwnerId(store.getState()),
-          readSequence: newestSequence,
-        }),
-      );
-    }
-  }, [store, newestSequence, readSequence]);
+  // The screen stays mounted behind other tabs, where nothing on it is read.
+  useFocusEffect(
+    useCallback(() => {
+      if (newestSequence > readSequence) {
+        store.dispatch(
+          updateActivity({
+            ownerId: selectOwnerId(store.getState()),
+            readSequence: newestSequence,
+          }),
+        );
+      }
+    }, [store, newestSequence, readSequence]),
+  );
 
   function renderNotification(notification: AppNotification) {
     const {title, body} = notification.detail ?? notification;
+    const [subject, time] = body.split('\n');
     return (
       <Card padding={12} onPress={() => openItem(navigation, notification)}>
         <Row gap={12}>
@@ -74,11 +80,11 @@ export function NotificationsScreen({
             color={notification.type === 'cancelled' ? 'danger' : 'accent'}
           />
           <Column isFlexible>
-            <AppText variant="label">{title}</AppText>
-            <AppText scale={0.93}>{body}</AppText>
             <AppText variant="meta" color="inkSoft">
-              {formatDay(moment(notification.createdAt))}
+              {joinDetails(title, formatDay(moment(notification.createdAt)))}
             </AppText>
+            <AppText variant="action">{subject}</AppText>
+            {time ? <AppText variant="meta">{time}</AppText> : null}
           </Column>
           {notification.sequence > readSequenceAtOpen && (
             <Dot label={t('common.new')} />

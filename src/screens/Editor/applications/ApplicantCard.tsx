@@ -16,6 +16,8 @@ import {AnswerList} from '../../../components/events/AnswerList';
 import {getApplicationBadge} from '../../../components/events/applicationBadge';
 import {
   CheckIcon,
+  ChevronDownIcon,
+  ChevronRightIcon,
   SquareCheckIcon,
   SquareIcon,
   XIcon,
@@ -30,6 +32,7 @@ type DecisionProps = {
 
 type Props = Pick<DecisionProps, 'onDecide'> & {
   application: EditorApplication;
+  isDecidable: boolean;
   isSelected: boolean;
   onToggle: () => void;
 };
@@ -61,6 +64,7 @@ export function DecisionButtons({currentStatus, onDecide}: DecisionProps) {
 
 export function ApplicantCard({
   application,
+  isDecidable,
   isSelected,
   onToggle,
   onDecide,
@@ -69,7 +73,6 @@ export function ApplicantCard({
   const {formatDate} = useFormats();
   const {id, displayName, email, status, createdAt} = application;
   const [isExpanded, setExpanded] = useRecyclingState(false, [id]);
-  const isDecidable = status !== 'withdrawn';
   return (
     <Card padding={0} gap={0}>
       <Row gap={0}>
@@ -94,15 +97,21 @@ export function ApplicantCard({
           aria-expanded={isExpanded}
           onPress={() => setExpanded(!isExpanded)}
           style={styles.summary}>
-          <Row isWrapping gap={4} style={styles.nameRow}>
-            <AppText variant="action" style={styles.name}>
-              {displayName}
+          <Column isFlexible>
+            <Row isWrapping gap={4} style={styles.nameRow}>
+              <AppText variant="action" style={styles.name}>
+                {displayName}
+              </AppText>
+              <Badge {...getApplicationBadge(t, status)} />
+            </Row>
+            <AppText variant="meta" color="inkSoft">
+              {email}
             </AppText>
-            <Badge {...getApplicationBadge(t, status)} />
-          </Row>
-          <AppText variant="meta" color="inkSoft">
-            {email}
-          </AppText>
+          </Column>
+          <Icon
+            icon={isExpanded ? ChevronDownIcon : ChevronRightIcon}
+            size={18}
+          />
         </Touchable>
       </Row>
       {isExpanded && (
@@ -127,7 +136,14 @@ export function ApplicantCard({
 
 const styles = StyleSheet.create({
   checkbox: {padding: 14},
-  summary: {flex: 1, paddingVertical: 12, paddingEnd: 12},
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 12,
+    paddingEnd: 12,
+  },
   nameRow: {justifyContent: 'space-between'},
   name: {flexShrink: 1},
   details: {padding: 12, paddingTop: 0},

@@ -1,5 +1,6 @@
 import type {EditorEvent} from '@halqa/contract';
 import {useTranslation} from 'react-i18next';
+import type {BadgeProps} from '../../../components/basics';
 import {ClipboardListIcon} from '../../../components/icons';
 import {StackScreen} from '../../../components/layout/StackScreen';
 import {ItemList} from '../../../components/lists/ItemList';
@@ -15,16 +16,20 @@ export function ApplicationEventsScreen({
     query: {status: 'withApplications'},
   });
 
+  function getBadge({status, applicationCounts}: EditorEvent): BadgeProps {
+    if (status === 'cancelled') {
+      return {label: t('events.cancelled'), color: 'danger'};
+    }
+    return applicationCounts.submitted > 0
+      ? {label: t('applications.waiting', {total: applicationCounts.submitted})}
+      : {label: t('applications.allDecided'), color: 'ok'};
+  }
+
   function renderEvent(event: EditorEvent) {
-    const total = event.applicationCounts.submitted;
     return (
       <EditorEventRow
         event={event}
-        badge={
-          total > 0
-            ? {label: t('applications.waiting', {total})}
-            : {label: t('applications.allDecided'), color: 'ok'}
-        }
+        badge={getBadge(event)}
         onPress={() => navigation.navigate('Applications', {eventId: event.id})}
       />
     );

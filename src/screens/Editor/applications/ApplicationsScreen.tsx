@@ -10,11 +10,12 @@ import {StyleSheet} from 'react-native';
 import {
   AppText,
   Card,
+  Notice,
   ProgressBar,
   Row,
   TextButton,
 } from '../../../components/basics';
-import {ClipboardListIcon} from '../../../components/icons';
+import {CalendarXIcon, ClipboardListIcon} from '../../../components/icons';
 import {StackScreen} from '../../../components/layout/StackScreen';
 import {ItemList} from '../../../components/lists/ItemList';
 import {useOverlays} from '../../../context/overlays';
@@ -52,9 +53,10 @@ export function ApplicationsScreen({route}: ScreenProps<'Applications'>) {
     query: {...query, locale},
   });
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
+  const isCancelled = event?.status === 'cancelled';
   // A decision never reaches an applicant whom the current filter hides.
   const decidableIds = applications.items
-    .filter(item => item.status !== 'withdrawn')
+    .filter(item => item.status !== 'withdrawn' && !isCancelled)
     .map(item => item.id);
   const selectedIds = decidableIds.filter(id => checkedIds.includes(id));
 
@@ -133,6 +135,7 @@ export function ApplicationsScreen({route}: ScreenProps<'Applications'>) {
           return (
             <ApplicantCard
               application={application}
+              isDecidable={decidableIds.includes(id)}
               isSelected={isSelected}
               onToggle={() =>
                 setCheckedIds(
@@ -161,6 +164,13 @@ export function ApplicationsScreen({route}: ScreenProps<'Applications'>) {
                   />
                 )}
               </Card>
+            )}
+            {isCancelled && (
+              <Notice
+                color="danger"
+                icon={CalendarXIcon}
+                text={t('errors.eventCancelled')}
+              />
             )}
             {filters}
           </>

@@ -19,7 +19,7 @@ type Props = {event: EditorEvent};
 export function ExportButton({event}: Props) {
   const {t} = useTranslation();
   const {api, platform} = useServices();
-  const {chooseOption} = useOverlays();
+  const {chooseOption, showToast} = useOverlays();
   const locale = useAppLanguage();
 
   const exportList = useAction(async () => {
@@ -36,8 +36,10 @@ export function ExportButton({event}: Props) {
       ],
     });
     if (format) {
+      showToast(t('applications.exporting'));
+      const startTime = event.startsAt.replace('T', '-').replace(':', '');
       await platform.sharing.shareFile({
-        fileName: `applications-${event.startsAt.slice(0, 10)}.${format}`,
+        fileName: `applications-${startTime}.${format}`,
         mimeType: exportMimeTypes[format],
         content: await api.downloadFile('exportApplications', {
           params: {id: event.id},

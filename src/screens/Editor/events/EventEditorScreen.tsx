@@ -7,10 +7,15 @@ import {
 } from '@halqa/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../../components/basics';
+import {Divider, Notice} from '../../../components/basics';
 import {ChipField} from '../../../components/forms/ChipField';
 import {TextField} from '../../../components/forms/TextField';
-import {CalendarXIcon} from '../../../components/icons';
+import {
+  CalendarXIcon,
+  ClipboardListIcon,
+  FileTextIcon,
+  MapPinIcon,
+} from '../../../components/icons';
 import {useAppLanguage} from '../../../context/services';
 import {joinDetails} from '../../../i18n/formats';
 import type {ScreenProps} from '../../../navigation/types';
@@ -25,6 +30,7 @@ import {PublishButtons} from '../forms/PublishButtons';
 import {useEditorForm} from '../forms/useEditorForm';
 import {eventKind, removeHiddenValues, type EventValues} from './eventKind';
 import {FieldEditor} from './FieldEditor';
+import {FormSection} from './FormSection';
 import {TimeZoneField} from './TimeZoneField';
 import {useEventMenu} from './useEventMenu';
 
@@ -74,70 +80,82 @@ function EventForm(item: LoadedItem<EventValues>) {
           text={t('errors.eventCancelled')}
         />
       )}
-      <ChipField
-        name="languageChoice"
-        label={t('more.language')}
-        choices={[
-          ...languages.map(value => ({
-            value,
-            label: t(`language.names.${value}`),
-          })),
-          {value: 'both', label: t('language.both')},
-        ]}
-      />
-      <LocalizedField name="title" label={t('editor.title')} />
-      <LocalizedField
-        name="description"
-        label={t('editor.description')}
-        multiline
-        minHeight={112}
-      />
-      <LocalizedField
-        name="location"
-        label={t('eventEditor.location')}
-        hint={t('eventEditor.locationHint')}
-        multiline
-        minHeight={76}
-      />
-      <TimeZoneField />
-      <DateTimeField
-        name="startsAt"
-        label={t('eventEditor.startsAt')}
-        hint={status === 'published' ? t('eventEditor.changeHint') : undefined}
-      />
-      <DateTimeField
-        name="endsAt"
-        label={t('eventEditor.endsAt')}
-        suggestion={startsAt}
-      />
-      <DateTimeField
-        name="applyDeadline"
-        label={t('eventEditor.applyDeadline')}
-        suggestion={startsAt}
-      />
-      <TextField
-        name="capacity"
-        label={t('eventEditor.capacity')}
-        hint={t('eventEditor.capacityHint')}
-        inputMode="numeric"
-      />
-      <CoverField itemId={item.id} />
-      <ListBuilder
-        name="fields"
-        label={t('events.formTitle')}
-        hint={t('eventEditor.formHint')}
-        addLabel={t('editor.addQuestion')}
-        maxCount={limits.fieldsPerForm}
-        createItem={createField}
-        describeItem={field => ({
-          title: selectText(field.label, language),
-          description: joinDetails(
-            t(`eventEditor.fieldTypes.${field.type}`),
-            field.required && t('eventEditor.required'),
-          ),
-        })}
-        ItemEditor={FieldEditor}
-      />
+      <FormSection icon={FileTextIcon} title={t('eventEditor.sections.about')}>
+        <ChipField
+          name="languageChoice"
+          label={t('more.language')}
+          choices={[
+            ...languages.map(value => ({
+              value,
+              label: t(`language.names.${value}`),
+            })),
+            {value: 'both', label: t('language.both')},
+          ]}
+        />
+        <LocalizedField name="title" label={t('editor.title')} />
+        <LocalizedField
+          name="description"
+          label={t('editor.description')}
+          multiline
+          minHeight={112}
+        />
+        <CoverField itemId={item.id} />
+      </FormSection>
+      <Divider />
+      <FormSection icon={MapPinIcon} title={t('eventEditor.sections.schedule')}>
+        <LocalizedField
+          name="location"
+          label={t('eventEditor.location')}
+          hint={t('eventEditor.locationHint')}
+          multiline
+          minHeight={76}
+        />
+        <TimeZoneField />
+        <DateTimeField
+          name="startsAt"
+          label={t('eventEditor.startsAt')}
+          hint={
+            status === 'published' ? t('eventEditor.changeHint') : undefined
+          }
+        />
+        <DateTimeField
+          name="endsAt"
+          label={t('eventEditor.endsAt')}
+          suggestion={startsAt}
+        />
+      </FormSection>
+      <Divider />
+      <FormSection
+        icon={ClipboardListIcon}
+        title={t('eventEditor.sections.applying')}>
+        <DateTimeField
+          name="applyDeadline"
+          label={t('eventEditor.applyDeadline')}
+          suggestion={startsAt}
+        />
+        <TextField
+          name="capacity"
+          label={t('eventEditor.capacity')}
+          hint={t('eventEditor.capacityHint')}
+          inputMode="numeric"
+        />
+        <ListBuilder
+          name="fields"
+          label={t('events.formTitle')}
+          hint={t('eventEditor.formHint')}
+          addLabel={t('editor.addQuestion')}
+          maxCount={limits.fieldsPerForm}
+          createItem={createField}
+          describeItem={field => ({
+            title: selectText(field.label, language),
+            description: joinDetails(
+              t(`eventEditor.fieldTypes.${field.type}`),
+              field.required && t('eventEditor.required'),
+            ),
+          })}
+          ItemEditor={FieldEditor}
+        />
+      </FormSection>
     </EditorFormScreen>
   );
 }

@@ -6,20 +6,15 @@ import {
   type FieldType,
 } from '@halqa/contract';
 import {useTranslation} from 'react-i18next';
-import {
-  ChipRow,
-  Column,
-  IconButton,
-  Row,
-  TextButton,
-} from '../../../components/basics';
+import {ChipRow, TextButton} from '../../../components/basics';
 import {Field} from '../../../components/forms/Field';
 import {OptionRow} from '../../../components/forms/OptionRow';
-import {ArrowUpIcon, PlusIcon, XIcon} from '../../../components/icons';
+import {PlusIcon} from '../../../components/icons';
 import {replaceAt, swapWithNext} from '../../../utils/arrays';
 import {createId} from '../../../utils/createId';
 import type {ItemEditorProps} from '../forms/ListBuilder';
 import {LocalizedBoxes} from '../forms/LocalizedField';
+import {OptionEditor} from './OptionEditor';
 
 const createOption = () => ({id: createId(), label: {}});
 
@@ -67,31 +62,17 @@ export function FieldEditor({
       {hasOptions(field.type) && (
         <Field label={t('editor.options')} error={getError('options')}>
           {options.map((option, index) => (
-            <Row key={option.id} gap={0}>
-              <Column isFlexible>
-                <LocalizedBoxes
-                  label={t('editor.option', {number: index + 1})}
-                  value={option.label}
-                  onChange={label =>
-                    setOptions(replaceAt(options, index, {...option, label}))
-                  }
-                  error={getError(`options.${index}.label`)}
-                />
-              </Column>
-              <IconButton
-                icon={ArrowUpIcon}
-                color="inkSoft"
-                label={t('editor.moveOptionUp', {number: index + 1})}
-                isDisabled={index === 0}
-                onPress={() => setOptions(swapWithNext(options, index - 1))}
-              />
-              <IconButton
-                icon={XIcon}
-                color="inkSoft"
-                label={t('editor.removeOption', {number: index + 1})}
-                onPress={() => setOptions(replaceAt(options, index))}
-              />
-            </Row>
+            <OptionEditor
+              key={option.id}
+              index={index}
+              label={option.label}
+              error={getError(`options.${index}.label`)}
+              onChange={label =>
+                setOptions(replaceAt(options, index, {...option, label}))
+              }
+              onMoveUp={() => setOptions(swapWithNext(options, index - 1))}
+              onRemove={() => setOptions(replaceAt(options, index))}
+            />
           ))}
           {options.length < limits.optionsPerField && (
             <TextButton

@@ -6,17 +6,21 @@ import {Field, useField} from '../../../components/forms/Field';
 import {GlobeIcon} from '../../../components/icons';
 import {useAppLanguage} from '../../../context/services';
 import {useRouteQuery} from '../../../hooks/useRouteQuery';
+import {joinDetails} from '../../../i18n/formats';
 import {SearchableSelect} from '../forms/SearchableSelect';
 
 function getZoneCity(id: string): string {
   return id.replace(/^.*\//, '').replace(/_/g, ' ');
 }
 
-function describeZone({id, name, utcOffset}: TimeZone) {
+function describeZone({id, name, city, utcOffset}: TimeZone) {
   return {
     value: id,
     label: name,
-    description: `${getZoneCity(id)}, GMT${moment().utcOffset(utcOffset).format('Z')}`,
+    description: joinDetails(
+      city,
+      `GMT${moment().utcOffset(utcOffset).format('Z')}`,
+    ),
   };
 }
 
@@ -32,7 +36,9 @@ export function TimeZoneField() {
   const isListed = (zone: TimeZone) =>
     terms.length === 0
       ? zone.utcOffset === moment().utcOffset()
-      : terms.every(term => foldText(`${zone.name} ${zone.id}`).includes(term));
+      : terms.every(term =>
+          foldText(`${zone.name} ${zone.id} ${zone.keywords}`).includes(term),
+        );
 
   return (
     <Field

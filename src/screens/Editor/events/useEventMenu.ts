@@ -20,7 +20,7 @@ export function useEventMenu({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {api, queryClient} = useServices();
-  const {askToConfirm} = useOverlays();
+  const {askToConfirm, showToast} = useOverlays();
 
   const cancellation = useAction(async () => {
     const isConfirmed = await askToConfirm({
@@ -32,6 +32,7 @@ export function useEventMenu({
     if (isConfirmed) {
       await api.request('cancelEvent', {params: {id}});
       queryClient.invalidateQueries();
+      showToast(t('events.eventCancelled'));
       navigation.goBack();
     }
   });
@@ -52,6 +53,7 @@ export function useEventMenu({
         template,
       }),
     );
+    showToast(t('eventEditor.duplicated'));
   }
 
   return [
