@@ -106,6 +106,10 @@ export async function addMediaItem(
         ...ids,
         fileId,
       };
+      // An editor who cancels during encoding must not find the file published.
+      if (request.raw.socket.destroyed) {
+        throw new ApiError('damagedFile');
+      }
       storedRow = await database.transaction(transaction =>
         appendMediaRow(transaction, row),
       );

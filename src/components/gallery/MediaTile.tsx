@@ -1,29 +1,35 @@
 import type {MediaItem} from '@halqa/contract';
-import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppTheme} from '../../context/appTheme';
-import {formatDuration} from '../../i18n/formats';
+import {formatDuration, joinDetails} from '../../i18n/formats';
 import {radius} from '../../theme/metrics';
-import {AppText, Icon, Row, Touchable} from '../basics';
+import {AppText, Badge, Icon, Row, Touchable, type BadgeProps} from '../basics';
 import {ServerImage} from '../content/Cover';
 import {ImagesIcon, PlayIcon, VideoIcon} from '../icons';
 
 export const GRID_COLUMN_COUNT = 3;
 
-type Props = PropsWithChildren<{
+type Props = {
   item: MediaItem;
   index: number;
+  badge?: BadgeProps;
   onPress: () => void;
-}>;
+};
 
-export function MediaTile({item, index, onPress, children}: Props) {
+export function MediaTile({item, index, badge, onPress}: Props) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const isReady = item.status === 'ready';
+  const duration =
+    isReady && item.durationSec !== null && formatDuration(item.durationSec);
   return (
     <Touchable
-      aria-label={t(`gallery.itemLabels.${item.type}`, {number: index + 1})}
+      aria-label={joinDetails(
+        t(`gallery.itemLabels.${item.type}`, {number: index + 1}),
+        badge?.label,
+        duration,
+      )}
       onPress={onPress}
       style={[
         styles.tile,
@@ -31,15 +37,22 @@ export function MediaTile({item, index, onPress, children}: Props) {
       ]}>
       <Icon icon={item.type === 'video' ? VideoIcon : ImagesIcon} />
       {isReady && <ServerImage url={item.thumbUrl} />}
-      {isReady && item.durationSec !== null && (
+      {badge && (
+        <Row style={styles.badge}>
+          <Badge {...badge} />
+        </Row>
+      )}
+      {duration !== false && (
         <Row gap={4} style={[styles.duration, {backgroundColor: colors.scrim}]}>
           <Icon icon={PlayIcon} color="onScrim" size={12} />
-          <AppText variant="caption" color="onScrim">
-            {formatDuration(item.durationSec)}
+          <AppText
+            variant="caption"
+            color="onScrim"
+            maxFontSizeMultiplier={1.4}>
+            {duration}
           </AppText>
         </Row>
       )}
-      {children}
     </Touchable>
   );
 }
@@ -50,10 +63,10 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
     borderWidth: 1,
     overflow: 'hidden',
   },
+  badge: {position: 'absolute', top: 6, start: 6, end: 6},
   duration: {
     position: 'absolute',
     start: 6,

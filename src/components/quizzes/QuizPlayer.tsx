@@ -1,6 +1,7 @@
 import type {Language, Question} from '@halqa/contract';
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {AppText, Button, Column, ProgressBar} from '../basics';
 import {OptionRow} from '../forms/OptionRow';
 import {ScrollBody} from '../layout/ScrollBody';
@@ -9,29 +10,37 @@ import {ButtonRow, StackScreen} from '../layout/StackScreen';
 export type QuizProgress = {questionIndex: number; answers: number[]};
 export const initialProgress: QuizProgress = {questionIndex: 0, answers: []};
 
-type Props = {
+type Props = PropsWithChildren<{
   quiz: {title: string; language: Language; questions: Question[]};
   progress: QuizProgress;
   onProgress: (progress: QuizProgress) => void;
   onSubmit: () => void;
-};
+}>;
+
+const LONG_QUESTION_LENGTH = 120;
 
 export function QuizPlayer({
   quiz: {title, language, questions},
   progress: {questionIndex, answers},
   onProgress,
   onSubmit,
+  children,
 }: Props) {
   const {t} = useTranslation();
   const question = questions[questionIndex];
+  const isLongQuestion = (question?.text.length ?? 0) > LONG_QUESTION_LENGTH;
   const position = t('common.position', {
     index: questionIndex + 1,
     total: questions.length,
   });
   // Next needs an answer, so answers never has a gap.
   const isAnswered = questionIndex < answers.length;
-  const moveBy = (step: number) =>
-    onProgress({questionIndex: questionIndex + step, answers});
+
+  function showQuestion(index: number) {
+    onProgress({questionIndex: index, answers});
+    // A screen reader's focus stays on the button that was pressed.
+    AccessibilityInfo.announceForAccessibility(questions[index]?.text ?? '');
+  }
 
   function chooseOption(optionIndex: number) {
     const newAnswers = [...answers];
@@ -59,13 +68,13 @@ export function QuizPlayer({
             isOutlined
             label={t('quizzes.back')}
             isDisabled={questionIndex === 0}
-            onPress={() => moveBy(-1)}
+            onPress={() => showQuestion(questionIndex - 1)}
           />
           {questionIndex < questions.length - 1 ? (
             <Button
               label={t('common.next')}
               isDisabled={!isAnswered}
-              onPress={() => moveBy(1)}
+              onPress={() => showQuestion(questionIndex + 1)}
             />
           ) : (
             <Button
@@ -86,7 +95,10 @@ export function QuizPlayer({
         <AppText variant="label" color="accent">
           {t('quizzes.questionNumber', {number: questionIndex + 1})}
         </AppText>
-        <AppText role="heading" variant="title" language={language}>
+        <AppText
+          role="heading"
+          variant={isLongQuestion ? 'heading' : 'title'}
+          language={language}>
           {question?.text}
         </AppText>
         <Column gap={12} role="radiogroup" style={styles.options}>
@@ -100,6 +112,7 @@ export function QuizPlayer({
             />
           ))}
         </Column>
+        {children}
       </ScrollBody>
     </StackScreen>
   );
@@ -108,5 +121,5 @@ export function QuizPlayer({
 const styles = StyleSheet.create({
   position: {paddingEnd: 8},
   progress: {paddingHorizontal: 20, paddingTop: 16, paddingBottom: 8},
-  options: {marginTop: 12},
+  options: {flexGrow: 1, marginVertical: 12},
 });

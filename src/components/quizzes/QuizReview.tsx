@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, Button, Card, Notice} from '../basics';
+import {AppText, Button, Card, Column, Notice} from '../basics';
 import {CheckIcon, RotateCcwIcon, XIcon} from '../icons';
 import {ScrollBody} from '../layout/ScrollBody';
 import {ButtonRow, StackScreen} from '../layout/StackScreen';
@@ -11,6 +11,7 @@ import {ScoreRing} from './ScoreRing';
 
 type Props = PropsWithChildren<{
   result: QuizResult;
+  title: string;
   language: Language;
   headline: string;
   onRetry: () => void;
@@ -18,6 +19,7 @@ type Props = PropsWithChildren<{
 
 export function QuizReview({
   result: {score, total, percentage, questions},
+  title,
   language,
   headline,
   onRetry,
@@ -34,7 +36,7 @@ export function QuizReview({
           <Button
             isOutlined
             icon={RotateCcwIcon}
-            label={t('common.retry')}
+            label={t('quizzes.retry')}
             onPress={onRetry}
           />
           <Button label={t('common.done')} onPress={navigation.goBack} />
@@ -55,9 +57,14 @@ export function QuizReview({
               isCentered
               maxFontSizeMultiplier={1}>{`${percentage}%`}</AppText>
           </ScoreRing>
-          <AppText variant="heading" isCentered>
-            {headline}
-          </AppText>
+          <Column>
+            <AppText variant="heading" isCentered>
+              {headline}
+            </AppText>
+            <AppText color="inkSoft" language={language} isCentered>
+              {title}
+            </AppText>
+          </Column>
         </Card>
         {children}
         {questions.map(

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, Column, Row, TextButton} from '../../components/basics';
+import {AppText, Card, Column, Row, TextButton} from '../../components/basics';
+import {Cover} from '../../components/content/Cover';
 import {AlbumDetails} from '../../components/gallery/AlbumCard';
 import {GRID_COLUMN_COUNT, MediaTile} from '../../components/gallery/MediaTile';
 import {ImagesIcon} from '../../components/icons';
@@ -9,7 +10,7 @@ import {StackScreen} from '../../components/layout/StackScreen';
 import {ItemList} from '../../components/lists/ItemList';
 import {useItem} from '../../hooks/useRouteQuery';
 import type {ScreenProps} from '../../navigation/types';
-import {useAlbumMedia} from './useAlbumMedia';
+import {useAlbumMedia} from './albumMedia';
 
 export function AlbumScreen({navigation, route}: ScreenProps<'Album'>) {
   const {t} = useTranslation();
@@ -56,6 +57,11 @@ export function AlbumScreen({navigation, route}: ScreenProps<'Album'>) {
                 />
               )}
             </Row>
+            {media.status === 'failed' && (
+              <Card padding={0} style={styles.cover}>
+                <Cover item={album} aspectRatio={2} />
+              </Card>
+            )}
           </Column>
         }
         empty={{
@@ -70,5 +76,6 @@ export function AlbumScreen({navigation, route}: ScreenProps<'Album'>) {
 
 const styles = StyleSheet.create({
   header: {paddingHorizontal: 4},
+  cover: {marginTop: 12},
   link: {marginVertical: -12},
 });

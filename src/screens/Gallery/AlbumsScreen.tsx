@@ -1,3 +1,5 @@
+import type {Album} from '@halqa/contract';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {AlbumCard} from '../../components/gallery/AlbumCard';
 import {ImagesIcon} from '../../components/icons';
@@ -10,6 +12,21 @@ import {
 import {useList} from '../../hooks/useList';
 import {useListLanguage} from '../../hooks/useListLanguage';
 import type {ScreenProps} from '../../navigation/types';
+import {usePrefetchAlbumMedia} from './albumMedia';
+
+// Prefetching every listed album would cost megabytes of mobile data.
+const PREFETCHED_ALBUM_COUNT = 3;
+
+function ListedAlbum({album, index}: {album: Album; index: number}) {
+  const navigation = useNavigation();
+  usePrefetchAlbumMedia(album.id, index < PREFETCHED_ALBUM_COUNT);
+  return (
+    <AlbumCard
+      album={album}
+      onPress={() => navigation.navigate('Album', {id: album.id})}
+    />
+  );
+}
 
 export function AlbumsScreen({navigation, route}: ScreenProps<'Albums'>) {
   const {t} = useTranslation();
@@ -24,11 +41,8 @@ export function AlbumsScreen({navigation, route}: ScreenProps<'Albums'>) {
       <ItemList
         source={albums}
         items={albums.items}
-        renderItem={album => (
-          <AlbumCard
-            album={album}
-            onPress={() => navigation.navigate('Album', {id: album.id})}
-          />
+        renderItem={(album, index) => (
+          <ListedAlbum album={album} index={index} />
         )}
         header={
           <ListLanguageNotice

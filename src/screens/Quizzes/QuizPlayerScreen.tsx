@@ -1,6 +1,9 @@
-import type {Quiz} from '@halqa/contract';
+import {getOtherLanguage, type Quiz} from '@halqa/contract';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PillButton} from '../../components/basics';
+import {LanguagesIcon} from '../../components/icons';
 import {PendingScreen} from '../../components/layout/PendingScreen';
 import {
   initialProgress,
@@ -18,6 +21,20 @@ import {getProgressKey, queueAttempt} from './attempts';
 
 type QuizRun = {quiz: Quiz; progress: QuizProgress};
 
+function TranslationButton({quiz: {translationId, language}}: {quiz: Quiz}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation<ScreenProps<'QuizPlayer'>['navigation']>();
+  return (
+    translationId !== null && (
+      <PillButton
+        icon={LanguagesIcon}
+        label={t('quizzes.inThisLanguage', {lng: getOtherLanguage(language)})}
+        onPress={() => navigation.setParams({id: translationId})}
+      />
+    )
+  );
+}
+
 function StoredQuizPlayer({
   latestQuiz,
   onQueued,
@@ -29,10 +46,9 @@ function StoredQuizPlayer({
   const {initialDraft, storeValues} = useDraft<QuizRun>(
     getProgressKey(latestQuiz.id),
   );
-  // The run keeps its own copy of the quiz, so an edit cannot shift the answers.
-  const [{quiz, progress}, setRun] = useState(
-    initialDraft?.values ?? {quiz: latestQuiz, progress: initialProgress},
-  );
+  // A started run keeps its own copy of the quiz, so an edit cannot shift the answers.
+  const [run, setRun] = useState(initialDraft?.values);
+  const {quiz, progress} = run ?? {quiz: latestQuiz, progress: initialProgress};
 
   const submit = useAction(async () => {
     const id = createId();
@@ -45,9 +61,9 @@ function StoredQuizPlayer({
   });
 
   function storeProgress(newProgress: QuizProgress) {
-    const run = {quiz, progress: newProgress};
-    setRun(run);
-    storeValues(run);
+    const newRun = {quiz, progress: newProgress};
+    setRun(newRun);
+    storeValues(newRun);
   }
 
   return (
@@ -55,8 +71,9 @@ function StoredQuizPlayer({
       quiz={quiz}
       progress={progress}
       onProgress={storeProgress}
-      onSubmit={submit.run}
-    />
+      onSubmit={submit.run}>
+      {progress.questionIndex === 0 && <TranslationButton quiz={latestQuiz} />}
+    </QuizPlayer>
   );
 }
 

@@ -1,4 +1,5 @@
-import {useEffect} from 'react';
+import type {Attempt} from '@halqa/contract';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '../../components/basics';
 import {CloudOffIcon, HourglassIcon, UserIcon} from '../../components/icons';
@@ -7,6 +8,7 @@ import {ScrollBody} from '../../components/layout/ScrollBody';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {EmptyState} from '../../components/lists/EmptyState';
 import {QuizReview} from '../../components/quizzes/QuizReview';
+import {useOverlays} from '../../context/overlays';
 import {useAppSelector, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
 import {useList} from '../../hooks/useList';
@@ -36,6 +38,7 @@ export function QuizResultScreen({
 }: ScreenProps<'QuizResult'>) {
   const {t} = useTranslation();
   const {store, sendQueue} = useServices();
+  const {showToast} = useOverlays();
   const {attemptId} = route.params;
   const runAsMember = useMemberAction();
   const findBestScore = useBestScores();
@@ -50,7 +53,9 @@ export function QuizResultScreen({
   const storedAttempt = useList('listMyAttempts', {}).items.find(
     candidate => candidate.id === attemptId,
   );
-  const attempt = recent?.attempt ?? storedAttempt;
+  // Signing in hides the guest's activity before the account has its own copy.
+  const [attemptToSave, setAttemptToSave] = useState<Attempt>();
+  const attempt = recent?.attempt ?? storedAttempt ?? attemptToSave;
 
   useEffect(() => {
     if (recent && !recent.isSeen) {
@@ -78,7 +83,13 @@ export function QuizResultScreen({
         recentAttempts: recentAttempts.filter(other => other.attempt.id !== id),
       }),
     );
+    showToast(t('quizzes.savedToAccount'));
   });
+
+  function signInAndSave(guestAttempt: RecentAttempt) {
+    setAttemptToSave(guestAttempt.attempt);
+    runAsMember('quiz', () => saveToAccount.run(guestAttempt));
+  }
 
   if (attempt) {
     const isBest =
@@ -86,6 +97,7 @@ export function QuizResultScreen({
     return (
       <QuizReview
         result={attempt}
+        title={attempt.quizTitle}
         language={attempt.language}
         headline={t(getHeadlineKey(attempt.percentage, isBest))}
         onRetry={() => navigation.replace('QuizPlayer', {id: attempt.quizId})}>
@@ -96,8 +108,7 @@ export function QuizResultScreen({
             text={t('quizzes.signInToSave')}
             action={{
               label: t('auth.signIn'),
-              onPress: () =>
-                runAsMember('quiz', () => saveToAccount.run(recent)),
+              onPress: () => signInAndSave(recent),
             }}
           />
         )}

@@ -1,4 +1,4 @@
-import {limits} from '@halqa/contract';
+import {limits, type MediaItem} from '@halqa/contract';
 import {updateRuntime} from '../../store/runtime';
 import {selectOwnerId} from '../../store/selectors';
 import {
@@ -7,21 +7,33 @@ import {
   setUploadError,
   type Upload,
 } from '../../store/uploads';
+import {ignoreFailure} from '../../utils/async';
 import {createId} from '../../utils/createId';
 import {getErrorCode} from '../api/RequestError';
+import type {CachedList} from '../cache/lists';
 import type {CoreServices} from '../coreServices';
 import type {PickedFile} from '../platform';
 
-/** What a change to an album's items makes stale, besides the editor's own grid. */
+/** What a change to an album's items makes stale. */
 export const ALBUM_ROUTES = [
   'getEditorAlbum',
   'listEditorAlbums',
+  'listEditorAlbumMedia',
   'listAlbums',
   'getAlbum',
   'listAlbumMedia',
 ] as const;
 
+/** A lost signal raises no error, so an upload with no progress for this long fails. */
+export const UPLOAD_IDLE_TIMEOUT_MS = 120_000;
+
 const PHOTO_FILE_NAME = /\.(jpe?g|png|webp|hei[cf])$/i;
+const PERMANENT_ERROR_CODES = [
+  'photoTooLarge',
+  'photoTooManyPixels',
+  'videoTooLarge',
+  'unsupportedFile',
+];
 
 /** Null when the file fits, or when the picker gave too little to tell. */
 export function findSizeError({name, mimeType, byteSize = 0}: PickedFile) {
@@ -34,45 +46,99 @@ export function findSizeError({name, mimeType, byteSize = 0}: PickedFile) {
   return byteSize > limits.videoBytes ? 'videoTooLarge' : null;
 }
 
+export function canRetryUpload({errorCode}: Upload): boolean {
+  return errorCode !== null && !PERMANENT_ERROR_CODES.includes(errorCode);
+}
+
 /** Sends one file at a time, which keeps the picked order and suits a weak signal. */
 export function createUploadQueue({
   platform,
   store,
   api,
   queries,
+  queryClient,
 }: CoreServices) {
-  let activeUpload: {id: string; controller: AbortController} | undefined;
+  let isSending = false;
 
-  async function sendUpload({id, albumId, file}: Upload, signal: AbortSignal) {
-    const onProgress = (progress: number) =>
+  const isQueued = (id: string) =>
+    store.getState().uploads.some(upload => upload.id === id);
+
+  function findNextUpload() {
+    const state = store.getState();
+    return state.uploads.find(
+      ({ownerId, errorCode}) => ownerId === selectOwnerId(state) && !errorCode,
+    );
+  }
+
+  /** Refetching instead would cost every page of the album after every file. */
+  function appendToGrid(albumId: string, item: MediaItem) {
+    queryClient.setQueryData<CachedList<MediaItem>>(
+      queries.getKey('listEditorAlbumMedia', {params: {id: albumId}}),
+      list =>
+        list?.items.every(other => other.id !== item.id)
+          ? {...list, items: [...list.items, item]}
+          : undefined,
+    );
+  }
+
+  async function sendUpload({id, albumId, file}: Upload) {
+    const controller = new AbortController();
+    // Cancel and signing out both remove the upload from the store.
+    const unsubscribe = store.subscribe(() => {
+      if (!isQueued(id)) {
+        controller.abort();
+      }
+    });
+    let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function reportProgress(progress: number) {
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(() => controller.abort(), UPLOAD_IDLE_TIMEOUT_MS);
       store.dispatch(updateRuntime({activeUpload: {id, progress}}));
+    }
+
     try {
-      onProgress(0);
+      reportProgress(0);
       const form = await platform.mediaPicker.createUploadBody(file);
-      await api.uploadFile(
+      const item = await api.uploadFile(
         'uploadAlbumMedia',
         {params: {id: albumId}, query: {mediaId: id}},
-        {form, signal, onProgress},
+        {form, signal: controller.signal, onProgress: reportProgress},
       );
-      queries.invalidateRoutes(...ALBUM_ROUTES);
-      await queries.invalidateRoutes('listEditorAlbumMedia');
+      appendToGrid(albumId, item);
       store.dispatch(removeUpload(id));
     } catch (error) {
-      store.dispatch(setUploadError({id, errorCode: getErrorCode(error)}));
+      if (isQueued(id)) {
+        const errorCode = controller.signal.aborted
+          ? 'offline'
+          : getErrorCode(error);
+        store.dispatch(setUploadError({id, errorCode}));
+      } else {
+        // The server may have published the file just before it was cancelled.
+        api
+          .request('deleteMedia', {params: {id}})
+          .then(() => queries.invalidateRoutes(...ALBUM_ROUTES))
+          .catch(ignoreFailure);
+      }
+    } finally {
+      unsubscribe();
+      clearTimeout(idleTimer);
+      store.dispatch(updateRuntime({activeUpload: null}));
     }
   }
 
   async function sendNext() {
-    const state = store.getState();
-    const upload = state.uploads.find(
-      ({ownerId, errorCode}) => ownerId === selectOwnerId(state) && !errorCode,
-    );
-    if (upload && !activeUpload) {
-      activeUpload = {id: upload.id, controller: new AbortController()};
-      await sendUpload(upload, activeUpload.controller.signal);
-      activeUpload = undefined;
-      store.dispatch(updateRuntime({activeUpload: null}));
+    const upload = findNextUpload();
+    if (!upload || isSending) {
+      return;
+    }
+    isSending = true;
+    await sendUpload(upload);
+    isSending = false;
+    if (findNextUpload()) {
       sendNext();
+    } else {
+      queries.invalidateRoutes(...ALBUM_ROUTES);
     }
   }
 
@@ -95,15 +161,16 @@ export function createUploadQueue({
       sendNext();
     },
 
-    retryUpload(id: string) {
-      store.dispatch(setUploadError({id, errorCode: null}));
+    retryUploads(uploads: Upload[]) {
+      for (const {id} of uploads) {
+        store.dispatch(setUploadError({id, errorCode: null}));
+      }
       sendNext();
     },
 
-    cancelUpload(id: string) {
-      store.dispatch(removeUpload(id));
-      if (activeUpload?.id === id) {
-        activeUpload.controller.abort();
+    cancelUploads(uploads: Upload[]) {
+      for (const {id} of uploads) {
+        store.dispatch(removeUpload(id));
       }
     },
   };

@@ -6,7 +6,7 @@ import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Field, useField} from '../../../components/forms/Field';
 import {CalendarDaysIcon} from '../../../components/icons';
-import {useAppLanguage} from '../../../context/services';
+import {useAppLanguage, useServices} from '../../../context/services';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {useFormats} from '../../../hooks/useFormats';
 import {useList} from '../../../hooks/useList';
@@ -73,13 +73,17 @@ function EventField() {
 function AlbumForm(item: LoadedItem<AlbumValues>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const editor = useEditorForm(albumKind, item, outcome =>
-    navigation.dispatch(
-      outcome === 'saved'
-        ? StackActions.popTo('AlbumMedia', {id: item.id})
-        : StackActions.popToTop(),
-    ),
-  );
+  const {store, uploadQueue} = useServices();
+  const editor = useEditorForm(albumKind, item, outcome => {
+    if (outcome === 'saved') {
+      navigation.dispatch(StackActions.popTo('AlbumMedia', {id: item.id}));
+      return;
+    }
+    uploadQueue.cancelUploads(
+      store.getState().uploads.filter(upload => upload.albumId === item.id),
+    );
+    navigation.dispatch(StackActions.popToTop());
+  });
   return (
     <EditorFormScreen
       title={t('albumEditor.album')}

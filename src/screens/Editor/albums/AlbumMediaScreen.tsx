@@ -1,14 +1,11 @@
 import {selectText, type MediaItem} from '@halqa/contract';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {
   AppText,
-  Badge,
   Button,
   IconButton,
-  Row,
-  RowGroup,
+  type BadgeProps,
 } from '../../../components/basics';
 import {
   GRID_COLUMN_COUNT,
@@ -28,7 +25,7 @@ import {useRouteQuery} from '../../../hooks/useRouteQuery';
 import type {ScreenProps} from '../../../navigation/types';
 import {ALBUM_ROUTES} from '../../../services/queue/uploadQueue';
 import {selectOwnerId} from '../../../store/selectors';
-import {UploadRow} from './UploadRow';
+import {UploadList} from './UploadList';
 import {useMediaMenu} from './useMediaMenu';
 
 const CONVERSION_CHECK_INTERVAL_MS = 2_000;
@@ -55,7 +52,11 @@ export function AlbumMediaScreen({
   const uploads = useAppSelector(state => state.uploads).filter(
     upload => upload.albumId === id && upload.ownerId === ownerId,
   );
-  const menu = useMediaMenu(media.items.length);
+  const menu = useMediaMenu({
+    albumId: id,
+    coverId: album?.coverId,
+    itemCount: media.items.length,
+  });
   const picking = useAction(async () =>
     uploadQueue.addFiles(
       id,
@@ -64,29 +65,36 @@ export function AlbumMediaScreen({
   );
 
   // A finished conversion changes the album's counts and what readers see.
-  const readyCount = media.items.filter(item => item.status === 'ready').length;
+  const readyVideoCount = media.items.filter(
+    item => item.type === 'video' && item.status === 'ready',
+  ).length;
+  const hasNewVideo = album !== undefined && readyVideoCount > album.videoCount;
   useEffect(() => {
-    queries.invalidateRoutes(...ALBUM_ROUTES);
-  }, [queries, readyCount]);
+    if (hasNewVideo) {
+      queries.invalidateRoutes(...ALBUM_ROUTES);
+    }
+  }, [queries, hasNewVideo]);
+
+  function getBadge(item: MediaItem): BadgeProps | undefined {
+    if (item.status !== 'ready') {
+      return {
+        color: item.status === 'failed' ? 'danger' : 'accent',
+        label: t(`albumEditor.statuses.${item.status}`),
+      };
+    }
+    return item.id === album?.coverId
+      ? {icon: StarIcon, label: t('editor.cover')}
+      : undefined;
+  }
 
   function renderItem(item: MediaItem, index: number) {
     return (
       <MediaTile
         item={item}
         index={index}
-        onPress={() => menu.run(item, index)}>
-        {item.status !== 'ready' && (
-          <Badge
-            color={item.status === 'failed' ? 'danger' : 'accent'}
-            label={t(`albumEditor.statuses.${item.status}`)}
-          />
-        )}
-        {item.id === album?.coverId && (
-          <Row style={styles.coverBadge}>
-            <Badge icon={StarIcon} label={t('editor.cover')} />
-          </Row>
-        )}
-      </MediaTile>
+        badge={getBadge(item)}
+        onPress={() => menu.run(item, index)}
+      />
     );
   }
 
@@ -114,13 +122,7 @@ export function AlbumMediaScreen({
         renderItem={renderItem}
         header={
           <>
-            {uploads.length > 0 && (
-              <RowGroup>
-                {uploads.map(upload => (
-                  <UploadRow key={upload.id} upload={upload} />
-                ))}
-              </RowGroup>
-            )}
+            {uploads.length > 0 && <UploadList uploads={uploads} />}
             {media.items.length > 0 && (
               <AppText variant="meta" color="inkSoft">
                 {t('albumEditor.gridHint')}
@@ -137,7 +139,3 @@ export function AlbumMediaScreen({
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  coverBadge: {position: 'absolute', top: 6, start: 6},
-});

@@ -10,12 +10,13 @@ import {
 import {RotateCcwIcon, XIcon} from '../../../components/icons';
 import {useAppSelector, useServices} from '../../../context/services';
 import {describeErrorCode} from '../../../i18n/errorText';
-import {findSizeError} from '../../../services/queue/uploadQueue';
+import {canRetryUpload} from '../../../services/queue/uploadQueue';
 import type {Upload} from '../../../store/uploads';
 
 type Props = {upload: Upload};
 
-export function UploadRow({upload: {id, file, errorCode}}: Props) {
+export function UploadRow({upload}: Props) {
+  const {id, file, errorCode} = upload;
   const {t} = useTranslation();
   const {uploadQueue} = useServices();
   const progress = useAppSelector(({runtime: {activeUpload}}) =>
@@ -24,7 +25,7 @@ export function UploadRow({upload: {id, file, errorCode}}: Props) {
   return (
     <Row gap={0} style={styles.row}>
       <Column isFlexible gap={4}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={1} ellipsizeMode="middle">
           {file.name}
         </AppText>
         {errorCode ? (
@@ -35,19 +36,19 @@ export function UploadRow({upload: {id, file, errorCode}}: Props) {
           <ProgressBar label={file.name} fraction={progress} />
         )}
       </Column>
-      {errorCode !== null && !findSizeError(file) && (
+      {canRetryUpload(upload) && (
         <IconButton
           icon={RotateCcwIcon}
           color="accent"
           label={`${t('common.retry')}: ${file.name}`}
-          onPress={() => uploadQueue.retryUpload(id)}
+          onPress={() => uploadQueue.retryUploads([upload])}
         />
       )}
       <IconButton
         icon={XIcon}
         color="inkSoft"
         label={`${t('common.cancel')}: ${file.name}`}
-        onPress={() => uploadQueue.cancelUpload(id)}
+        onPress={() => uploadQueue.cancelUploads([upload])}
       />
     </Row>
   );

@@ -36,7 +36,7 @@ export function EditorQuizzesScreen({
               <IconButton
                 icon={ChartBarIcon}
                 color="accent"
-                label={t('quizEditor.statistics')}
+                label={`${t('quizEditor.statistics')}: ${quiz.title}`}
                 onPress={() =>
                   navigation.navigate('QuizStatistics', {id: quiz.id})
                 }

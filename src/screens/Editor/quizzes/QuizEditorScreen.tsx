@@ -44,11 +44,14 @@ function QuizForm(item: LoadedItem<QuizValues>) {
           questions: [question],
         }).success,
     );
-    if (questions.length > 0) {
-      navigation.navigate('QuizPreview', {title, language, questions});
-    } else {
+    if (questions.length === 0) {
       showToast(t('quizEditor.nothingToPreview'));
+      return;
     }
+    if (questions.length < values.questions.length) {
+      showToast(t('quizEditor.partialPreview'));
+    }
+    navigation.navigate('QuizPreview', {title, language, questions});
   }
 
   return (

@@ -23,6 +23,7 @@ export function QuizPreviewScreen({
   return result ? (
     <QuizReview
       result={result}
+      title={quiz.title}
       language={quiz.language}
       headline={t('editor.preview')}
       onRetry={() => setResult(undefined)}

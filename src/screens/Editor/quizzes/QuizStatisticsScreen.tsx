@@ -1,11 +1,6 @@
 import {getPercentage} from '@halqa/contract';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Card,
-  ProgressBar,
-  SectionTitle,
-} from '../../../components/basics';
+import {AppText, Card, ProgressBar} from '../../../components/basics';
 import {ChartBarIcon} from '../../../components/icons';
 import {PendingScreen} from '../../../components/layout/PendingScreen';
 import {ButtonRow, StackScreen} from '../../../components/layout/StackScreen';
@@ -71,7 +66,9 @@ export function QuizStatisticsScreen({
         }}
         header={
           <>
-            <SectionTitle title={data.title} />
+            <AppText role="heading" variant="heading" language={data.language}>
+              {data.title}
+            </AppText>
             <ButtonRow>
               <Total value={data.memberCount} label={t('quizEditor.members')} />
               <Total
@@ -79,6 +76,9 @@ export function QuizStatisticsScreen({
                 label={t('quizEditor.attempts')}
               />
             </ButtonRow>
+            <AppText variant="meta" color="inkSoft">
+              {t('quizEditor.guestsNotCounted')}
+            </AppText>
           </>
         }
         empty={{

@@ -1,9 +1,0 @@
-import {limits} from '@halqa/contract';
-import {useList} from '../../hooks/useList';
-
-export function useAlbumMedia(albumId: string) {
-  return useList('listAlbumMedia', {
-    params: {id: albumId},
-    query: {limit: limits.maxPageSize},
-  });
-}
