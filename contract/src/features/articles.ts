@@ -23,6 +23,13 @@ export const articleKinds = ['post', 'article'] as const;
 const articleKindSchema = z.enum(articleKinds);
 export type ArticleKind = z.infer<typeof articleKindSchema>;
 
+const COVER_SEED_LENGTH = 8;
+
+/** Only a prefix of id, which may belong to an original that is not public. */
+export function getCoverSeed(id: string): string {
+  return id.slice(0, COVER_SEED_LENGTH);
+}
+
 export const articleSchema = z.object({
   id: z.string(),
   kind: articleKindSchema,
@@ -33,6 +40,8 @@ export const articleSchema = z.object({
   topic: z.string(),
   language: languageSchema,
   coverUrl: z.string().nullable(),
+  /** Selects the cover art. An article and its translation share it. */
+  coverSeed: z.string(),
   publishedAt: z.string(),
   translationId: z.string().nullable(),
   version: z.number(),
@@ -59,6 +68,8 @@ export type ArticleInput = z.infer<typeof articleInputSchema>;
 const editorArticleSchema = articleSchema.omit({translationId: true}).extend({
   status: publicationStatusSchema,
   publishedAt: z.string().nullable(),
+  /** Whether publishedAt is in the future by the server's clock. */
+  isScheduled: z.boolean(),
   translationOf: z.string().nullable(),
   updatedAt: z.string(),
 });

@@ -20,6 +20,8 @@ const changeSchema = z.object({
   type: z.enum(changeTypes),
   /** The item's current version, or null when it is no longer public. */
   version: z.number().nullable(),
+  /** A public article's public translation, which changes without a new version. */
+  translationId: z.string().optional(),
 });
 export type Change = z.infer<typeof changeSchema>;
 

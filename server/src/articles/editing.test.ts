@@ -113,6 +113,13 @@ describe('translations', () => {
     expect(await getTranslationId(arabic)).toBe(english.id);
   });
 
+  it('share their cover art', async () => {
+    const {english, arabic} = await createPair();
+    const getCoverSeed = async article =>
+      (await guest.call('getArticle', {params: article})).coverSeed;
+    expect(await getCoverSeed(arabic)).toBe(await getCoverSeed(english));
+  });
+
   it('are limited to one for each language', async () => {
     const {english} = await createPair();
     const {body} = await sendCreate({

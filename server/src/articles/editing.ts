@@ -10,6 +10,7 @@ import type {Context} from '../runtime/context';
 import {indexDocument, removeDocument} from '../search/searchIndex';
 import {requireTopic} from '../topics/requireTopic';
 import {articles, type ArticleRow} from './tables';
+import {recordTranslationChange} from './translationChanges';
 
 function isPublic(row: ArticleRow | undefined, now: Date): boolean {
   return (
@@ -96,6 +97,10 @@ async function writeArticle(
     },
     now,
   );
+  if (previous) {
+    await recordTranslationChange(transaction, previous, now);
+  }
+  await recordTranslationChange(transaction, row, now);
 }
 
 export function createArticle(
@@ -143,6 +148,7 @@ export async function deleteArticle(context: Context, id: string) {
       .where(eq(articles.id, id))
       .returning()
       .then(requireRow);
+    await recordTranslationChange(transaction, row, now);
     await setImageUses(transaction, id, {});
     await removeDocument(transaction, id, 'article');
     await recordChange(

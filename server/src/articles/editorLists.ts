@@ -1,4 +1,8 @@
-import type {EditorArticle, RouteRequest} from '@halqa/contract';
+import {
+  getCoverSeed,
+  type EditorArticle,
+  type RouteRequest,
+} from '@halqa/contract';
 import {and, eq, getTableColumns, gt} from 'drizzle-orm';
 import type {Database} from '../database/connection';
 import {requireRow} from '../database/queries';
@@ -22,19 +26,22 @@ function selectEditorArticles(database: Database) {
 
 function toEditorArticle(
   row: ArticleRow & {translationOf: string | null},
+  now: Date,
 ): EditorArticle {
   return {
     ...row,
+    coverSeed: getCoverSeed(row.translationGroup),
+    isScheduled: row.publishedAt !== null && row.publishedAt > now,
     publishedAt: row.publishedAt?.toISOString() ?? null,
     updatedAt: row.updatedAt.toISOString(),
   };
 }
 
-export function getEditorArticle({database}: Context, id: string) {
+export function getEditorArticle({database, clock}: Context, id: string) {
   return selectEditorArticles(database)
     .where(eq(articles.id, id))
     .then(requireRow)
-    .then(toEditorArticle);
+    .then(row => toEditorArticle(row, clock.now()));
 }
 
 export async function listEditorArticles(
@@ -63,6 +70,6 @@ export async function listEditorArticles(
         .orderBy(...ordering.columns)
         .limit(rowLimit),
     getCursor: row => createCursor(row.updatedAt, row.id),
-    toItem: toEditorArticle,
+    toItem: row => toEditorArticle(row, now),
   });
 }

@@ -57,6 +57,7 @@ describe('the feed', () => {
         readingMinutes: 1,
         language: 'en',
         coverUrl: null,
+        coverSeed: expect.any(String),
         translationId: null,
         version: 1,
       },
@@ -196,6 +197,7 @@ describe('visibility', () => {
       'detail',
       'original',
       'search',
+      'changes',
     ]);
   });
 

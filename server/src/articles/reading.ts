@@ -1,4 +1,4 @@
-import type {Article, RouteRequest} from '@halqa/contract';
+import {getCoverSeed, type Article, type RouteRequest} from '@halqa/contract';
 import {and, eq, getTableColumns, lte, type SQL} from 'drizzle-orm';
 import {equalsAny} from '../database/queries';
 import {selectTranslationId} from '../database/translations';
@@ -33,6 +33,7 @@ function selectPublicArticles(
 function toArticle(row: ArticleRow & {translationId: string | null}): Article {
   return {
     ...row,
+    coverSeed: getCoverSeed(row.translationGroup),
     publishedAt: (row.publishedAt ?? row.updatedAt).toISOString(),
   };
 }

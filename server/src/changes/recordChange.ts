@@ -1,5 +1,5 @@
 import type {Change} from '@halqa/contract';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import type {Executor} from '../database/connection';
 import {formatDay} from '../runtime/clock';
 import {changes} from './tables';
@@ -10,14 +10,21 @@ type ChangeRecord = Change & {wasPublic: boolean; hiddenUntil?: Date | null};
 export async function recordChange(
   executor: Executor,
   {wasPublic, hiddenUntil = null, ...change}: ChangeRecord,
-  now: Date,
+  changedAt: Date,
 ) {
-  const row = {...change, hiddenUntil, changedOn: formatDay(now)};
+  const row = {...change, hiddenUntil, changedOn: formatDay(changedAt)};
   if (wasPublic) {
     await executor
       .insert(changes)
       .values(row)
-      .onConflictDoUpdate({target: [changes.id, changes.type], set: row});
+      .onConflictDoUpdate({
+        target: [changes.id, changes.type],
+        // A change already recorded for a future day must still be listed on that day.
+        set: {
+          ...row,
+          changedOn: sql`greatest(${changes.changedOn}, ${row.changedOn})`,
+        },
+      });
   } else {
     // The day stays: what happens to a hidden item is not public.
     await executor

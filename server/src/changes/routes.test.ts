@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, beforeEach, expect, it} from 'vitest';
+import {afterAll, beforeEach, describe, expect, it} from 'vitest';
 import {
   buildStory,
   createApprovedStory,
@@ -80,6 +80,65 @@ it.each([{status: 'draft'}, {publishedAt: `${TOMORROW}T08:00:00Z`}])(
     expect(await listChanges()).toEqual([]);
   },
 );
+
+describe('an article with a translation', () => {
+  async function createPair(overrides = {}) {
+    const original = await createArticle(backend);
+    const translation = await createArticle(backend, {
+      language: 'ar',
+      translationOf: original.id,
+      ...overrides,
+    });
+    return {original, translation};
+  }
+
+  it('is listed, at the same version, when the translation is published', async () => {
+    const {original, translation} = await createPair();
+    expect(await listChanges()).toEqual([
+      {
+        id: original.id,
+        type: 'article',
+        version: 1,
+        translationId: translation.id,
+      },
+    ]);
+  });
+
+  it.each([
+    ['unpublished', article => updateArticle(article, {status: 'draft'})],
+    ['deleted', deleteArticle],
+  ])(
+    'is listed without a translation that was %s',
+    async (_name, withdrawArticle) => {
+      const {original, translation} = await createPair();
+      clock.advanceBy(DAY_MS);
+      await withdrawArticle(translation);
+      expect(await listChanges({since: TOMORROW})).toContainEqual({
+        id: original.id,
+        type: 'article',
+        version: 1,
+      });
+    },
+  );
+
+  it('does not name a scheduled translation before its time', async () => {
+    const {translation} = await createPair({
+      publishedAt: `${TOMORROW}T08:00:00Z`,
+    });
+    expect(JSON.stringify(await listChanges())).not.toContain(translation.id);
+  });
+
+  it('is listed on the day a scheduled translation appears, despite an edit before it', async () => {
+    const {original, translation} = await createPair({
+      publishedAt: `${TOMORROW}T08:00:00Z`,
+    });
+    await updateArticle(original);
+    clock.advanceBy(DAY_MS);
+    expect(await listChanges({since: TOMORROW})).toMatchObject([
+      {id: original.id, translationId: translation.id},
+    ]);
+  });
+});
 
 it('has no trace of a story that was never approved', async () => {
   const story = await author.call('createStory', {body: buildStory(backend)});

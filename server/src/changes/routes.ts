@@ -1,5 +1,7 @@
-import {changeTypes, type changeRoutes} from '@halqa/contract';
-import {and, gte, sql} from 'drizzle-orm';
+import {changeTypes, type Change, type changeRoutes} from '@halqa/contract';
+import {and, eq, getTableColumns, gte, sql} from 'drizzle-orm';
+import {articles} from '../articles/tables';
+import {selectTranslationId} from '../database/translations';
 import type {Handlers} from '../http/handlers';
 import {createCursor, loadPage, type Cursor} from '../http/pagination';
 import {addMilliseconds, formatDay, MINUTE_MS} from '../runtime/clock';
@@ -12,6 +14,21 @@ const COMMIT_MARGIN_MS = 5 * MINUTE_MS;
 
 function isAfter({id, sortValue: typeIndex}: Cursor) {
   return sql`(${changes.id}, ${changes.type}) > (${id}, ${changeTypes[typeIndex] ?? ''})`;
+}
+
+function toChange(
+  {
+    id,
+    type,
+    version,
+    hiddenUntil,
+    translationId,
+  }: typeof changes.$inferSelect & {translationId: string | null},
+  now: Date,
+): Change {
+  return version === null || (hiddenUntil && hiddenUntil > now)
+    ? {id, type, version: null}
+    : {id, type, version, translationId: translationId ?? undefined};
 }
 
 export function createChangeHandlers({
@@ -28,8 +45,15 @@ export function createChangeHandlers({
           // Sorted by id, because the order of changes could link two stories.
           loadRows: ({cursor, rowLimit}) =>
             database
-              .select()
+              .select({
+                ...getTableColumns(changes),
+                translationId: selectTranslationId(articles, now),
+              })
               .from(changes)
+              .leftJoin(
+                articles,
+                and(eq(changes.type, 'article'), eq(articles.id, changes.id)),
+              )
               .where(
                 and(
                   gte(changes.changedOn, query.since ?? nextSince),
@@ -39,11 +63,7 @@ export function createChangeHandlers({
               .orderBy(changes.id, changes.type)
               .limit(rowLimit),
           getCursor: row => createCursor(changeTypes.indexOf(row.type), row.id),
-          toItem: row => ({
-            ...row,
-            version:
-              row.hiddenUntil && row.hiddenUntil > now ? null : row.version,
-          }),
+          toItem: row => toChange(row, now),
         },
       );
       return {...page, nextSince};

@@ -20,6 +20,10 @@ export function selectTranslationId(table: TranslatableTable, publicAt?: Date) {
       and translation.language <> ${row}.language and ${isVisible})`;
 }
 
+export function lockTranslationGroup(transaction: Transaction, group: string) {
+  return acquireLock(transaction, `translation:${group}`);
+}
+
 /** An item and its translation share a group, which holds one item per language. */
 export async function resolveTranslationGroup(
   transaction: Transaction,
@@ -43,7 +47,7 @@ export async function resolveTranslationGroup(
     }
     group = original?.group ?? group;
   }
-  await acquireLock(transaction, `translation:${group}`);
+  await lockTranslationGroup(transaction, group);
   const conflictCount = await transaction.$count(
     table,
     and(

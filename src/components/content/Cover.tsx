@@ -1,4 +1,4 @@
-import {getThumbUrl} from '@halqa/contract';
+import {getCoverSeed, getThumbUrl} from '@halqa/contract';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
@@ -7,7 +7,7 @@ import {usePlatform} from '../../context/services';
 import type {CachedImageProps} from '../../services/platform';
 
 type Props = {
-  item: {id: string; coverUrl: string | null};
+  item: {id: string; coverUrl: string | null; coverSeed?: string};
   aspectRatio: number;
   isFullSize?: boolean;
 };
@@ -58,10 +58,14 @@ export function ServerImage({
 }
 
 /** Art lies under the image, so it shows while that loads and if it fails. */
-export function Cover({item: {id, coverUrl}, aspectRatio, isFullSize}: Props) {
+export function Cover({
+  item: {id, coverUrl, coverSeed = getCoverSeed(id)},
+  aspectRatio,
+  isFullSize,
+}: Props) {
   return (
     <View aria-hidden style={[styles.cover, {aspectRatio}]}>
-      <CoverArt seed={id} aspectRatio={aspectRatio} />
+      <CoverArt seed={coverSeed} aspectRatio={aspectRatio} />
       {coverUrl ? <ServerImage url={getThumbUrl(coverUrl)} /> : null}
       {coverUrl && isFullSize ? <ServerImage url={coverUrl} /> : null}
     </View>
