@@ -1,4 +1,4 @@
-import {articleKinds, summarizeMarkdown} from '@halqa/contract';
+import {articleKinds, getCoverSeed, summarizeMarkdown} from '@halqa/contract';
 import {useNavigation} from '@react-navigation/native';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +6,8 @@ import {StyleSheet} from 'react-native';
 import {Row} from '../../../components/basics';
 import {ChipField, TopicField} from '../../../components/forms/ChipField';
 import {TextField} from '../../../components/forms/TextField';
+import {useOverlays} from '../../../context/overlays';
+import {useFormats} from '../../../hooks/useFormats';
 import type {ScreenProps} from '../../../navigation/types';
 import {CoverField} from '../forms/CoverField';
 import {DateTimeField} from '../forms/DateTimeField';
@@ -16,12 +18,18 @@ import {MarkdownField} from '../forms/MarkdownField';
 import {PublishButtons} from '../forms/PublishButtons';
 import {TranslationLink} from '../forms/TranslationLink';
 import {useEditorForm} from '../forms/useEditorForm';
-import {articleKind, type ArticleValues} from './articleKind';
+import {
+  articleKind,
+  getDefaultScheduleTime,
+  type ArticleValues,
+} from './articleKind';
 
 function ArticleForm(item: LoadedItem<ArticleValues>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const editor = useEditorForm(articleKind, item);
+  const {formatDate} = useFormats();
+  const {showToast} = useOverlays();
+  const editor = useEditorForm(articleKind, item, closeEditor);
   const [kind, language, timing] = editor.form.watch([
     'kind',
     'language',
@@ -29,6 +37,21 @@ function ArticleForm(item: LoadedItem<ArticleValues>) {
   ]);
   const isPublished = item.savedValues.status === 'published';
   const isVisible = isPublished && item.savedValues.timing === 'now';
+  const coverSeed = editor.form.getValues('coverSeed') ?? getCoverSeed(item.id);
+
+  function closeEditor(outcome: 'saved' | 'deleted'): void {
+    const values = editor.form.getValues();
+    if (outcome === 'saved' && values.status === 'published' && !isVisible) {
+      showToast(
+        values.timing === 'later'
+          ? t('articleEditor.scheduledToast', {
+              time: formatDate(values.scheduledAt, 'dateAndTime'),
+            })
+          : t('articleEditor.publishedToast'),
+      );
+    }
+    navigation.goBack();
+  }
 
   function openPreview() {
     const values = editor.form.getValues();
@@ -38,6 +61,8 @@ function ArticleForm(item: LoadedItem<ArticleValues>) {
       article: {
         ...values,
         id: item.id,
+        title: values.title || t('editor.untitled'),
+        coverSeed,
         excerpt,
         readingMinutes,
         publishedAt,
@@ -79,8 +104,8 @@ function ArticleForm(item: LoadedItem<ArticleValues>) {
         language={language}
       />
       <TopicField />
-      <CoverField itemId={item.id} />
-      {!isVisible && (
+      <CoverField itemId={item.id} coverSeed={coverSeed} />
+      {(!isVisible || timing === 'later') && (
         <ChipField
           name="timing"
           label={t('articleEditor.timing')}
@@ -94,6 +119,8 @@ function ArticleForm(item: LoadedItem<ArticleValues>) {
         <DateTimeField
           name="scheduledAt"
           label={t('articleEditor.scheduledAt')}
+          hint={t('articleEditor.scheduledAtHint')}
+          suggestion={getDefaultScheduleTime(moment().add(1, 'day'))}
         />
       )}
       <TranslationLink screen="ArticleEditor" item={item} />

@@ -7,9 +7,11 @@ import {
 } from '@halqa/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipRow, Row} from '../../../components/basics';
+import {ScrollView, StyleSheet} from 'react-native';
+import {ChipRow} from '../../../components/basics';
 import {CoverRow} from '../../../components/content/CoverRow';
 import {NewspaperIcon} from '../../../components/icons';
+import {LIST_PADDING} from '../../../components/lists/ItemList';
 import {useFormats} from '../../../hooks/useFormats';
 import {useList} from '../../../hooks/useList';
 import {joinDetails} from '../../../i18n/formats';
@@ -34,8 +36,7 @@ export function EditorArticlesScreen({
 
   function renderArticle(article: EditorArticle) {
     const date = article.publishedAt ?? article.updatedAt;
-    const isScheduled =
-      article.status === 'published' && Date.parse(date) > Date.now();
+    const isScheduled = article.status === 'published' && article.isScheduled;
     return (
       <CoverRow
         item={article}
@@ -65,7 +66,12 @@ export function EditorArticlesScreen({
       filters={
         <>
           {filters}
-          <Row isWrapping>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.filterScroller}
+            contentContainerStyle={styles.filters}>
             <ChipRow
               choices={articleKinds.map(value => ({
                 value,
@@ -84,9 +90,14 @@ export function EditorArticlesScreen({
                 setLanguage(value === language ? undefined : value)
               }
             />
-          </Row>
+          </ScrollView>
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  filterScroller: {marginHorizontal: -LIST_PADDING, marginVertical: -4},
+  filters: {gap: 16, paddingHorizontal: LIST_PADDING},
+});

@@ -4,7 +4,7 @@ import {
   type ArticleInput,
   type EditorArticle,
 } from '@halqa/contract';
-import moment from 'moment';
+import moment, {type Moment} from 'moment';
 import {z} from 'zod';
 import type {EditorKind, EditorValues} from '../forms/editorKind';
 
@@ -20,20 +20,48 @@ export type ArticleValues = EditorValues &
     | 'coverUrl'
     | 'translationOf'
   > & {
+    coverSeed?: string;
     timing: 'now' | 'later';
     /** Wall-clock time on the editor's phone. */
     scheduledAt: string;
   };
 
+const DEFAULT_PUBLISHING_TIME = '09:00';
+
+/** The wall-clock time that is suggested for a post on day. */
+export function getDefaultScheduleTime(day: Moment): string {
+  return `${day.format('YYYY-MM-DD')}T${DEFAULT_PUBLISHING_TIME}`;
+}
+
+function findScheduleError(
+  scheduledAt: string,
+  status: ArticleInput['status'],
+) {
+  const time = moment(scheduledAt, VENUE_TIME_FORMAT, true);
+  if (!time.isValid()) {
+    return status === 'published' ? 'required' : undefined;
+  }
+  // Parsing moves a time that a clock change skips to the next hour.
+  if (time.format(VENUE_TIME_FORMAT) !== scheduledAt) {
+    return 'skippedTime';
+  }
+  return status === 'published' && !time.isAfter() ? 'timeInPast' : undefined;
+}
+
 const schema = articleInputSchema
   .extend({timing: z.enum(['now', 'later']), scheduledAt: z.string()})
-  .refine(values => values.timing === 'now' || values.scheduledAt !== '', {
-    path: ['scheduledAt'],
-    params: {code: 'required'},
+  .superRefine(({timing, scheduledAt, status}, context) => {
+    const code = timing === 'later' && findScheduleError(scheduledAt, status);
+    if (code) {
+      context.addIssue({code: 'custom', path: ['scheduledAt'], params: {code}});
+    }
   })
   .transform(({timing, scheduledAt, ...input}) => ({
     ...input,
-    publishedAt: timing === 'later' ? moment(scheduledAt).toISOString() : null,
+    publishedAt:
+      timing === 'later' && scheduledAt
+        ? moment(scheduledAt).toISOString()
+        : null,
   }));
 
 export const articleKind: EditorKind<ArticleValues, ArticleInput> = {
@@ -54,12 +82,11 @@ export const articleKind: EditorKind<ArticleValues, ArticleInput> = {
   }),
   async loadValues(api, id) {
     const article = await api.request('getEditorArticle', {params: {id}});
-    const publishedAt = moment(article.publishedAt);
-    return publishedAt.isAfter()
+    return article.isScheduled
       ? {
           ...article,
           timing: 'later',
-          scheduledAt: publishedAt.format(VENUE_TIME_FORMAT),
+          scheduledAt: moment(article.publishedAt).format(VENUE_TIME_FORMAT),
         }
       : {...article, timing: 'now', scheduledAt: ''};
   },

@@ -93,15 +93,17 @@ export function DeskScreen({navigation}: ScreenProps<'Desk'>) {
                     : 'pending',
               })
             }>
-            {reportedStoryCount > 0 && (
-              <Badge
-                color="danger"
-                label={t('desk.reported', {total: reportedStoryCount})}
-              />
-            )}
-            {pendingStoryCount > 0 && (
-              <Badge color="warn" label={String(pendingStoryCount)} />
-            )}
+            <Row gap={4}>
+              {reportedStoryCount > 0 && (
+                <Badge
+                  color="danger"
+                  label={t('desk.reported', {total: reportedStoryCount})}
+                />
+              )}
+              {pendingStoryCount > 0 && (
+                <Badge color="warn" label={String(pendingStoryCount)} />
+              )}
+            </Row>
           </ListRow>
           <ListRow
             icon={ClipboardListIcon}

@@ -1,7 +1,7 @@
-import {languages, type Language, type Overview} from '@halqa/contract';
 import {useNavigation} from '@react-navigation/native';
+import moment, {type Moment} from 'moment';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   Badge,
@@ -15,19 +15,21 @@ import {
   CheckIcon,
   ClockIcon,
   LanguagesIcon,
-  PencilIcon,
   PlusIcon,
 } from '../../../components/icons';
-import type {MenuOption} from '../../../components/overlays/MenuSheet';
-import {useOverlays} from '../../../context/overlays';
+import {useAppTheme} from '../../../context/appTheme';
 import {useFormats} from '../../../hooks/useFormats';
-import type {EditorItemParams} from '../../../navigation/types';
+import {radius} from '../../../theme/metrics';
 import {createId} from '../../../utils/createId';
+import {listMissingLanguages, useDayMenu, type Day} from './useDayMenu';
 
-type Day = Overview['week'][number];
-type Props = {week: Day[]};
+type Props = {
+  /** Empty until the overview has loaded. */
+  week: Day[];
+};
 
-const DEFAULT_PUBLISHING_TIME = '09:00';
+const DAYS_PER_WEEK = 7;
+const DISC_SIZE = 36;
 
 const DAY_STYLES = {
   empty: {icon: PlusIcon, color: 'inkSoft'},
@@ -36,12 +38,6 @@ const DAY_STYLES = {
   published: {icon: CheckIcon, color: 'ok'},
 } as const;
 
-function listMissingLanguages({posts}: Day): Language[] {
-  return languages.filter(
-    language => !posts.some(post => post.language === language),
-  );
-}
-
 function getDayState(day: Day): keyof typeof DAY_STYLES {
   if (listMissingLanguages(day).length > 0) {
     return day.posts.length === 0 ? 'empty' : 'partial';
@@ -49,45 +45,39 @@ function getDayState(day: Day): keyof typeof DAY_STYLES {
   return day.posts.some(post => post.isScheduled) ? 'scheduled' : 'published';
 }
 
+function WeekdayLabel({date}: {date: Moment | string}) {
+  const {formatDate} = useFormats();
+  return (
+    <AppText
+      variant="caption"
+      weight="regular"
+      color="inkSoft"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}>
+      {formatDate(date, 'weekday')}
+    </AppText>
+  );
+}
+
+/** As tall as the loaded week, so that the button under it does not move. */
+function WeekSkeleton() {
+  const {colors} = useAppTheme();
+  return Array.from({length: DAYS_PER_WEEK}, (_, index) => (
+    <View key={index} aria-hidden style={styles.day}>
+      <WeekdayLabel date={moment().add(index, 'days')} />
+      <View style={[styles.emptyDisc, {backgroundColor: colors.raised}]} />
+    </View>
+  ));
+}
+
 export function WeekCard({week}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {chooseOption} = useOverlays();
+  const openDayMenu = useDayMenu();
   const {formatDate} = useFormats();
   const incompleteCount = week.filter(
     day => listMissingLanguages(day).length > 0,
   ).length;
-
-  async function openDay(day: Day) {
-    const schedule =
-      day === week[0]
-        ? {}
-        : {
-            timing: 'later',
-            scheduledAt: `${day.day}T${DEFAULT_PUBLISHING_TIME}`,
-          };
-    const options: MenuOption<EditorItemParams>[] = [
-      ...day.posts.map(({id, title, language}) => ({
-        value: {id},
-        icon: PencilIcon,
-        label: title,
-        description: t(`language.names.${language}`),
-      })),
-      ...listMissingLanguages(day).map(language => ({
-        value: {id: createId(), isNew: true, template: {language, ...schedule}},
-        icon: PlusIcon,
-        color: 'accent' as const,
-        label: t(`desk.writeIn.${language}`),
-      })),
-    ];
-    const params = await chooseOption({
-      title: formatDate(day.day, 'weekdayAndDate'),
-      options,
-    });
-    if (params) {
-      navigation.navigate('ArticleEditor', params);
-    }
-  }
 
   return (
     <Card gap={12} padding={12}>
@@ -106,23 +96,17 @@ export function WeekCard({week}: Props) {
           ))}
       </Row>
       <Row gap={0}>
-        {week.map(day => {
+        {week.length === 0 && <WeekSkeleton />}
+        {week.map((day, index) => {
           const state = getDayState(day);
           return (
             <Touchable
               key={day.day}
-              aria-label={`${formatDate(day.day, 'weekdayAndDate')}: ${t(`desk.dayStates.${state}`)}`}
-              onPress={() => openDay(day)}
+              aria-label={`${formatDate(day.day, 'weekday')} ${formatDate(day.day, 'dayAndMonth')}: ${t(`desk.dayStates.${state}`)}`}
+              onPress={() => openDayMenu(day, {isToday: index === 0})}
               style={styles.day}>
-              <AppText
-                variant="caption"
-                weight="regular"
-                color="inkSoft"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}>
-                {formatDate(day.day, 'weekday')}
-              </AppText>
-              <IconDisc {...DAY_STYLES[state]} size={36} />
+              <WeekdayLabel date={day.day} />{' '}
+              <IconDisc {...DAY_STYLES[state]} size={DISC_SIZE} />
             </Touchable>
           );
         })}
@@ -141,4 +125,5 @@ export function WeekCard({week}: Props) {
 const styles = StyleSheet.create({
   heading: {justifyContent: 'space-between', paddingHorizontal: 4},
   day: {flex: 1, alignItems: 'center', gap: 4},
+  emptyDisc: {width: DISC_SIZE, height: DISC_SIZE, borderRadius: radius.round},
 });

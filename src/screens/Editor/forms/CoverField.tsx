@@ -6,9 +6,9 @@ import {Field, useField} from '../../../components/forms/Field';
 import {ImagePlusIcon} from '../../../components/icons';
 import {useImageUpload} from './useImageUpload';
 
-type Props = {itemId: string};
+type Props = {itemId: string; coverSeed?: string};
 
-export function CoverField({itemId}: Props) {
+export function CoverField({itemId, coverSeed}: Props) {
   const {t} = useTranslation();
   const {
     value: coverUrl,
@@ -22,7 +22,7 @@ export function CoverField({itemId}: Props) {
       label={t('editor.cover')}
       hint={coverUrl ? undefined : t('editor.coverHint')}>
       <Card padding={0} gap={0}>
-        <Cover item={{id: itemId, coverUrl}} aspectRatio={3} />
+        <Cover item={{id: itemId, coverUrl, coverSeed}} aspectRatio={3} />
         <Row isWrapping style={styles.actions}>
           <TextButton
             icon={ImagePlusIcon}

@@ -14,8 +14,6 @@ import {ButtonRow, StackScreen} from '../../../components/layout/StackScreen';
 import {ConnectionBanner} from '../../../components/lists/ConnectionBanner';
 import type {Menu} from '../../../components/overlays/MenuSheet';
 import {useOverlays} from '../../../context/overlays';
-import {useAppSelector} from '../../../context/services';
-import {selectDrafts} from '../../../store/selectors';
 import type {EditorValues} from './editorKind';
 import type {EditorForm} from './useEditorForm';
 
@@ -41,12 +39,9 @@ export function EditorFormScreen<Values extends EditorValues, Input>({
 }: Props<Values, Input>) {
   const {t} = useTranslation();
   const {chooseOption} = useOverlays();
-  const hasDraft = useAppSelector(
-    state => editor.draftKey in selectDrafts(state),
-  );
   const options: typeof menuOptions = [
     ...menuOptions,
-    hasDraft && {
+    editor.hasDraft && {
       value: editor.discard.run,
       icon: RotateCcwIcon,
       label: t('editor.discardChanges'),
@@ -121,7 +116,7 @@ export function EditorFormScreen<Values extends EditorValues, Input>({
       <ScrollBody gap={20}>
         <ConnectionBanner />
         <FormProvider {...editor.form}>{children}</FormProvider>
-        {hasDraft && (
+        {editor.hasDraft && (
           <AppText variant="meta" color="inkSoft" isCentered>
             {t('editor.keptOnPhone')}
           </AppText>

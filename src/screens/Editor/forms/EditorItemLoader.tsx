@@ -3,9 +3,9 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, type ReactNode} from 'react';
 import {PendingScreen} from '../../../components/layout/PendingScreen';
 import {useAppLanguage, useServices} from '../../../context/services';
-import {useDraft} from '../../../hooks/useDraft';
 import type {EditorItemParams} from '../../../navigation/types';
 import {getErrorCode} from '../../../services/api/RequestError';
+import {selectDrafts} from '../../../store/selectors';
 import type {EditorKind, EditorValues} from './editorKind';
 
 export type LoadedItem<Values> = {
@@ -30,15 +30,33 @@ export function EditorItemLoader<Values extends EditorValues, Input>({
 }: Props<Values, Input>) {
   const navigation =
     useNavigation<NavigationProp<Record<string, EditorItemParams>>>();
-  const {api, platform} = useServices();
+  const {api, platform, store} = useServices();
   const language = useAppLanguage();
-  const {initialDraft} = useDraft<Values>(kind.draftPrefix + id);
+  const emptyValues = kind.createValues({
+    language,
+    timeZone: platform.device.timeZone,
+  });
+
+  async function loadSavedValues(): Promise<Values> {
+    try {
+      return await kind.loadValues(api, id);
+    } catch (error) {
+      const draft = selectDrafts(store.getState())[kind.draftPrefix + id];
+      if (!draft) {
+        throw error;
+      }
+      // A draft opens without a connection. Its status still decides whether
+      // saving it as a draft must be confirmed as unpublishing.
+      return {...emptyValues, status: (draft.values as Values).status};
+    }
+  }
+
   // A mutation, because nothing may refetch the item under an open form.
   const {
     data,
     error,
     mutate: loadItem,
-  } = useMutation({mutationFn: () => kind.loadValues(api, id)});
+  } = useMutation({mutationFn: loadSavedValues});
 
   useEffect(() => {
     if (!isNew) {
@@ -46,14 +64,7 @@ export function EditorItemLoader<Values extends EditorValues, Input>({
     }
   }, [isNew, loadItem]);
 
-  // A draft can be worked on without a connection.
-  const savedValues =
-    isNew || (error && initialDraft)
-      ? {
-          ...kind.createValues({language, timeZone: platform.device.timeZone}),
-          ...template,
-        }
-      : data;
+  const savedValues = isNew ? {...emptyValues, ...template} : data;
   if (savedValues) {
     return children({
       id,

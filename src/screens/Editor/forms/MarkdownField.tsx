@@ -20,25 +20,23 @@ import {
   QuoteIcon,
 } from '../../../components/icons';
 import {
-  toggleLineMarker,
-  wrapSelection,
+  insertImage,
+  insertLink,
+  toggleBold,
+  toggleLineStyle,
   type Selection,
   type TextEdit,
 } from './formatting';
+import {LinkForm} from './LinkForm';
 import {useImageUpload} from './useImageUpload';
 
 type Props = FieldProps & {language: Language};
 
 const LINE_TOOLS = [
-  {name: 'heading', icon: HeadingIcon, marker: '## '},
-  {name: 'list', icon: ListIcon, marker: '- '},
-  {name: 'numberedList', icon: ListOrderedIcon, marker: '1. '},
-  {name: 'quote', icon: QuoteIcon, marker: '> '},
-] as const;
-
-const SPAN_TOOLS = [
-  {name: 'bold', icon: BoldIcon, before: '**', after: '**'},
-  {name: 'link', icon: LinkIcon, before: '[', after: '](https://)'},
+  {style: 'heading', icon: HeadingIcon},
+  {style: 'list', icon: ListIcon},
+  {style: 'numberedList', icon: ListOrderedIcon},
+  {style: 'quote', icon: QuoteIcon},
 ] as const;
 
 export function MarkdownField({name, label, hint, language}: Props) {
@@ -48,6 +46,7 @@ export function MarkdownField({name, label, hint, language}: Props) {
   const currentSelection = useRef<Selection>(undefined);
   // Controlled only for the edit that a tool makes: Android's cursor jumps otherwise.
   const [forcedSelection, setForcedSelection] = useState<Selection>();
+  const [isAddingLink, setAddingLink] = useState(false);
 
   function applyEdit(edit: (current: TextEdit) => TextEdit) {
     // An upload finishes later, after the text may have changed.
@@ -66,13 +65,7 @@ export function MarkdownField({name, label, hint, language}: Props) {
   }
 
   const imageUpload = useImageUpload(url =>
-    applyEdit(current =>
-      wrapSelection(current, {
-        before: '\n\n![',
-        after: `](${url})\n\n`,
-        placeholder: '',
-      }),
-    ),
+    applyEdit(current => insertImage(current, url)),
   );
 
   return (
@@ -86,28 +79,31 @@ export function MarkdownField({name, label, hint, language}: Props) {
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.tools}>
-          {SPAN_TOOLS.map(tool => (
+          <IconButton
+            icon={BoldIcon}
+            label={t('editor.tools.bold')}
+            onPress={() =>
+              applyEdit(current =>
+                toggleBold(
+                  current,
+                  t('editor.tools.placeholder', {lng: language}),
+                ),
+              )
+            }
+          />
+          <IconButton
+            icon={LinkIcon}
+            color={isAddingLink ? 'accent' : 'ink'}
+            label={t('editor.tools.link')}
+            onPress={() => setAddingLink(!isAddingLink)}
+          />
+          {LINE_TOOLS.map(({style, icon}) => (
             <IconButton
-              key={tool.name}
-              icon={tool.icon}
-              label={t(`editor.tools.${tool.name}`)}
+              key={style}
+              icon={icon}
+              label={t(`editor.tools.${style}`)}
               onPress={() =>
-                applyEdit(current =>
-                  wrapSelection(current, {
-                    ...tool,
-                    placeholder: t('editor.tools.placeholder'),
-                  }),
-                )
-              }
-            />
-          ))}
-          {LINE_TOOLS.map(tool => (
-            <IconButton
-              key={tool.name}
-              icon={tool.icon}
-              label={t(`editor.tools.${tool.name}`)}
-              onPress={() =>
-                applyEdit(current => toggleLineMarker(current, tool.marker))
+                applyEdit(current => toggleLineStyle(current, style))
               }
             />
           ))}
@@ -119,6 +115,15 @@ export function MarkdownField({name, label, hint, language}: Props) {
           />
         </ScrollView>
       </Card>
+      {isAddingLink && (
+        <LinkForm
+          onInsert={link => {
+            applyEdit(current => insertLink(current, link));
+            setAddingLink(false);
+          }}
+          onCancel={() => setAddingLink(false)}
+        />
+      )}
       <TextBox
         ref={inputRef}
         aria-label={label}

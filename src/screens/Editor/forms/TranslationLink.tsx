@@ -1,19 +1,17 @@
-import {getOtherLanguage, type Language} from '@halqa/contract';
+import {getOtherLanguage} from '@halqa/contract';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListRow, RowGroup} from '../../../components/basics';
 import {LanguagesIcon} from '../../../components/icons';
-import type {EditorItemParams} from '../../../navigation/types';
-import {createId} from '../../../utils/createId';
 import type {LoadedItem} from './EditorItemLoader';
+import {
+  getTranslationParams,
+  type TranslatableValues,
+} from './translationParams';
 
 type Props = {
   screen: 'ArticleEditor' | 'QuizEditor';
-  item: LoadedItem<{
-    version: number;
-    language: Language;
-    translationOf: string | null;
-  }>;
+  item: LoadedItem<TranslatableValues>;
 };
 
 /** Opens the item's translation, or starts one from a copy of its text. */
@@ -23,20 +21,9 @@ export function TranslationLink({screen, item: {id, savedValues}}: Props) {
   const language = getOtherLanguage(savedValues.language);
 
   function openTranslation() {
-    const params: EditorItemParams = savedValues.translationOf
-      ? {id: savedValues.translationOf}
-      : {
-          id: createId(),
-          isNew: true,
-          template: {
-            ...savedValues,
-            version: 0,
-            status: 'draft',
-            language,
-            translationOf: id,
-          },
-        };
-    navigation.dispatch(StackActions.replace(screen, params));
+    navigation.dispatch(
+      StackActions.replace(screen, getTranslationParams(id, savedValues)),
+    );
   }
 
   return (

@@ -2,8 +2,12 @@ import type {Language} from '@halqa/contract';
 import type {z} from 'zod';
 import type {Api} from '../../../services/api/createApi';
 
-/** version is the one that the editor read, or 0 for an item the server lacks. */
-export type EditorValues = {version: number; wasCreateTried?: boolean};
+export type EditorValues = {
+  /** The version that the editor read, or 0 for an item that the server lacks. */
+  version: number;
+  status?: string;
+  wasCreateTried?: boolean;
+};
 
 /** How one kind of item is loaded into a form and saved from it. */
 export type EditorKind<Values extends EditorValues, Input> = {

@@ -1,50 +1,123 @@
 export type Selection = {start: number; end: number};
 export type TextEdit = {text: string; selection: Selection};
 
-const LINE_MARKER = /^(#{1,6} |- |\d+\. |> )/;
+const BOLD_MARKER = '**';
+const LINE_STYLES = {
+  heading: {pattern: /^#{1,6} /, createMarker: () => '## '},
+  list: {pattern: /^[-*] /, createMarker: () => '- '},
+  numberedList: {
+    pattern: /^\d+\. /,
+    createMarker: (index: number) => `${index + 1}. `,
+  },
+  quote: {pattern: /^> /, createMarker: () => '> '},
+};
+export type LineStyle = keyof typeof LINE_STYLES;
 
-/** Puts before and after around the selection, or around placeholder if it is empty. */
-export function wrapSelection(
-  {text, selection}: TextEdit,
-  markers: {before: string; after: string; placeholder: string},
-): TextEdit {
+/** Leaves spaces outside the selection: Markdown ignores a marker with a space on its inner side. */
+function splitAtSelection({text, selection}: TextEdit) {
   const selectedText = text.slice(selection.start, selection.end);
-  // Markdown ignores a marker that has a space on its inner side.
   const start =
     selection.start + selectedText.length - selectedText.trimStart().length;
   const end = start + selectedText.trim().length;
-  const content = text.slice(start, end) || markers.placeholder;
-  const contentStart = start + markers.before.length;
   return {
-    text:
-      text.slice(0, start) +
-      markers.before +
-      content +
-      markers.after +
-      text.slice(end),
-    selection: {start: contentStart, end: contentStart + content.length},
+    before: text.slice(0, start),
+    selected: text.slice(start, end),
+    after: text.slice(end),
   };
 }
 
-/** Starts each selected line with marker, or removes it if the first line has it. */
-export function toggleLineMarker(
-  {text, selection}: TextEdit,
-  marker: string,
+function joinWithSelection(
+  before: string,
+  selected: string,
+  after: string,
 ): TextEdit {
-  const start = text.slice(0, selection.start).lastIndexOf('\n') + 1;
-  const end = `${text}\n`.indexOf('\n', selection.end);
-  const lines = text.slice(start, end).split('\n');
-  const newMarker = lines[0]?.startsWith(marker) ? '' : marker;
-  const newLines = lines
-    .map(line =>
-      line === '' && lines.length > 1
-        ? line
-        : newMarker + line.replace(LINE_MARKER, ''),
-    )
-    .join('\n');
-  const cursor = start + newLines.length;
   return {
-    text: text.slice(0, start) + newLines + text.slice(end),
-    selection: {start: cursor, end: cursor},
+    text: before + selected + after,
+    selection: {start: before.length, end: before.length + selected.length},
   };
+}
+
+function escapeLabel(label: string): string {
+  return label.replace(/\s+/g, ' ').replace(/[[\]\\]/g, '\\$&');
+}
+
+/** With an empty selection, inserts placeholder and selects it. */
+export function toggleBold(edit: TextEdit, placeholder: string): TextEdit {
+  const {before, selected, after} = splitAtSelection(edit);
+  const plainText = selected.replaceAll(BOLD_MARKER, '');
+  if (before.endsWith(BOLD_MARKER) && after.startsWith(BOLD_MARKER)) {
+    return joinWithSelection(
+      before.slice(0, -BOLD_MARKER.length),
+      plainText,
+      after.slice(BOLD_MARKER.length),
+    );
+  }
+  // Bold cannot span paragraphs, so each line gets its own pair of markers.
+  const content = plainText.replace(
+    /\s*\n\s*/g,
+    `${BOLD_MARKER}$&${BOLD_MARKER}`,
+  );
+  return joinWithSelection(
+    before + BOLD_MARKER,
+    content || placeholder,
+    BOLD_MARKER + after,
+  );
+}
+
+/** The selected text becomes the link's label; without any, defaultLabel does. */
+export function insertLink(
+  edit: TextEdit,
+  {url, defaultLabel}: {url: string; defaultLabel: string},
+): TextEdit {
+  const {before, selected, after} = splitAtSelection(edit);
+  // An unescaped "!" in front would turn the link into an image.
+  const escapedBefore = before.replace(/!$/, '\\!');
+  const link = `[${escapeLabel(selected || defaultLabel)}](${url})`;
+  return joinWithSelection(escapedBefore + link, '', after);
+}
+
+/** The selected text becomes the image's caption. */
+export function insertImage(edit: TextEdit, url: string): TextEdit {
+  const {before, selected, after} = splitAtSelection(edit);
+  const image = `![${escapeLabel(selected)}](${url})`;
+  return joinWithSelection(
+    `${before.trimEnd()}\n\n${image}\n\n`.trimStart(),
+    '',
+    after.trimStart(),
+  );
+}
+
+function removeLineMarker(line: string): string {
+  const style = Object.values(LINE_STYLES).find(({pattern}) =>
+    pattern.test(line),
+  );
+  return style ? line.replace(style.pattern, '') : line;
+}
+
+/** Applies style to each selected line, or removes it if the first line has it. */
+export function toggleLineStyle(
+  {text, selection}: TextEdit,
+  style: LineStyle,
+): TextEdit {
+  const {pattern, createMarker} = LINE_STYLES[style];
+  const start = text.slice(0, selection.start).lastIndexOf('\n') + 1;
+  const lineBreakIndex = text.indexOf('\n', selection.end);
+  const end = lineBreakIndex < 0 ? text.length : lineBreakIndex;
+  const selectedLines = text.slice(start, end);
+  const hasStyle = pattern.test(selectedLines);
+  let lineIndex = 0;
+  const styledLines =
+    selectedLines === ''
+      ? createMarker(0)
+      : selectedLines.replace(
+          /^.+$/gm,
+          line =>
+            (hasStyle ? '' : createMarker(lineIndex++)) +
+            removeLineMarker(line),
+        );
+  return joinWithSelection(
+    text.slice(0, start) + styledLines,
+    '',
+    text.slice(end),
+  );
 }

@@ -1,30 +1,38 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import type {Path, PathValue} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useOverlays} from '../../../context/overlays';
-import {useServices} from '../../../context/services';
+import {useAppSelector, useServices} from '../../../context/services';
 import {useAction} from '../../../hooks/useAction';
 import {useDraftForm} from '../../../hooks/useValidatedForm';
 import {getErrorCode} from '../../../services/api/RequestError';
+import {selectDrafts} from '../../../store/selectors';
 import type {LoadedItem} from './EditorItemLoader';
 import type {EditorKind, EditorValues} from './editorKind';
-import {useState} from 'react';
+import {sendItem} from './sendItem';
+
+type Outcome = 'saved' | 'deleted';
 
 export function useEditorForm<Values extends EditorValues, Input>(
   kind: EditorKind<Values, Input>,
   {id, savedValues, reloadItem}: LoadedItem<Values>,
-  onFinished?: (outcome: 'saved' | 'deleted') => void,
+  onFinished?: (outcome: Outcome) => void,
 ) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {api, queryClient, syncCache} = useServices();
   const {askToConfirm, showToast} = useOverlays();
+  const draftKey = kind.draftPrefix + id;
+  const hasDraft = useAppSelector(state => draftKey in selectDrafts(state));
   const {form, submitForm, discardDraft} = useDraftForm(
-    kind.draftPrefix + id,
+    draftKey,
     kind.schema,
     savedValues,
   );
   const [conflict, setConflict] = useState<'staleVersion' | 'notFound'>();
+  const isNew = form.getValues().version === 0;
 
   function setValues(values: Partial<Values | EditorValues>) {
     for (const [name, value] of Object.entries(values)) {
@@ -35,92 +43,109 @@ export function useEditorForm<Values extends EditorValues, Input>(
     }
   }
 
-  function finishEditing(outcome: 'saved' | 'deleted') {
+  function finishEditing(outcome: Outcome) {
     discardDraft();
     queryClient.invalidateQueries();
     syncCache();
     showToast(t(`common.${outcome}`));
-    (onFinished ?? navigation.goBack)(outcome);
+    // On a slow connection, the editor may be on another screen by now.
+    if (navigation.isFocused()) {
+      (onFinished ?? navigation.goBack)(outcome);
+    }
   }
 
   async function sendInput(input: Input) {
     const {version, wasCreateTried} = form.getValues();
-    if (version > 0) {
-      return kind.updateItem(api, id, {...input, version});
+    if (version === 0) {
+      setValues({wasCreateTried: true});
     }
-    setValues({wasCreateTried: true});
-    await kind.createItem?.(api, {...input, id});
-    if (wasCreateTried) {
-      // If the earlier try was stored, the repeat above changed nothing.
-      await kind.updateItem(api, id, {...input, version: 1});
+    Keyboard.dismiss();
+    await sendItem(api, kind, {id, input, version, wasCreateTried});
+    finishEditing('saved');
+  }
+
+  function showConflictOrThrow(error: unknown) {
+    const code = getErrorCode(error);
+    if (code !== 'staleVersion' && code !== 'notFound') {
+      throw error;
+    }
+    setConflict(code);
+  }
+
+  function saveItem(values: Partial<Values | EditorValues>) {
+    setValues(values);
+    return submitForm(sendInput, () => {
+      showToast(t('errors.invalidInput'));
+      if (!hasDraft) {
+        // Nothing was typed, so the draft holds only the values set above.
+        discardDraft();
+      }
+    });
+  }
+
+  async function overwriteItem() {
+    if (conflict === 'notFound') {
+      return saveItem({version: 0});
+    }
+    const {version} = await kind.loadValues(api, id);
+    const isConfirmed = await askToConfirm({
+      title: t('editor.overwriteTitle'),
+      message: t('editor.overwriteMessage'),
+      confirmLabel: t('editor.overwrite'),
+    });
+    if (isConfirmed) {
+      await saveItem({version});
     }
   }
 
-  async function saveItem(values: Partial<Values | EditorValues> = {}) {
-    setValues(values);
+  async function discardChanges() {
+    const isConfirmed = await askToConfirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    discardDraft();
+    if (isNew && !conflict) {
+      navigation.goBack();
+    } else {
+      reloadItem();
+    }
+  }
+
+  async function deleteItem(message: string) {
+    const isConfirmed = await askToConfirm({
+      title: t('editor.deleteTitle'),
+      message,
+      confirmLabel: t('common.delete'),
+    });
+    if (!isConfirmed) {
+      return;
+    }
     try {
-      await submitForm(
-        input => sendInput(input).then(() => finishEditing('saved')),
-        () => showToast(t('errors.invalidInput')),
-      );
+      await kind.deleteItem?.(api, id);
     } catch (error) {
-      const code = getErrorCode(error);
-      if (code !== 'staleVersion' && code !== 'notFound') {
+      // Another editor, or a request whose response was lost, deleted it first.
+      if (getErrorCode(error) !== 'notFound') {
         throw error;
       }
-      setConflict(code);
     }
+    finishEditing('deleted');
   }
 
   return {
     form,
     conflict,
-    draftKey: kind.draftPrefix + id,
-    isNew: form.getValues().version === 0,
-    save: useAction(saveItem),
-
-    overwrite: useAction(async () => {
-      const version =
-        conflict === 'notFound' ? 0 : (await kind.loadValues(api, id)).version;
-      if (
-        version === 0 ||
-        (await askToConfirm({
-          title: t('editor.overwriteTitle'),
-          message: t('editor.overwriteMessage'),
-          confirmLabel: t('editor.overwrite'),
-        }))
-      ) {
-        await saveItem({version});
-      }
-    }),
-
-    discard: useAction(async () => {
-      if (
-        await askToConfirm({
-          title: t('common.discardTitle'),
-          message: t('common.discardMessage'),
-          confirmLabel: t('common.discard'),
-        })
-      ) {
-        discardDraft();
-        (form.getValues().version === 0 && !conflict
-          ? navigation.goBack
-          : reloadItem)();
-      }
-    }),
-
-    deletion: useAction(async (message: string) => {
-      if (
-        await askToConfirm({
-          title: t('editor.deleteTitle'),
-          message,
-          confirmLabel: t('common.delete'),
-        })
-      ) {
-        await kind.deleteItem?.(api, id);
-        finishEditing('deleted');
-      }
-    }),
+    hasDraft,
+    isNew,
+    save: useAction((values: Partial<Values | EditorValues> = {}) =>
+      saveItem(values).catch(showConflictOrThrow),
+    ),
+    overwrite: useAction(() => overwriteItem().catch(showConflictOrThrow)),
+    discard: useAction(discardChanges),
+    deletion: useAction(deleteItem),
   };
 }
 export type EditorForm<Values extends EditorValues, Input> = ReturnType<

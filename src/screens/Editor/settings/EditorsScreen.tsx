@@ -96,6 +96,7 @@ export function EditorsScreen() {
             <Button
               icon={PlusIcon}
               label={t('settings.addEditor')}
+              isBusy={addition.isRunning}
               onPress={addition.run}
             />
           </FormProvider>
