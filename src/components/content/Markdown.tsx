@@ -7,7 +7,7 @@ import {
   type MarkdownBlock,
   type MarkdownSpan,
 } from '@halqa/contract';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../../context/appTheme';
 import {useAppSelector, usePlatform} from '../../context/services';
@@ -16,7 +16,8 @@ import {radius, readingScales, type TextVariant} from '../../theme/metrics';
 import type {ColorName} from '../../theme/palette';
 import {getDirectionPrefix} from '../../utils/textDirection';
 import {AppText, Column, Divider, TextSpan} from '../basics';
-import {ServerImage} from './Cover';
+import {BodyImage} from './BodyImage';
+import {IncrementalChildren} from './IncrementalChildren';
 
 type Props = {source: string; language: Language};
 type TextOptions = {
@@ -84,9 +85,11 @@ function Block({block, ...options}: TextOptions & {block: MarkdownBlock}) {
     case 'paragraph':
       return (
         <View>
-          {splitIntoLines(block.spans).map((spans, index) => (
-            <Line key={index} {...options} spans={spans} />
-          ))}
+          <IncrementalChildren>
+            {splitIntoLines(block.spans).map((spans, index) => (
+              <Line key={index} {...options} spans={spans} />
+            ))}
+          </IncrementalChildren>
         </View>
       );
     case 'heading':
@@ -110,38 +113,42 @@ function Block({block, ...options}: TextOptions & {block: MarkdownBlock}) {
     case 'list':
       return (
         <Column gap={4}>
-          {block.items.map((blocks, index) => (
-            <View key={index} style={rowStyle}>
-              <AppText
-                {...options}
-                variant="reading"
-                color="accent"
-                weight="bold"
-                isCentered
-                style={styles.listMarker}>
-                {block.firstNumber === null
-                  ? '•'
-                  : String(block.firstNumber + index)}
-              </AppText>
-              <Column isFlexible gap={4}>
-                {renderBlocks(blocks, options)}
-              </Column>
-            </View>
-          ))}
+          <IncrementalChildren>
+            {block.items.map((blocks, index) => (
+              <View key={index} style={rowStyle}>
+                <AppText
+                  {...options}
+                  variant="reading"
+                  color="accent"
+                  weight="bold"
+                  isCentered
+                  style={styles.listMarker}>
+                  {block.firstNumber === null
+                    ? '•'
+                    : String(block.firstNumber + index)}
+                </AppText>
+                <Column isFlexible gap={4}>
+                  {renderBlocks(blocks, options)}
+                </Column>
+              </View>
+            ))}
+          </IncrementalChildren>
         </Column>
       );
     case 'image':
       return (
         <Column gap={4}>
-          <View
-            style={[
-              styles.image,
-              {aspectRatio: block.aspectRatio, backgroundColor: colors.surface},
-            ]}>
-            <ServerImage url={block.url} />
-          </View>
+          <BodyImage
+            key={block.url}
+            url={block.url}
+            aspectRatio={block.aspectRatio}
+          />
           {block.description ? (
-            <AppText variant="meta" color="inkSoft" isCentered>
+            <AppText
+              variant="meta"
+              color="inkSoft"
+              language={options.language}
+              isCentered>
               {block.description}
             </AppText>
           ) : null}
@@ -153,22 +160,29 @@ function Block({block, ...options}: TextOptions & {block: MarkdownBlock}) {
 }
 
 function renderBlocks(blocks: MarkdownBlock[], options: TextOptions) {
-  return blocks.map((block, index) => (
-    <Block key={index} {...options} block={block} />
-  ));
+  return (
+    <IncrementalChildren>
+      {blocks.map((block, index) => (
+        <Block key={index} {...options} block={block} />
+      ))}
+    </IncrementalChildren>
+  );
 }
 
 export const useReadingScale = () =>
   useAppSelector(state => readingScales[state.settings.textSize]);
 
-export function Markdown({source, language}: Props) {
+export const Markdown = memo(function MarkdownContent({
+  source,
+  language,
+}: Props) {
   const blocks = useMemo(() => parseMarkdown(source), [source]);
   return (
     <Column gap={16}>
       {renderBlocks(blocks, {language, scale: useReadingScale()})}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 12},
@@ -176,5 +190,4 @@ const styles = StyleSheet.create({
   quoteBar: {width: 3, borderRadius: radius.round},
   listMarker: {minWidth: 12},
   link: {textDecorationLine: 'underline'},
-  image: {width: '100%', borderRadius: radius.control, overflow: 'hidden'},
 });

@@ -1,4 +1,5 @@
 import type {Article} from '@halqa/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CoverRow} from '../../components/content/CoverRow';
 import {useFormats} from '../../hooks/useFormats';
@@ -8,7 +9,7 @@ import {useOpenArticle} from './useOpenArticle';
 
 type Props = {article: Article};
 
-export function ArticleRow({article}: Props) {
+export const ArticleRow = memo(function ArticleRowContent({article}: Props) {
   const {t} = useTranslation();
   const {formatDate} = useFormats();
   return (
@@ -22,4 +23,4 @@ export function ArticleRow({article}: Props) {
       onPress={useOpenArticle(article)}
     />
   );
-}
+});

@@ -5,11 +5,10 @@ import {
   Column,
   Divider,
   IconButton,
-  PillButton,
   SectionTitle,
 } from '../../components/basics';
 import {ArticleContent} from '../../components/content/ArticleContent';
-import {ALargeSmallIcon, LanguagesIcon} from '../../components/icons';
+import {ALargeSmallIcon} from '../../components/icons';
 import {CoverScreen} from '../../components/layout/CoverScreen';
 import {PendingScreen} from '../../components/layout/PendingScreen';
 import {useList} from '../../hooks/useList';
@@ -18,6 +17,7 @@ import {useTextSizeMenu} from '../../hooks/useTextSizeMenu';
 import type {ScreenProps} from '../../navigation/types';
 import {SaveButton, ShareButton} from './ArticleActions';
 import {ArticleRow} from './ArticleRow';
+import {TranslationButton} from './TranslationButton';
 
 const RELATED_COUNT = 3;
 
@@ -49,7 +49,7 @@ function RelatedArticles({article: {id, topic, language}}: {article: Article}) {
   );
 }
 
-export function ArticleScreen({navigation, route}: ScreenProps<'Article'>) {
+export function ArticleScreen({route}: ScreenProps<'Article'>) {
   const {t} = useTranslation();
   const {data: article, ...source} = useItem('article', route.params.id);
   const openTextSizeMenu = useTextSizeMenu();
@@ -74,10 +74,9 @@ export function ArticleScreen({navigation, route}: ScreenProps<'Article'>) {
       }>
       <ArticleContent article={article}>
         {translationId !== null && (
-          <PillButton
-            icon={LanguagesIcon}
-            label={t(`language.readIn.${getOtherLanguage(article.language)}`)}
-            onPress={() => navigation.replace('Article', {id: translationId})}
+          <TranslationButton
+            translationId={translationId}
+            language={getOtherLanguage(article.language)}
           />
         )}
       </ArticleContent>

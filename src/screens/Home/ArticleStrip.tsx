@@ -1,7 +1,8 @@
 import type {Article} from '@halqa/contract';
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText, Card, Column, IconDisc, Notice} from '../../components/basics';
 import {Cover} from '../../components/content/Cover';
 import {ChevronRightIcon, NewspaperIcon} from '../../components/icons';
@@ -16,15 +17,20 @@ type Props = {
 };
 
 const TILE_COUNT = 6;
+const TILE_WIDTH = 156;
+const MAX_TILE_SCALE = 1.7;
 
 function ArticleTile({article}: {article: Article}) {
   const {t} = useTranslation();
+  // A wider tile keeps the title readable at a large text size.
+  const {fontScale} = useWindowDimensions();
+  const minWidth = TILE_WIDTH * Math.min(fontScale, MAX_TILE_SCALE);
   return (
     <Card
       padding={0}
       gap={0}
       onPress={useOpenArticle(article)}
-      style={styles.tile}>
+      style={[styles.tile, {minWidth}]}>
       <Cover item={article} aspectRatio={2.05} />
       <Column gap={4} style={styles.tileText}>
         <AppText
@@ -42,7 +48,11 @@ function ArticleTile({article}: {article: Article}) {
   );
 }
 
-export function ArticleStrip({articles, status, topicId}: Props) {
+export const ArticleStrip = memo(function ArticleStripContent({
+  articles,
+  status,
+  topicId,
+}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTopic = () => navigation.navigate('Topic', {id: topicId});
@@ -79,12 +89,12 @@ export function ArticleStrip({articles, status, topicId}: Props) {
       </Card>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: {marginHorizontal: -LIST_PADDING},
   tiles: {gap: 8, paddingHorizontal: LIST_PADDING},
-  tile: {width: 156, minHeight: 152},
+  tile: {width: TILE_WIDTH, minHeight: 152},
   tileText: {
     flexGrow: 1,
     justifyContent: 'space-between',

@@ -15,12 +15,14 @@ import type {ScreenProps} from '../../navigation/types';
 import {ArticleStrip} from './ArticleStrip';
 import {BellButton} from './BellButton';
 import {PostCard} from './PostCard';
+import {useCurrentMinute} from './useCurrentMinute';
 
 const NEW_POST_CHECK_INTERVAL_MS = 5 * 60_000;
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>) {
   const {t} = useTranslation();
-  const {formatDay} = useFormats();
+  const {formatDate, formatDay, formatTimeAgo} = useFormats();
+  const now = useCurrentMinute();
   const listLanguage = useListLanguage();
   const {locale, isSwitched, toggleLanguage} = listLanguage;
   const [topic, setTopic] = useState<string>();
@@ -47,7 +49,14 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
             action={languageAction}
           />
         )}
-        <PostCard post={post} />
+        <PostCard
+          post={post}
+          dateLabel={
+            day.isSame(now, 'day')
+              ? formatTimeAgo(post.publishedAt)
+              : formatDate(day, 'shortDate')
+          }
+        />
       </>
     );
   }

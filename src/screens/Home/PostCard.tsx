@@ -1,21 +1,21 @@
 import type {Article} from '@halqa/contract';
-import moment from 'moment';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Card, Row, Touchable} from '../../components/basics';
 import {TopicBadge} from '../../components/content/ArticleContent';
 import {Cover} from '../../components/content/Cover';
-import {useFormats} from '../../hooks/useFormats';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {SaveButton, ShareButton} from './ArticleActions';
 import {useOpenArticle} from './useOpenArticle';
 
-type Props = {post: Article};
+type Props = {post: Article; dateLabel: string};
 
 const COVER_ASPECT_RATIO = 2.44;
 
-export function PostCard({post}: Props) {
-  const {formatTimeAgo, formatDate} = useFormats();
-  const isToday = moment(post.publishedAt).isSame(moment(), 'day');
+export const PostCard = memo(function PostCardContent({
+  post,
+  dateLabel,
+}: Props) {
   return (
     <Card padding={0}>
       <Touchable onPress={useOpenArticle(post)}>
@@ -24,9 +24,7 @@ export function PostCard({post}: Props) {
           <Row isWrapping style={styles.details}>
             <TopicBadge topicId={post.topic} />
             <AppText variant="meta" color="inkSoft">
-              {isToday
-                ? formatTimeAgo(post.publishedAt)
-                : formatDate(post.publishedAt, 'shortDate')}
+              {dateLabel}
             </AppText>
           </Row>
           <AppText variant="heading" language={post.language} numberOfLines={3}>
@@ -51,7 +49,7 @@ export function PostCard({post}: Props) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: 16, paddingBottom: 16},

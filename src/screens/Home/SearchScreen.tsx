@@ -22,17 +22,19 @@ function SearchResults({query}: {query: string}) {
   const isOffline = useAppSelector(selectIsOffline);
   const serverResults = useList('search', {query: {q: query}});
   const cachedResults = useCachedResults();
-  // These show at once, offline, and for a half-typed word that the server cannot match.
+  // The cache also answers a half-typed word, which the server cannot match.
+  const isSearchingCache =
+    serverResults.items.length === 0 &&
+    (isOffline || serverResults.status !== 'loading');
   const cachedMatches = useMemo(
-    () => searchCachedResults(cachedResults, query),
-    [cachedResults, query],
+    () =>
+      isSearchingCache ? searchCachedResults(cachedResults, query) : undefined,
+    [isSearchingCache, cachedResults, query],
   );
   return (
     <ItemList
       source={isOffline ? {...serverResults, status: 'ready'} : serverResults}
-      items={
-        serverResults.items.length > 0 ? serverResults.items : cachedMatches
-      }
+      items={cachedMatches ?? serverResults.items}
       getItemType={result => result.type}
       renderItem={result => <ResultRow result={result} />}
       header={

@@ -6,7 +6,10 @@ export function useOpenArticle(article: Article) {
   const navigation = useNavigation();
   const {items} = useServices();
   return function openArticle() {
-    items.setItem('article', article);
-    navigation.dispatch(StackActions.push('Article', {id: article.id}));
+    // The second tap of a double tap arrives after the screen has lost focus.
+    if (navigation.isFocused()) {
+      items.setItem('article', article);
+      navigation.dispatch(StackActions.push('Article', {id: article.id}));
+    }
   };
 }
