@@ -9,7 +9,7 @@ import {getBackoffMs, ignoreFailure} from '../../utils/async';
 
 /** When a handler rejects, the socket reconnects, and so onStateChange runs again. */
 type SocketHandlers = {
-  /** Called on every connection, and when the server ends the session. */
+  /** Called when a connection opens or fails to, and when the server ends the session. */
   onStateChange(): Promise<void>;
   onMessage(message: LiveMessage): Promise<void>;
 };
@@ -28,13 +28,16 @@ export function openLiveSocket(
   function connect() {
     const socket = new WebSocket(url, [SOCKET_PROTOCOL, token]);
     currentSocket = socket;
-    socket.onopen = () =>
+    let hasOpened = false;
+    socket.onopen = () => {
+      hasOpened = true;
       handlers.onStateChange().then(
         () => {
           failureCount = 0;
         },
         () => socket.close(),
       );
+    };
     socket.onmessage = ({data}) => {
       // A newer server may send a type that this version does not know.
       const {data: message} = liveMessageSchema.safeParse(JSON.parse(data));
@@ -45,7 +48,8 @@ export function openLiveSocket(
     socket.onclose = ({code}) => {
       failureCount += 1;
       reconnectTimer = setTimeout(connect, getBackoffMs(failureCount));
-      if (code === SESSION_ENDED_CLOSE_CODE) {
+      // Some networks block WebSockets and let requests through.
+      if (!hasOpened || code === SESSION_ENDED_CLOSE_CODE) {
         handlers.onStateChange().catch(ignoreFailure);
       }
     };
