@@ -11,7 +11,12 @@ import {
 
 const SUCCESS = expect.stringMatching(/^20\d$/);
 const UNAUTHENTICATED = '401 unauthenticated';
-const SIGN_IN_ROUTES = ['requestCode', 'verifyCode', 'signInWithPassword'];
+const SIGN_IN_ROUTES = [
+  'requestCode',
+  'verifyCode',
+  'signInWithPassword',
+  'revokeSession',
+];
 
 let backend;
 let sharedAccounts;

@@ -82,6 +82,7 @@ export async function createValidRequest(backend, member, name) {
   const password = 'a long password';
 
   const bodyFactories = {
+    revokeSession: () => ({revocationKey: 'A'.repeat(43)}),
     requestCode: () => ({email, locale: 'ar'}),
     async verifyCode() {
       await backend.guest.call('requestCode', {body: {email}});

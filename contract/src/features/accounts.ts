@@ -68,7 +68,12 @@ const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-const sessionSchema = z.object({token: z.string(), user: userSchema});
+const sessionSchema = z.object({
+  token: z.string(),
+  /** Can end the session and do nothing else, so it may outlive the token on a phone. */
+  revocationKey: z.string(),
+  user: userSchema,
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 // No display name: it would tell whether an added address had an account.
@@ -109,6 +114,13 @@ export const accountRoutes = {
     path: '/auth/sign-out',
     access: 'member',
     query: z.object({scope: z.enum(['session', 'account']).default('session')}),
+    response: emptySchema,
+  },
+  revokeSession: {
+    method: 'POST',
+    path: '/auth/revoke',
+    access: 'anyone',
+    body: z.object({revocationKey: z.base64url()}),
     response: emptySchema,
   },
   getMe: {method: 'GET', path: '/me', access: 'member', response: userSchema},

@@ -56,6 +56,12 @@ export function createAccountHandlers(
       return {};
     },
 
+    async revokeSession({body, request}) {
+      await enforceSignInLimit(request);
+      await endSessions(database, eq(sessions.tokenHash, body.revocationKey));
+      return {};
+    },
+
     getMe: async ({session}) => toUser(session.user),
 
     updateMe: ({body, session: {user}}) =>

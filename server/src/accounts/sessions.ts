@@ -29,7 +29,7 @@ export async function createSession(
     userId: user.id,
     expiresOn: formatDay(addMilliseconds(now, limits.sessionDays * DAY_MS)),
   });
-  return {token, user: toUser(user)};
+  return {token, revocationKey: hashToken(token), user: toUser(user)};
 }
 
 export async function findSession(
