@@ -2,12 +2,7 @@ import {
   DefaultTheme,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import {configureFonts} from 'react-native-paper';
 import {fontFamilies} from './metrics';
 import {darkPalette, lightPalette, type ColorName} from './palette';
 
@@ -31,9 +26,8 @@ function mixColors(
 
 function createTheme(isDark: boolean) {
   const colors = isDark ? darkPalette : lightPalette;
-  const paperBase = isDark ? MD3DarkTheme : MD3LightTheme;
-  const paper: MD3Theme = {
-    ...paperBase,
+  const paperOverrides = {
+    dark: isDark,
     fonts: configureFonts({
       config: {
         fontFamily: fontFamilies.regular,
@@ -42,7 +36,6 @@ function createTheme(isDark: boolean) {
       },
     }),
     colors: {
-      ...paperBase.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.canvas,
@@ -73,7 +66,7 @@ function createTheme(isDark: boolean) {
   return {
     isDark,
     colors,
-    paper,
+    paperOverrides,
     navigation,
     /** The background of a badge or notice in this colour. */
     getTint: (name: ColorName) =>
