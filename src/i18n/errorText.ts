@@ -1,4 +1,4 @@
-import {limits, type FieldError} from '@halqa/contract';
+import {limits, type FieldError, type FieldErrorCode} from '@halqa/contract';
 import type {TFunction} from 'i18next';
 import {formatNumber} from './formats';
 import {en} from './messages/errors';
@@ -16,6 +16,6 @@ export function describeFieldError(
   {code, limit = 0}: FieldError,
 ): string {
   const knownCode =
-    code in en.fieldErrors ? (code as keyof typeof en.fieldErrors) : 'invalid';
+    code in en.fieldErrors ? (code as FieldErrorCode) : 'invalid';
   return t(`fieldErrors.${knownCode}`, {limit: formatNumber(limit)});
 }

@@ -2,6 +2,7 @@ import {SetPasswordScreen} from '../screens/Auth/SetPasswordScreen';
 import {SignInScreen} from '../screens/Auth/SignInScreen';
 import {AlbumEditorScreen} from '../screens/Editor/albums/AlbumEditorScreen';
 import {AlbumMediaScreen} from '../screens/Editor/albums/AlbumMediaScreen';
+import {MediaPreviewScreen} from '../screens/Editor/albums/MediaPreviewScreen';
 import {ApplicationsScreen} from '../screens/Editor/applications/ApplicationsScreen';
 import {ArticleEditorScreen} from '../screens/Editor/articles/ArticleEditorScreen';
 import {ArticlePreviewScreen} from '../screens/Editor/articles/ArticlePreviewScreen';
@@ -90,6 +91,7 @@ export function RootStack() {
         <Screen name="EventEditor" component={EventEditorScreen} />
         <Screen name="QuizEditor" component={QuizEditorScreen} />
         <Screen name="AlbumEditor" component={AlbumEditorScreen} />
+        <Screen name="MediaPreview" component={MediaPreviewScreen} />
         <Screen name="TopicEditor" component={TopicEditorScreen} />
         <Screen name="PageEditor" component={PageEditorScreen} />
       </Group>

@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type {ReactNode, Ref} from 'react';
+import {useRef, useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../../context/appTheme';
@@ -44,11 +44,15 @@ export function ItemList<Item extends {id: string}>({
   header,
   topInset = LIST_PADDING,
   bottomInset = 0,
+  onScroll,
   ...props
 }: ItemListProps<Item>) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const refresh = useAction(source.refresh);
+  // Locked while the header is out of view, so that its banner cannot move the rows.
+  const headerHeight = useRef(Infinity);
+  const [lockedHeaderHeight, setLockedHeaderHeight] = useState<number>();
 
   return (
     <FlashList
@@ -62,6 +66,14 @@ export function ItemList<Item extends {id: string}>({
       )}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       keyboardShouldPersistTaps="handled"
+      onScroll={event => {
+        const isHeaderHidden =
+          event.nativeEvent.contentOffset.y > headerHeight.current;
+        setLockedHeaderHeight(
+          isHeaderHidden ? headerHeight.current : undefined,
+        );
+        onScroll?.(event);
+      }}
       onEndReached={() => source.loadThrough?.(items.length)}
       onViewableItemsChanged={({viewableItems}) =>
         source.loadThrough?.(viewableItems.at(-1)?.index ?? 0)
@@ -77,7 +89,14 @@ export function ItemList<Item extends {id: string}>({
         />
       }
       ListHeaderComponent={
-        <View style={[styles.header, {paddingTop: topInset}]}>
+        <View
+          onLayout={event => {
+            headerHeight.current = event.nativeEvent.layout.height || Infinity;
+          }}
+          style={[
+            styles.header,
+            {paddingTop: topInset, height: lockedHeaderHeight},
+          ]}>
           <ConnectionBanner source={source} />
           {header}
           {/* Adds a gap after the last row, and none when there are no rows. */}
@@ -108,6 +127,6 @@ export function ItemList<Item extends {id: string}>({
 
 const styles = StyleSheet.create({
   section: {gap: 12, paddingHorizontal: LIST_PADDING, paddingBottom: 12},
-  header: {gap: 12, paddingHorizontal: LIST_PADDING},
+  header: {gap: 12, paddingHorizontal: LIST_PADDING, overflow: 'hidden'},
   footer: {alignItems: 'center'},
 });

@@ -15,7 +15,11 @@ export async function serveApp(apiUrl) {
 }
 
 async function buildSignedInStorage(account) {
-  const session = {user: await account.call('getMe'), hasExpired: false};
+  const session = {
+    user: await account.call('getMe'),
+    hasExpired: false,
+    revocationKey: account.revocationKey,
+  };
   return [
     {name: 'secrets:token', value: account.token},
     {
