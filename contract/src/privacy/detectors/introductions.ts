@@ -9,7 +9,11 @@ import {
   WORD_START,
 } from '../patterns';
 import type {IdentifyingDetail, Span} from '../types';
-import {isAmbiguousName, isFirstName} from '../vocabulary/names';
+import {
+  isAmbiguousName,
+  isFirstName,
+  isNameParticle,
+} from '../vocabulary/names';
 import {isCommonWord, isOrdinaryWord} from '../vocabulary/ordinaryWords';
 import {
   findNameEnd,
@@ -44,6 +48,7 @@ const NICKNAME_CUE = createAlternation(`
   بيقولولي، بيقولوا لي، يقولولي، يصيحولي، كيعيطو ليا، يعيطولي
   بيندهولي، بينادولي، بنادوني، ينادولي، يناديني، تناديني، بتناديني، بيناديني
   سماني، سمتني، أسماني، أسمتني، بيدلعوني، يدلعوني، دلعي، لقبي، كنيتي
+  يعرفني باسم، يعرفوني باسم، بيعرفوني باسم
 `);
 const SPEAKER_CUE = createAlternation(`
   معكم، معاكم، وياكم، أخوكم، أختكم، خوكم، ختكم، محسوبكم، محسوبتكم، صديقتكم، صديقكم
@@ -70,9 +75,10 @@ function isAtClauseStart(text: string, match: Match): boolean {
 }
 
 function isNameAfterLatinCue(folded: FoldedText, word: Word): boolean {
+  const nextWord = readNextWord(folded.text, word.end)?.text ?? '';
   return (
     isProperNoun(folded, word) ||
-    (isAtClauseEnd(folded.text, word) &&
+    ((isAtClauseEnd(folded.text, word) || isNameParticle(nextWord)) &&
       (isAmbiguousName(word.text) || !isOrdinaryWord(word.text)))
   );
 }

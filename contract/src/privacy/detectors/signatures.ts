@@ -15,8 +15,8 @@ const CLOSING = createAlternation(`
   love, yours, regards, sincerely, signed, cheers, with love, written by
   تحياتي، مع حبي، محبتي، مع الشكر، التوقيع، بقلم، مع تحياتي
 `);
-const SENTENCE_END = '[.!?؟\\n] ?';
-const SIGNATURE_START = `\\n ?|${SENTENCE_END}(?:[~—-]{1,2} ?|${CLOSING}[,،:]? )`;
+const SENTENCE_START = '(?:^|[.!?؟\\n] ?)';
+const SIGNATURE_START = `\\n ?|${SENTENCE_START}(?:[~—-]{1,2} ?|${CLOSING}[,،:]? )`;
 const SIGNATURE = new RegExp(
   `(?:${SIGNATURE_START})(${LETTER}{2,20})${WORD_END}`,
   'g',

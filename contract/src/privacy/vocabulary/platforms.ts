@@ -2,7 +2,7 @@ import {createAlternation} from '../patterns';
 
 // Regex groups for social platforms and for the words that mean an account.
 export const LATIN_PLATFORM = createAlternation(`
-  instagram, insta, ig, snapchat, snap, sc, tiktok, tik tok, telegram, twitter
+  instagram, insta, ig, snapchat, snap, sc, tiktok, tik tok, telegram, tele, twitter
   facebook, fb, messenger, discord, whatsapp, youtube, reddit, on x
   username, user name, my handle, gamertag
 `);
