@@ -1,7 +1,11 @@
 import {useMemo} from 'react';
 import {useAppSelector, useServices} from '../context/services';
 import {deleteDraft, saveDraft, type Draft} from '../store/drafts';
-import {selectDrafts, selectOwnerId} from '../store/selectors';
+import {
+  selectDrafts,
+  selectHasLocalData,
+  selectOwnerId,
+} from '../store/selectors';
 
 /** The draft as it was when the screen opened, bound to the account that opened it. */
 export function useDraft<Values>(key: string) {
@@ -11,11 +15,14 @@ export function useDraft<Values>(key: string) {
     return {
       initialDraft: selectDrafts(store.getState())[key] as
         Draft<Values> | undefined,
-      // The copy keeps Redux from freezing an object that the form still mutates.
-      storeValues: (values: Values) =>
-        store.dispatch(
-          saveDraft({ownerId, key, values: JSON.parse(JSON.stringify(values))}),
-        ),
+      storeValues(values: Values) {
+        // A form that is still mounted must not restore what a sign-out erased.
+        if (selectHasLocalData(store.getState(), ownerId)) {
+          // The copy keeps Redux from freezing an object that the form still mutates.
+          const copy = JSON.parse(JSON.stringify(values));
+          store.dispatch(saveDraft({ownerId, key, values: copy}));
+        }
+      },
       discardDraft: () => store.dispatch(deleteDraft({ownerId, key})),
     };
   }, [store, key]);

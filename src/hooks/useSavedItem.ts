@@ -17,7 +17,9 @@ export function useSavedItem(type: SavedItem['type'], item: Article | Story) {
   function toggleSaved() {
     services.items.setItem(type, item);
     services.store.dispatch(
-      isSaved ? removeSavedItem(item.id) : addSavedItem({type, id: item.id}),
+      isSaved
+        ? removeSavedItem({type, id: item.id})
+        : addSavedItem({type, id: item.id}),
     );
     pinSavedImages(services).catch(ignoreFailure);
     if (!isSaved) {

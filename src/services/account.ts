@@ -1,14 +1,13 @@
 import type {RouteInput, Session} from '@halqa/contract';
 import {updateActivity} from '../store/activity';
+import {addRevocationKey, removeRevocationKey} from '../store/offline';
 import {selectOwnerId} from '../store/selectors';
-import {eraseAccount, setUser} from '../store/session';
+import {eraseAccount, setUser, startSession} from '../store/session';
 import {ignoreFailure} from '../utils/async';
+import {RequestError} from './api/RequestError';
 import type {CoreServices} from './coreServices';
 import type {NotificationDelivery} from './notifications/delivery';
 import {getPinKey} from './pinLock';
-
-// Signing out must be quick even with no signal: someone may be about to take the phone.
-const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 export function createAccount(
   services: CoreServices,
@@ -17,30 +16,42 @@ export function createAccount(
   const {platform, store, api, credentials, queryClient, persistence} =
     services;
 
-  async function startSession({token, user}: Session) {
+  async function storeSession({token, ...session}: Session) {
+    // If the disk still named the previous user, the next start would give them this token.
+    if (!(await store.flush())) {
+      throw new RequestError('storageFull');
+    }
     await credentials.storeToken(token);
     store.dispatch(
       updateActivity({
-        ownerId: user.id,
+        ownerId: session.user.id,
         registration: null,
         scheduledReminders: {},
       }),
     );
-    store.dispatch(setUser(user));
+    store.dispatch(startSession(session));
     await store.flush();
   }
 
-  async function eraseLocalData(userId: string) {
-    await credentials.clearToken();
-    await notifications.unregister().catch(ignoreFailure);
-    store.dispatch(eraseAccount(userId));
+  async function erasePersonalCache(userId: string) {
+    await persistence.restoreAll();
     queryClient.removeQueries({
       predicate: query => query.queryKey[2] === userId,
     });
-    await Promise.all([
+    await persistence.flush();
+  }
+
+  /** No step waits for another, so one that fails leaves nothing else behind. */
+  async function eraseLocalData(userId: string) {
+    const tokenRemoval = credentials.clearToken();
+    store.dispatch(eraseAccount(userId));
+    await Promise.allSettled([
+      tokenRemoval,
       store.flush(),
-      persistence.flush(),
+      store.removeBackup(),
+      erasePersonalCache(userId),
       platform.secrets.removeItem(getPinKey(userId)),
+      notifications.unregister(),
     ]);
   }
 
@@ -55,16 +66,31 @@ export function createAccount(
     await eraseLocalData(userId);
   }
 
+  /** Ends, on the server, the sessions that were signed out of on this phone. */
+  async function revokeEndedSessions() {
+    for (const revocationKey of store.getState().offline.revocationKeys) {
+      // Without the current token, which would link two accounts to one phone.
+      await api.request(
+        'revokeSession',
+        {body: {revocationKey}},
+        {isGuest: true},
+      );
+      store.dispatch(removeRevocationKey(revocationKey));
+    }
+  }
+
   return {
+    revokeEndedSessions,
+
     signInWithPassword: (body: RouteInput<'signInWithPassword'>['body']) =>
-      api.request('signInWithPassword', {body}).then(startSession),
+      api.request('signInWithPassword', {body}).then(storeSession),
 
     verifyCode(body: RouteInput<'verifyCode'>['body']) {
       // Setting a password ends the current session, which is not an expiry.
       notifications.disconnect();
       return api
         .request('verifyCode', {body})
-        .then(startSession)
+        .then(storeSession)
         .finally(notifications.connect);
     },
 
@@ -75,21 +101,18 @@ export function createAccount(
     },
 
     async updateProfile(body: NonNullable<RouteInput<'updateMe'>['body']>) {
-      const user = await api.request('updateMe', {body});
-      store.dispatch(setUser(user));
-      if (body.notifyEvents || body.notifyQuizzes) {
-        // What was published while the toggle was off is not replayed as alerts.
-        store.dispatch(updateActivity({ownerId: user.id, shownSequence: null}));
-      }
-      notifications.synchronize();
+      store.dispatch(setUser(await api.request('updateMe', {body})));
     },
 
-    signOut: () =>
-      endSession(
-        api
-          .request('signOut', {}, {timeout: SIGN_OUT_TIMEOUT_MS})
-          .catch(ignoreFailure),
-      ),
+    /** Never waits for the network: someone may be about to take the phone. */
+    async signOut() {
+      const {revocationKey} = store.getState().session;
+      if (revocationKey) {
+        store.dispatch(addRevocationKey(revocationKey));
+      }
+      await eraseLocalData(selectOwnerId(store.getState()));
+      revokeEndedSessions().catch(ignoreFailure);
+    },
     signOutEverywhere: () =>
       endSession(api.request('signOut', {query: {scope: 'account'}})),
     deleteAccount: (stories: 'keep' | 'delete') =>

@@ -1,12 +1,14 @@
 import {createStore, type Store} from '../store/createStore';
-import {setLastContactAt} from '../store/offline';
+import {updateSyncProgress} from '../store/offline';
 import {updateRuntime} from '../store/runtime';
 import {expireSession} from '../store/session';
 import {createApi} from './api/createApi';
 import {createItemCache} from './cache/items';
 import {createCachePersistence} from './cache/persistence';
-import {createQueries, createQueryClient} from './cache/queries';
+import {createQueries} from './cache/queries';
+import {createQueryClient} from './cache/queryClient';
 import {createCredentials} from './credentials';
+import {hasElapsed} from './elapsedTime';
 import type {Platform} from './platform';
 import {createStateStorage} from './stateStorage';
 
@@ -15,14 +17,14 @@ const CONTACT_TIME_RESOLUTION_MS = 60_000;
 /** The store, the API client and the cache, which every other service builds on. */
 export function createCoreServices(platform: Platform) {
   const queryClient = createQueryClient();
+  const store: Store = createStore(
+    createStateStorage(platform.storage, () => persistence.releaseSpace()),
+  );
   const persistence = createCachePersistence({
     storage: platform.storage,
     queryClient,
-    getState: () => store.getState(),
+    store,
   });
-  const store: Store = createStore(
-    createStateStorage(platform.storage, persistence.releaseSpace),
-  );
   const credentials = createCredentials(platform.secrets);
 
   const api = createApi({
@@ -34,15 +36,16 @@ export function createCoreServices(platform: Platform) {
     },
     onReachability(isReachable) {
       store.dispatch(updateRuntime({isOffline: !isReachable}));
-      const elapsedMs = Math.abs(
-        Date.now() - (store.getState().offline.lastContactAt ?? 0),
-      );
-      if (isReachable && elapsedMs > CONTACT_TIME_RESOLUTION_MS) {
-        store.dispatch(setLastContactAt(Date.now()));
+      const {lastContactAt} = store.getState().offline;
+      if (
+        isReachable &&
+        hasElapsed(CONTACT_TIME_RESOLUTION_MS, lastContactAt)
+      ) {
+        store.dispatch(updateSyncProgress({lastContactAt: Date.now()}));
       }
     },
   });
-  const queries = createQueries({api, store, queryClient});
+  const queries = createQueries({api, store, queryClient, persistence});
   const items = createItemCache({api, store, queryClient, queries});
   return {
     platform,

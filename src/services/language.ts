@@ -15,8 +15,12 @@ export async function applyLanguage(
   const restartedForLanguage =
     direction === platform.layout.direction ? null : language;
   store.dispatch(updateSettings({language, restartedForLanguage}));
-  // Unless the choice is stored, the next start would restart again.
-  if (!needsRestart || !(await store.flush())) {
+  if (!needsRestart) {
+    return false;
+  }
+  // Unless the state is stored, a restart would lose drafts and be repeated.
+  if (!(await store.flush())) {
+    store.dispatch(updateSettings({restartedForLanguage: null}));
     return false;
   }
   await persistence.flush();

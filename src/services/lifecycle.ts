@@ -1,17 +1,16 @@
 import {focusManager} from '@tanstack/react-query';
-import type {AppState} from 'react-native';
+import type {AppState, AppStateStatus} from 'react-native';
 import type {RootState} from '../store/createStore';
-import {setChangesSince} from '../store/offline';
 import {updateRuntime} from '../store/runtime';
 import {selectIsOffline} from '../store/selectors';
 import {expireSession} from '../store/session';
 import {getBackoffMs, ignoreFailure} from '../utils/async';
 import {prefetchTabs} from './cache/prefetch';
 import type {Services} from './createServices';
+import {hasElapsed} from './elapsedTime';
 import type {Unsubscribe} from './platform';
 
-const DAY_MS = 86_400_000;
-const MIN_RESUME_INTERVAL_MS = 5_000;
+const PROFILE_REFRESH_INTERVAL_MS = 5 * 60_000;
 
 /** Reads what the first screen needs, and no more. */
 export async function restoreState({
@@ -24,17 +23,12 @@ export async function restoreState({
     credentials.loadToken(),
     persistence.restoreFirstScreen(),
   ]);
-  const {session, offline} = store.getState();
+  const {session} = store.getState();
   if (session.user && !credentials.getToken()) {
     store.dispatch(expireSession());
   } else if (!session.user && credentials.getToken()) {
     // The iOS keychain outlives an uninstall.
     await credentials.clearToken();
-  }
-  if (!offline.changesSince) {
-    store.dispatch(
-      setChangesSince(new Date(Date.now() - DAY_MS).toISOString().slice(0, 10)),
-    );
   }
 }
 
@@ -44,13 +38,15 @@ export async function syncInBackground({
   notifications,
   store,
   persistence,
-  syncCache,
+  account,
+  ensureCacheSync,
 }: Services) {
   await persistence.restoreAll();
-  await Promise.all([
+  await Promise.allSettled([
     sendQueue.sendAll(),
+    account.revokeEndedSessions(),
     notifications.synchronize(),
-    syncCache(),
+    ensureCacheSync(),
   ]);
   await Promise.all([store.flush(), persistence.flush()]);
 }
@@ -84,42 +80,56 @@ export function syncWhileOpen(
     uploadQueue,
     notifications,
     account,
-    syncCache,
+    ensureCacheSync,
   } = services;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
-  let lastResumeAt = 0;
+  /** Outages since the last resume that ran to its end without one. */
+  let outageCount = 0;
+  let profileRefreshedAt: number | null = null;
+  let isInBackground = false;
+
+  async function refreshProfileIfDue() {
+    if (hasElapsed(PROFILE_REFRESH_INTERVAL_MS, profileRefreshedAt)) {
+      await account.refreshProfile();
+      profileRefreshedAt = Date.now();
+    }
+  }
 
   async function resumeTransfers() {
     await persistence.restoreAll();
     store.dispatch(updateRuntime({isCacheRestored: true}));
-    sendQueue.sendAll();
     uploadQueue.sendNext();
     notifications.connect();
-    notifications.synchronize();
-    await prefetchTabs(services);
+    await Promise.allSettled([
+      sendQueue.sendAll(),
+      notifications.synchronize(),
+      prefetchTabs(services),
+    ]);
   }
 
   function resumeAll() {
-    syncCache();
-    account.refreshProfile().catch(ignoreFailure);
-    resumeTransfers();
+    return Promise.allSettled([
+      ensureCacheSync(),
+      account.revokeEndedSessions(),
+      refreshProfileIfDue(),
+      resumeTransfers(),
+    ]);
   }
 
-  /** Throttled: on a link where only some requests fail, each resume causes the next. */
-  function resumeAfterOutage() {
-    clearTimeout(resumeTimer);
-    resumeTimer = setTimeout(
-      () => {
-        lastResumeAt = Date.now();
-        queryClient.refetchQueries(
-          {type: 'active', stale: true},
-          {cancelRefetch: false},
-        );
-        resumeAll();
-      },
-      Math.max(0, lastResumeAt + MIN_RESUME_INTERVAL_MS - Date.now()),
-    );
+  async function resumeAfterOutage() {
+    const initialOutageCount = outageCount;
+    resumeTimer = undefined;
+    await Promise.all([
+      queryClient.refetchQueries(
+        {type: 'active', stale: true},
+        {cancelRefetch: false},
+      ),
+      resumeAll(),
+    ]);
+    if (outageCount === initialOutageCount) {
+      outageCount = 0;
+    }
   }
 
   /** The network can return without any NetInfo event. */
@@ -127,36 +137,58 @@ export function syncWhileOpen(
     clearTimeout(probeTimer);
     if (selectIsOffline(store.getState())) {
       probeTimer = setTimeout(
-        () => syncCache().then(() => scheduleProbe(failureCount + 1)),
+        () => ensureCacheSync().then(() => scheduleProbe(failureCount + 1)),
         getBackoffMs(failureCount),
       );
     }
   }
 
-  const appStateSubscription = appState.addEventListener('change', status => {
-    focusManager.setFocused(status === 'active');
-    if (status === 'active') {
-      resumeAll();
-      return;
+  /** With backoff: on a link where only large requests time out, each resume causes the next. */
+  function handleReachability(isOffline: boolean) {
+    if (isOffline) {
+      outageCount += 1;
+    } else {
+      const delayMs = outageCount > 1 ? getBackoffMs(outageCount - 1) : 0;
+      resumeTimer ??= setTimeout(resumeAfterOutage, delayMs);
     }
-    store.dispatch(updateRuntime({unlockedUserId: null}));
-    store.flush();
-    persistence.flush().catch(ignoreFailure);
-  });
+    scheduleProbe(outageCount);
+  }
 
+  /** NetInfo also reports changes of signal strength, which are not worth a request. */
+  function handleConnectivity(isConnected: boolean) {
+    if (!isConnected || selectIsOffline(store.getState())) {
+      ensureCacheSync();
+    }
+  }
+
+  function handleAppStatus(status: AppStateStatus) {
+    if (status !== 'active') {
+      store.dispatch(updateRuntime({unlockedUserId: null}));
+      store.flush();
+      persistence.flush();
+    }
+    // iOS reports "inactive" for a system dialog, after which nothing needs a refresh.
+    if (status === 'background') {
+      isInBackground = true;
+    } else if (status === 'active' && isInBackground) {
+      isInBackground = false;
+      resumeAll();
+    }
+    focusManager.setFocused(!isInBackground);
+  }
+
+  const appStateSubscription = appState.addEventListener(
+    'change',
+    handleAppStatus,
+  );
   const subscriptions = [
     () => appStateSubscription.remove(),
     () => clearTimeout(probeTimer),
     () => clearTimeout(resumeTimer),
     notifications.disconnect,
-    platform.connectivity.subscribe(() => syncCache()),
-    watchState(services, state => state.offline.lastContactAt, syncCache),
-    watchState(services, selectIsOffline, isOffline => {
-      scheduleProbe(1);
-      if (!isOffline) {
-        resumeAfterOutage();
-      }
-    }),
+    platform.connectivity.subscribe(handleConnectivity),
+    watchState(services, state => state.offline.lastContactAt, ensureCacheSync),
+    watchState(services, selectIsOffline, handleReachability),
     watchState(
       services,
       state => state.session.user?.id,
@@ -167,6 +199,8 @@ export function syncWhileOpen(
     ),
   ];
 
+  // Android can reopen the app in a process that was last in the background.
+  focusManager.setFocused(true);
   resumeAll();
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

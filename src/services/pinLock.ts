@@ -1,14 +1,18 @@
 import {updateActivity} from '../store/activity';
 import {updateRuntime} from '../store/runtime';
 import {selectOwnerId} from '../store/selectors';
+import {createTaskQueue} from '../utils/async';
 import type {CoreServices} from './coreServices';
+
+// React Native provides this global, but its type definitions omit it.
+declare const performance: {now(): number};
 
 export const PIN_LENGTH = 4;
 const FREE_TRY_COUNT = 3;
 const FIRST_DELAY_MS = 30_000;
 const MAX_DELAY_MS = 3_600_000;
 
-type StoredPin = {pin: string; wrongTryCount: number; retryAt: number};
+type StoredPin = {pin: string; wrongTryCount: number};
 
 export function getPinKey(userId: string): string {
   return `pin:${userId}`;
@@ -24,16 +28,48 @@ function getRetryDelayMs(wrongTryCount: number): number {
 }
 
 export function createPinLock({store, platform: {secrets}}: CoreServices) {
+  const enqueueTry = createTaskQueue();
+  // Monotonic, so that changing the phone's clock neither skips nor extends a delay.
+  let delayStartedAt = performance.now();
   const getOwnerId = () => selectOwnerId(store.getState());
   const storePin = (value: StoredPin) =>
     secrets.setItem(getPinKey(getOwnerId()), JSON.stringify(value));
 
   async function setPin(pin: string) {
     const ownerId = getOwnerId();
-    await storePin({pin, wrongTryCount: 0, retryAt: 0});
+    await storePin({pin, wrongTryCount: 0});
     store.dispatch(updateRuntime({unlockedUserId: ownerId}));
     store.dispatch(updateActivity({ownerId, hasPin: true}));
     await store.flush();
+  }
+
+  /** The count of wrong tries is stored, so a restart begins its delay again. */
+  async function checkPin(
+    pin: string,
+  ): Promise<{isUnlocked: boolean; retryAt: number}> {
+    const value = await secrets.getItem(getPinKey(getOwnerId()));
+    const stored: StoredPin | null = JSON.parse(value ?? 'null');
+    if (!stored) {
+      return {isUnlocked: false, retryAt: 0};
+    }
+    const remainingMs =
+      delayStartedAt +
+      getRetryDelayMs(stored.wrongTryCount) -
+      performance.now();
+    if (remainingMs > 0) {
+      return {isUnlocked: false, retryAt: Date.now() + remainingMs};
+    }
+    if (pin === stored.pin) {
+      await setPin(pin);
+      return {isUnlocked: true, retryAt: 0};
+    }
+    const wrongTryCount = stored.wrongTryCount + 1;
+    await storePin({pin: stored.pin, wrongTryCount});
+    delayStartedAt = performance.now();
+    return {
+      isUnlocked: false,
+      retryAt: Date.now() + getRetryDelayMs(wrongTryCount),
+    };
   }
 
   return {
@@ -46,21 +82,6 @@ export function createPinLock({store, platform: {secrets}}: CoreServices) {
       await secrets.removeItem(getPinKey(ownerId));
     },
 
-    /** The count of wrong tries is stored, so restarting the app does not reset it. */
-    async unlock(pin: string): Promise<{isUnlocked: boolean; retryAt: number}> {
-      const value = await secrets.getItem(getPinKey(getOwnerId()));
-      const stored: StoredPin | null = JSON.parse(value ?? 'null');
-      if (!stored || stored.retryAt > Date.now()) {
-        return {isUnlocked: false, retryAt: stored?.retryAt ?? 0};
-      }
-      if (pin === stored.pin) {
-        await setPin(pin);
-        return {isUnlocked: true, retryAt: 0};
-      }
-      const wrongTryCount = stored.wrongTryCount + 1;
-      const retryAt = Date.now() + getRetryDelayMs(wrongTryCount);
-      await storePin({pin: stored.pin, wrongTryCount, retryAt});
-      return {isUnlocked: false, retryAt};
-    },
+    unlock: (pin: string) => enqueueTry(() => checkPin(pin)),
   };
 }

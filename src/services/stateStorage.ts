@@ -1,105 +1,88 @@
-import {
-  createTaskQueue,
-  ignoreFailure,
-  retryUntilSuccess,
-} from '../utils/async';
-import {createId} from '../utils/createId';
+import {createTaskQueue, getBackoffMs, retryUntilSuccess} from '../utils/async';
+import {createChunkedStorage} from './chunkedStorage';
 import type {KeyValueStorage} from './platform';
 
-/** A UTF-16 unit takes 3 bytes at most, so this length stays under 1 MB. */
-export const MAX_VALUE_LENGTH = 300_000;
-
-function splitIntoChunks(value: string): string[] {
-  const chunks: string[] = [];
-  for (let start = 0; start < value.length;) {
-    const endsInsidePair = /[\uD800-\uDBFF]/.test(
-      value.charAt(start + MAX_VALUE_LENGTH - 1),
-    );
-    const end = start + MAX_VALUE_LENGTH - (endsInsidePair ? 1 : 0);
-    chunks.push(value.slice(start, end));
-    start = end;
-  }
-  return chunks;
-}
+export const STATE_KEY = 'state';
+const BACKUP_KEY = 'unreadable-state';
 
 /**
- * Storage for the state that must not be lost. A large value is stored in
- * chunks, and its own key then holds the JSON array of their keys.
+ * Storage for the state that must not be lost. releaseSpace resolves to false
+ * when it has nothing more to release.
  */
 export function createStateStorage(
-  storage: KeyValueStorage,
-  freeSpace: () => Promise<void>,
+  platformStorage: KeyValueStorage,
+  releaseSpace: () => Promise<boolean>,
 ) {
+  const storage = createChunkedStorage(platformStorage);
   const enqueueWrite = createTaskQueue();
-  let latestValue: string | undefined;
-  let storedValue: string | undefined;
-  let hasWriteFailed = false;
+  let latestValue: string | null = null;
+  let storedValue: string | null = null;
+  let pendingBackup: string | null = null;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function readValue(key: string): Promise<string | null> {
-    const value = await storage.getItem(key);
-    if (!value?.startsWith('[')) {
-      return value;
-    }
-    const chunkKeys: string[] = JSON.parse(value);
-    const chunks = await Promise.all(
-      chunkKeys.map(chunkKey => storage.getItem(chunkKey)),
-    );
-    return chunks.join('');
-  }
-
-  async function removeUnusedChunks(key: string) {
-    const chunkKeys = (await storage.getAllKeys()).filter(candidate =>
-      candidate.startsWith(`${key}:`),
-    );
-    const usedKeys = chunkKeys.length > 0 ? await storage.getItem(key) : null;
-    for (const chunkKey of chunkKeys.filter(
-      candidate => !usedKeys?.includes(candidate),
-    )) {
-      await storage.removeItem(chunkKey);
-    }
-  }
-
-  async function writeValue(key: string, value: string) {
-    const chunks =
-      value.length > MAX_VALUE_LENGTH ? splitIntoChunks(value) : [];
-    const chunkKeys: string[] = [];
+  async function tryWrite(): Promise<boolean> {
+    const value = latestValue;
     try {
-      for (const chunk of chunks) {
-        const chunkKey = `${key}:${createId()}`;
-        await storage.setItem(chunkKey, chunk);
-        chunkKeys.push(chunkKey);
+      if (pendingBackup !== null) {
+        await storage.setItem(BACKUP_KEY, pendingBackup);
+        pendingBackup = null;
       }
-      // The previous value stays whole until this one write replaces it.
-      await storage.setItem(
-        key,
-        chunks.length > 0 ? JSON.stringify(chunkKeys) : value,
-      );
-      storedValue = value;
-    } finally {
-      await removeUnusedChunks(key);
+      if (value !== null && value !== storedValue) {
+        await storage.setItem(STATE_KEY, value);
+        storedValue = value;
+      }
+      return true;
+    } catch {
+      return false;
     }
+  }
+
+  async function writeLatestValue(): Promise<boolean> {
+    // The second try keeps a transient failure from costing the cache.
+    let isStored = (await tryWrite()) || (await tryWrite());
+    while (!isStored && (await releaseSpace())) {
+      isStored = await tryWrite();
+    }
+    clearTimeout(retryTimer);
+    failureCount = isStored ? 0 : failureCount + 1;
+    if (!isStored) {
+      retryTimer = setTimeout(flush, getBackoffMs(failureCount));
+    }
+    return isStored;
+  }
+
+  /** Resolves to whether the latest value is on disk. */
+  function flush(): Promise<boolean> {
+    return enqueueWrite(writeLatestValue);
   }
 
   return {
-    /** Never rejects: redux-persist would take that as empty state and overwrite it. */
-    getItem: (key: string) => retryUntilSuccess(() => readValue(key)),
+    flush,
 
-    setItem(key: string, value: string): Promise<void> {
-      latestValue = value;
-      return enqueueWrite(async () => {
-        const valueToStore = latestValue ?? value;
-        if (valueToStore !== storedValue) {
-          await writeValue(key, valueToStore)
-            .catch(() => freeSpace().then(() => writeValue(key, valueToStore)))
-            .catch(ignoreFailure);
-        }
-        hasWriteFailed = valueToStore !== storedValue;
-      });
+    /** Never rejects: redux-persist would take that as empty state and overwrite it. */
+    async getItem() {
+      storedValue = await retryUntilSuccess(() => storage.getItem(STATE_KEY));
+      return storedValue;
     },
 
-    removeItem: (key: string) => storage.removeItem(key),
+    setItem(_key: string, value: string) {
+      latestValue = value;
+      return flush();
+    },
 
-    isUpToDate: () => !hasWriteFailed,
+    removeItem: storage.removeItem,
+
+    /** The value that was read is not replaced until a copy of it is on disk. */
+    requireBackup() {
+      pendingBackup = storedValue;
+    },
+
+    removeBackup: () =>
+      enqueueWrite(() => {
+        pendingBackup = null;
+        return storage.removeItem(BACKUP_KEY);
+      }),
   };
 }
 export type StateStorage = ReturnType<typeof createStateStorage>;

@@ -1,6 +1,12 @@
-import {combineSlices, configureStore} from '@reduxjs/toolkit';
-import {createMigrate, persistReducer, persistStore} from 'redux-persist';
-import type {StateStorage} from '../services/stateStorage';
+import {combineSlices, configureStore, type Middleware} from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  persistReducer,
+  persistStore,
+  REHYDRATE,
+  type RehydrateAction,
+} from 'redux-persist';
+import {STATE_KEY, type StateStorage} from '../services/stateStorage';
 import {activitySlice} from './activity';
 import {draftsSlice} from './drafts';
 import {STATE_VERSION, stateMigrations} from './migrations';
@@ -25,11 +31,22 @@ const rootReducer = combineSlices(
 );
 export type RootState = ReturnType<typeof rootReducer>;
 
+/** After a parse or migration error, redux-persist goes on with empty state. */
+function createBackupMiddleware(storage: StateStorage): Middleware {
+  return () => next => action => {
+    const {type, err} = action as RehydrateAction;
+    if (type === REHYDRATE && err) {
+      storage.requireBackup();
+    }
+    return next(action);
+  };
+}
+
 export function createStore(storage: StateStorage) {
   // One stored value, so that an item moves between drafts and queue atomically.
   const reducer = persistReducer(
     {
-      key: 'state',
+      key: STATE_KEY,
       keyPrefix: '',
       storage,
       version: STATE_VERSION,
@@ -44,7 +61,9 @@ export function createStore(storage: StateStorage) {
   const store = configureStore({
     reducer,
     middleware: getDefaults =>
-      getDefaults({serializableCheck: false, immutableCheck: false}),
+      getDefaults({serializableCheck: false, immutableCheck: false}).concat(
+        createBackupMiddleware(storage),
+      ),
   });
   const persistor = persistStore(store);
 
@@ -56,8 +75,9 @@ export function createStore(storage: StateStorage) {
     /** Resolves to whether the current state is on disk. */
     async flush(): Promise<boolean> {
       await persistor.flush();
-      return storage.isUpToDate();
+      return storage.flush();
     },
+    removeBackup: storage.removeBackup,
   };
 }
 export type Store = ReturnType<typeof createStore>;

@@ -1,41 +1,65 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export type SavedItem = {type: 'article' | 'story'; id: string};
+/** Clients choose ids, so items of two types can share one. */
+export type ItemAddress = {type: string; id: string};
 
-type OfflineState = {
-  savedItems: SavedItem[];
-  /** The day from which to ask for changes to cached items. */
+type SyncProgress = {
+  /** The server's day from which to ask for changes. Null before the first sync. */
   changesSince: string | null;
   lastContactAt: number | null;
+  lastPrefetchAt: number | null;
+};
+
+type OfflineState = SyncProgress & {
+  savedItems: SavedItem[];
+  /** Of sessions that ended on this phone and that the server has yet to end. */
+  revocationKeys: string[];
 };
 
 const initialState: OfflineState = {
   savedItems: [],
+  revocationKeys: [],
   changesSince: null,
   lastContactAt: null,
+  lastPrefetchAt: null,
 };
+
+export function isSameItem(first: SavedItem, second: ItemAddress): boolean {
+  return first.type === second.type && first.id === second.id;
+}
 
 export const offlineSlice = createSlice({
   name: 'offline',
   initialState,
   reducers: {
     addSavedItem(state, {payload}: PayloadAction<SavedItem>) {
-      state.savedItems.unshift(payload);
+      if (!state.savedItems.some(item => isSameItem(item, payload))) {
+        state.savedItems.unshift(payload);
+      }
     },
-    removeSavedItem(state, {payload: id}: PayloadAction<string>) {
-      state.savedItems = state.savedItems.filter(item => item.id !== id);
+    removeSavedItem(state, {payload}: PayloadAction<ItemAddress>) {
+      state.savedItems = state.savedItems.filter(
+        item => !isSameItem(item, payload),
+      );
     },
-    setChangesSince(state, {payload}: PayloadAction<string>) {
-      state.changesSince = payload;
+    addRevocationKey(state, {payload}: PayloadAction<string>) {
+      state.revocationKeys.push(payload);
     },
-    setLastContactAt(state, {payload}: PayloadAction<number>) {
-      state.lastContactAt = payload;
+    removeRevocationKey(state, {payload}: PayloadAction<string>) {
+      state.revocationKeys = state.revocationKeys.filter(
+        key => key !== payload,
+      );
+    },
+    updateSyncProgress(state, {payload}: PayloadAction<Partial<SyncProgress>>) {
+      Object.assign(state, payload);
     },
   },
 });
 export const {
   addSavedItem,
   removeSavedItem,
-  setChangesSince,
-  setLastContactAt,
+  addRevocationKey,
+  removeRevocationKey,
+  updateSyncProgress,
 } = offlineSlice.actions;

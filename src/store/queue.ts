@@ -20,8 +20,8 @@ export type QueueItem = {
   request: QueuedRequest;
   /** What the item turns back into if the server refuses it. */
   draft?: {key: string; values: unknown};
-  /** Once true, the server may have the item, so it is never changed again. */
-  wasTried: boolean;
+  /** The UTC day, as YYYY-MM-DD. */
+  queuedOn: string;
   lastErrorCode?: string;
 };
 

@@ -3,6 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {emptyActivity} from './activity';
 import type {RootState} from './createStore';
 import type {Draft} from './drafts';
+import {isSameItem, type ItemAddress} from './offline';
 import {GUEST_ID} from './session';
 
 const NO_DRAFTS: Record<string, Draft> = {};
@@ -15,6 +16,18 @@ export const selectLanguage = (state: RootState): Language =>
 export const selectIsOffline = (state: RootState) => state.runtime.isOffline;
 export const selectDrafts = (state: RootState) =>
   state.drafts[selectOwnerId(state)] ?? NO_DRAFTS;
+
+export function selectIsSaved(state: RootState, address: ItemAddress) {
+  return state.offline.savedItems.some(item => isSameItem(item, address));
+}
+
+/** False once an account has signed out. An expired session keeps its activity. */
+export function selectHasLocalData(state: RootState, ownerId: string) {
+  return (
+    [GUEST_ID, selectOwnerId(state)].includes(ownerId) ||
+    ownerId in state.activity
+  );
+}
 
 export function selectActivity(
   state: RootState,

@@ -6,11 +6,11 @@ function sleep(milliseconds: number): Promise<void> {
 }
 
 /** Doubles with each failure. The jitter keeps phones from retrying in step. */
-export function getBackoffMs(failureCount: number): number {
-  const delay = Math.min(
-    FIRST_BACKOFF_MS * 2 ** (failureCount - 1),
-    MAX_BACKOFF_MS,
-  );
+export function getBackoffMs(
+  failureCount: number,
+  maxMs = MAX_BACKOFF_MS,
+): number {
+  const delay = Math.min(FIRST_BACKOFF_MS * 2 ** (failureCount - 1), maxMs);
   return delay * (0.75 + Math.random() / 4);
 }
 

@@ -11,6 +11,7 @@ import {RequestError} from './RequestError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const DOWNLOAD_TIMEOUT_MS = 180_000;
+const NOT_MODIFIED = 304;
 
 type ApiOptions = {
   apiUrl: string;
@@ -75,7 +76,9 @@ export function createApi({
       status < 300 ? undefined : errorBodySchema.safeParse(data).data?.error;
     const isOurAnswer = isDownload
       ? !String(headers['content-type']).includes('html')
-      : Boolean(error) || (status < 300 && typeof data === 'object');
+      : Boolean(error) ||
+        status === NOT_MODIFIED ||
+        (status < 300 && typeof data === 'object');
     if (!isOurAnswer) {
       throw createOfflineError();
     }
@@ -88,21 +91,34 @@ export function createApi({
     if (status === 401 && token) {
       onUnauthenticated();
     }
-    if (status >= 300) {
+    if (status >= 300 && status !== NOT_MODIFIED) {
       throw new RequestError(error?.code ?? 'internal', {
         status,
         fields: error?.fields,
       });
     }
-    return data;
+    return {status, data, etag: headers.etag as string | undefined};
   }
 
   return {
     request: <Name extends RouteName>(
       name: Name,
       input: RouteInput<Name>,
-      options?: Pick<SendOptions, 'isGuest' | 'timeout'>,
-    ): Promise<RouteResponse<Name>> => sendRequest(name, input, options),
+      options?: Pick<SendOptions, 'isGuest'>,
+    ): Promise<RouteResponse<Name>> =>
+      sendRequest(name, input, options).then(({data}) => data),
+
+    /** Resolves to null when the server's response still has cachedEtag. */
+    async requestIfChanged<Name extends RouteName>(
+      name: Name,
+      input: RouteInput<Name>,
+      cachedEtag: string | undefined,
+    ): Promise<(RouteResponse<Name> & {etag?: string}) | null> {
+      const {status, data, etag} = await sendRequest(name, input, {
+        headers: cachedEtag ? {'If-None-Match': cachedEtag} : {},
+      });
+      return status === NOT_MODIFIED ? null : {...data, ...(etag && {etag})};
+    },
 
     uploadFile: <Name extends 'uploadImage' | 'uploadAlbumMedia'>(
       name: Name,
@@ -124,18 +140,17 @@ export function createApi({
         timeout: 0,
         signal,
         onUploadProgress: event => onProgress?.(event.progress ?? 0),
-      }),
+      }).then(({data}) => data),
 
     async downloadFile(
       name: 'exportApplications',
       input: RouteInput<typeof name>,
     ) {
-      return new Uint8Array(
-        await sendRequest(name, input, {
-          responseType: 'arraybuffer',
-          timeout: DOWNLOAD_TIMEOUT_MS,
-        }),
-      );
+      const {data} = await sendRequest(name, input, {
+        responseType: 'arraybuffer',
+        timeout: DOWNLOAD_TIMEOUT_MS,
+      });
+      return new Uint8Array(data);
     },
   };
 }

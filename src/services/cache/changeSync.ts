@@ -1,65 +1,30 @@
-import type {Change, Language} from '@halqa/contract';
-import type {Store} from '../../store/createStore';
-import {setChangesSince} from '../../store/offline';
-import type {Api} from '../api/createApi';
-import type {ItemCache, ItemType} from './items';
-import type {CachePersistence} from './persistence';
-import type {Queries} from './queries';
+import type {Change} from '@halqa/contract';
+import {updateSyncProgress} from '../../store/offline';
+import type {CoreServices} from '../coreServices';
+import {
+  getCopyLocale,
+  itemTypes,
+  type Item,
+  type ItemCache,
+  type ItemCopy,
+  type ItemType,
+} from './items';
 
-type Dependencies = {
-  api: Api;
-  store: Store;
-  queries: Queries;
-  items: ItemCache;
-  persistence: CachePersistence;
-};
+const EARLIEST_DAY = '2000-01-01';
 
-async function applyItemChanges(
-  {items}: Dependencies,
-  type: ItemType,
-  changes: Change[],
-) {
-  const cachedCopies = items.listCopies(type);
-  const cachedIds = new Set(cachedCopies.map(copy => copy.item.id));
-  for (const {id, version} of changes.filter(change =>
-    cachedIds.has(change.id),
-  )) {
-    if (version === null) {
-      items.removeItem(type, id);
-      continue;
-    }
-    const outdatedCopies = cachedCopies.filter(
-      ({item}) => item.id === id && item.version < version,
-    );
-    const getLocale = (copy: (typeof outdatedCopies)[number]) =>
-      copy.queryKey[1].query?.locale as Language | undefined;
-    for (const locale of new Set(outdatedCopies.map(getLocale))) {
-      const item = await items.fetchItem(type, id, locale);
-      outdatedCopies
-        .filter(copy => getLocale(copy) === locale)
-        .forEach(copy => items.replaceCopy(copy, item));
-    }
-  }
+/** Never from the phone's clock, which may be wrong. Undefined means the server's today. */
+function getSinceDay({store, items}: CoreServices): string | undefined {
+  const hasCachedItems = () =>
+    itemTypes.some(type => items.listCopies(type).length > 0);
+  return (
+    store.getState().offline.changesSince ??
+    (hasCachedItems() ? EARLIEST_DAY : undefined)
+  );
 }
 
-async function applyChanges(dependencies: Dependencies, changes: Change[]) {
-  for (const type of new Set(changes.map(change => change.type))) {
-    const changesOfType = changes.filter(change => change.type === type);
-    if (type === 'media') {
-      changesOfType.forEach(({id}) =>
-        dependencies.queries.replaceInLists('listAlbumMedia', id, null),
-      );
-    } else {
-      await applyItemChanges(dependencies, type, changesOfType);
-    }
-  }
-}
-
-/** Drops or refetches every cached item that was withdrawn or edited. */
-export async function syncChanges(dependencies: Dependencies) {
-  const {api, store, persistence} = dependencies;
-  await persistence.restoreAll();
-  const since = store.getState().offline.changesSince ?? undefined;
+async function fetchChanges(services: CoreServices) {
+  const {api} = services;
+  const since = getSinceDay(services);
   const firstPage = await api.request('listChanges', {query: {since}});
   const changes = [...firstPage.items];
   for (let cursor = firstPage.nextCursor; cursor;) {
@@ -67,17 +32,86 @@ export async function syncChanges(dependencies: Dependencies) {
     changes.push(...page.items);
     cursor = page.nextCursor;
   }
+  return {changes, nextSince: firstPage.nextSince};
+}
 
+function removeWithdrawnItems(
+  {items, queries}: CoreServices,
+  changes: Change[],
+) {
+  const listWithdrawnIds = (type: Change['type']) =>
+    changes
+      .filter(change => change.type === type && change.version === null)
+      .map(change => change.id);
+  for (const type of itemTypes) {
+    items.removeItems(type, listWithdrawnIds(type));
+  }
+  for (const id of listWithdrawnIds('media')) {
+    queries.replaceInLists('listAlbumMedia', id, null);
+    queries.removeFromPendingPages('listAlbumMedia', id);
+  }
+}
+
+function isOutdated(item: Item, change: Change | undefined): boolean {
+  if (!change?.version) {
+    return false;
+  }
+  return item.version < change.version;
+}
+
+async function refetchEditedItems(
+  items: ItemCache,
+  type: ItemType,
+  changes: Change[],
+) {
+  const changesById = new Map(
+    changes
+      .filter(change => change.type === type)
+      .map(change => [change.id, change]),
+  );
+  const listOutdatedCopies = () =>
+    items
+      .listCopies(type)
+      .filter(({item}) => isOutdated(item, changesById.get(item.id)));
+  const outdatedCopies = listOutdatedCopies();
+  for (const id of new Set(outdatedCopies.map(copy => copy.item.id))) {
+    const hasId = (copy: ItemCopy) => copy.item.id === id;
+    for (const locale of new Set(
+      outdatedCopies.filter(hasId).map(getCopyLocale),
+    )) {
+      const item = await items.fetchItem(type, id, locale);
+      // Listed again, because the cache may have changed during the request.
+      listOutdatedCopies()
+        .filter(copy => hasId(copy) && getCopyLocale(copy) === locale)
+        .forEach(copy => items.replaceCopy(copy, item));
+    }
+  }
+}
+
+/** A saved item's stored value can be lost to a crash or to damage. */
+async function fetchMissingSavedItems({
+  store,
+  queryClient,
+  items,
+}: CoreServices) {
+  for (const {type, id} of store.getState().offline.savedItems) {
+    await queryClient.ensureQueryData(items.getOptions(type, id));
+  }
+}
+
+/** Drops or refetches every cached item that was withdrawn or edited. */
+export async function syncChanges(services: CoreServices) {
+  const {store, items, persistence} = services;
+  await persistence.restoreAll();
+  const {changes, nextSince} = await fetchChanges(services);
   // Withdrawals go first, because they need no further request that could fail.
-  await applyChanges(
-    dependencies,
-    changes.filter(change => change.version === null),
-  );
-  await applyChanges(
-    dependencies,
-    changes.filter(change => change.version !== null),
-  );
+  removeWithdrawnItems(services, changes);
+  for (const type of itemTypes) {
+    await refetchEditedItems(items, type, changes);
+  }
+  await fetchMissingSavedItems(services);
   // The day advances only once the stored cache is correct too.
-  await persistence.flush();
-  store.dispatch(setChangesSince(firstPage.nextSince));
+  if (await persistence.flush()) {
+    store.dispatch(updateSyncProgress({changesSince: nextSince}));
+  }
 }

@@ -1,8 +1,18 @@
-import type {Language, RouteInput, RouteResponse} from '@halqa/contract';
+import {
+  createArticleResult,
+  createStoryResult,
+  type Article,
+  type Language,
+  type RouteInput,
+  type RouteName,
+  type RouteResponse,
+  type SearchResult,
+  type Story,
+} from '@halqa/contract';
 import type {QueryClient} from '@tanstack/react-query';
 import type {Store} from '../../store/createStore';
 import {removeSavedItem} from '../../store/offline';
-import {selectLanguage} from '../../store/selectors';
+import {selectIsSaved, selectLanguage} from '../../store/selectors';
 import type {Api} from '../api/createApi';
 import {getErrorCode} from '../api/RequestError';
 import {
@@ -22,16 +32,30 @@ const ITEM_ROUTES = {
 } as const;
 
 export type ItemType = keyof typeof ITEM_ROUTES;
+export const itemTypes = Object.keys(ITEM_ROUTES) as ItemType[];
 export type Item<Type extends ItemType = ItemType> = RouteResponse<
   (typeof ITEM_ROUTES)[Type]['get']
 >;
 
-/** One cached copy of an item: in a list, or under the item's own key. */
+/** The type of the single item that a route returns. */
+export function findItemType(name: RouteName): ItemType | undefined {
+  return itemTypes.find(type => ITEM_ROUTES[type].get === name);
+}
+
+/** One cached copy of an item: in a list, in search results, or under its own key. */
 export type ItemCopy<Type extends ItemType = ItemType> = {
+  type: Type;
   item: Item<Type>;
   queryKey: CacheKey;
   updatedAt: number;
 };
+
+/** Undefined for a type whose items are the same in every locale. */
+export function getCopyLocale({type, queryKey}: ItemCopy) {
+  return ITEM_ROUTES[type].isLocalized
+    ? (queryKey[1].query?.locale as Language)
+    : undefined;
+}
 
 // An edit to one of these can take an item out of a filtered list.
 const FILTER_FIELDS = ['kind', 'topic'];
@@ -47,6 +71,27 @@ function belongsInList(
       field => !query[field] || query[field] === fields[field],
     )
   );
+}
+
+/** A search result wraps its item; any other entry is the item. */
+function unwrapEntry(name: RouteName, type: ItemType, entry: unknown) {
+  const item =
+    name === 'search' ? (entry as Record<string, unknown>)[type] : entry;
+  return item as Item | null | undefined;
+}
+
+function createSearchResult(type: ItemType, item: Item): SearchResult {
+  return type === 'story'
+    ? createStoryResult(item as Story)
+    : createArticleResult(item as Article);
+}
+
+/** What takes the copy's index in its list once the item has been edited. */
+function createListEntry(copy: ItemCopy, item: Item): Identified | null {
+  if (copy.queryKey[0] === 'search') {
+    return createSearchResult(copy.type, item);
+  }
+  return belongsInList(copy, item) ? item : null;
 }
 
 /** Finds and updates public items wherever the cache holds them. */
@@ -77,7 +122,7 @@ export function createItemCache({
 
   /** Newest first. */
   function listCopies<Type extends ItemType>(type: Type): ItemCopy<Type>[] {
-    return [ITEM_ROUTES[type].list, ITEM_ROUTES[type].get]
+    return [ITEM_ROUTES[type].list, ITEM_ROUTES[type].get, 'search']
       .flatMap(name => queryClient.getQueryCache().findAll({queryKey: [name]}))
       .sort(
         (first, second) =>
@@ -86,7 +131,11 @@ export function createItemCache({
       .flatMap(({queryKey, state: {data, dataUpdatedAt}}) =>
         (isCachedList(data) ? data.items : [data])
           .filter(Boolean)
+          .flatMap(
+            entry => unwrapEntry(queryKey[0] as RouteName, type, entry) ?? [],
+          )
           .map(item => ({
+            type,
             item: item as Item<Type>,
             queryKey: queryKey as CacheKey,
             updatedAt: dataUpdatedAt,
@@ -95,26 +144,38 @@ export function createItemCache({
   }
 
   function replaceCopy(copy: ItemCopy, item: Item | null) {
-    const {queryKey, updatedAt} = copy;
-    const listedItem = item && belongsInList(copy, item) ? item : null;
+    const {type, queryKey, updatedAt} = copy;
+    const isCopy = (entry: Identified) =>
+      unwrapEntry(queryKey[0], type, entry)?.id === copy.item.id;
     queryClient.setQueryData<CachedList | Identified | null>(
       queryKey,
       data =>
         isCachedList(data)
-          ? replaceListItem(data, copy.item.id, listedItem)
-          : item,
+          ? replaceListItem(data, isCopy, item && createListEntry(copy, item))
+          : data && item,
       {updatedAt},
     );
   }
 
-  function removeItem(type: ItemType, id: string) {
+  function removeItems(type: ItemType, ids: string[]) {
+    const removedIds = new Set(ids);
     listCopies(type)
-      .filter(copy => copy.item.id === id)
+      .filter(copy => removedIds.has(copy.item.id))
       .forEach(copy => replaceCopy(copy, null));
-    queries.replaceInLists('search', id, null);
-    queryClient.removeQueries({queryKey: ['listAlbumMedia', {params: {id}}]});
-    store.dispatch(removeSavedItem(id));
+    for (const id of ids) {
+      queries.removeFromPendingPages(ITEM_ROUTES[type].list, id);
+      if (selectIsSaved(store.getState(), {type, id})) {
+        store.dispatch(removeSavedItem({type, id}));
+      }
+      if (type === 'album') {
+        queryClient.removeQueries({
+          queryKey: ['listAlbumMedia', {params: {id}}],
+        });
+      }
+    }
   }
+
+  const removeItem = (type: ItemType, id: string) => removeItems(type, [id]);
 
   /** Resolves to null, and removes every copy, when the item is no longer public. */
   async function fetchItem<Type extends ItemType>(
@@ -141,6 +202,7 @@ export function createItemCache({
     listCopies,
     replaceCopy,
     removeItem,
+    removeItems,
     fetchItem,
 
     /** Starts from a listed copy, so that opening an item waits for no request. */
@@ -152,6 +214,11 @@ export function createItemCache({
         queryFn: () => fetchItem(type, id),
         initialData: () => findCopy()?.item as Item<Type> | null | undefined,
         initialDataUpdatedAt: () => findCopy()?.updatedAt,
+        // listChanges reports every change to these, so a copy is not fetched again.
+        ...((type === 'article' || type === 'story') && {
+          staleTime: ({state}: {state: {data: unknown}}) =>
+            state.data ? Infinity : 0,
+        }),
       };
     },
 

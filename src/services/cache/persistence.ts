@@ -1,117 +1,121 @@
-import type {Query, QueryClient} from '@tanstack/react-query';
-import type {RootState} from '../../store/createStore';
+import {hashKey, type QueryClient} from '@tanstack/react-query';
+import type {Store} from '../../store/createStore';
 import {selectLanguage} from '../../store/selectors';
-import {
-  createTaskQueue,
-  ignoreFailure,
-  retryUntilSuccess,
-} from '../../utils/async';
+import {createTaskQueue, retryUntilSuccess} from '../../utils/async';
+import {MAX_VALUE_LENGTH, parseStoredValue} from '../chunkedStorage';
 import type {KeyValueStorage} from '../platform';
-import {MAX_VALUE_LENGTH} from '../stateStorage';
 import {
+  compareByPriority,
   createEntry,
   createStartupEntry,
   isNeededAtStartup,
+  isPinned,
+  isRestorable,
   isStorable,
-  parseStoredValue,
+  STARTUP_UPDATED_AT,
   type CacheEntry,
 } from './entries';
-import {isCachedList, keepEarlierItems} from './lists';
-import type {CacheKey} from './queries';
 
 const KEY_PREFIX = 'cache:';
 // A copy of the first screen's data, so that a cold start reads one small value.
 const STARTUP_KEY = 'startup';
-const MAX_TOTAL_LENGTH = 1_500_000;
+const MAX_EVICTABLE_LENGTH = 1_500_000;
 const WRITE_DELAY_MS = 500;
 
 type Dependencies = {
   storage: KeyValueStorage;
   queryClient: QueryClient;
-  getState(): RootState;
+  store: Store;
 };
+type StoredEntry = {data: unknown; length: number};
+type PlannedEntry = StoredEntry & {isEvictable: boolean; newValue?: string};
 
 /** Mirrors the query cache to storage, one value for each query. */
 export function createCachePersistence({
   storage,
   queryClient,
-  getState,
+  store,
 }: Dependencies) {
   const queryCache = queryClient.getQueryCache();
-  const storedEntries = new Map<string, {data: unknown; length: number}>();
+  const storedEntries = new Map<string, StoredEntry>();
   const enqueueWrite = createTaskQueue();
   let storedStartupValue: string | null = null;
   let restoration: Promise<void> | undefined;
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
-  let lengthBudget = MAX_TOTAL_LENGTH;
+  let lengthBudget = MAX_EVICTABLE_LENGTH;
 
+  /** Returns the data that the cache took, or undefined if it has newer data. */
   function restoreEntry({queryKey, data, updatedAt}: CacheEntry) {
-    const current = queryClient.getQueryState(queryKey);
-    if (current?.data === undefined || current.dataUpdatedAt === updatedAt) {
-      queryClient.setQueryData(queryKey, data, {updatedAt});
-      queryClient.invalidateQueries({
-        queryKey,
-        exact: true,
-        refetchType: 'none',
-      });
-    } else if (isCachedList(current.data) && isCachedList(data)) {
-      queryClient.setQueryData(
-        queryKey,
-        keepEarlierItems(current.data, data.items),
-        {updatedAt: current.dataUpdatedAt},
-      );
+    const currentUpdatedAt =
+      queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    if (currentUpdatedAt > STARTUP_UPDATED_AT) {
+      return undefined;
     }
+    // An entry dated by a clock that was ahead would never be evicted.
+    const restoredData = queryClient.setQueryData(queryKey, data, {
+      updatedAt: Math.min(updatedAt, Date.now()),
+    });
+    queryCache.get(hashKey(queryKey))?.invalidate();
+    return restoredData;
   }
 
-  async function readAllEntries() {
-    const keys = (await storage.getAllKeys()).filter(key =>
-      key.startsWith(KEY_PREFIX),
-    );
-    const values = await Promise.all(keys.map(key => storage.getItem(key)));
-    return keys.map((key, index) => ({key, value: values[index] ?? ''}));
+  /** An unreadable or damaged value is skipped, and the next write removes it. */
+  async function restoreKey(key: string) {
+    const value = await storage
+      .getItem(key)
+      .catch(() => storage.getItem(key))
+      .catch(() => null);
+    const entry = parseStoredValue<CacheEntry>(value ?? '');
+    const data = isRestorable(store.getState(), entry)
+      ? restoreEntry(entry)
+      : undefined;
+    storedEntries.set(key, {data, length: value?.length ?? 0});
   }
 
   async function restoreEntries() {
-    for (const {key, value} of await retryUntilSuccess(readAllEntries)) {
-      const entry = parseStoredValue<CacheEntry>(value);
-      storedEntries.set(key, {data: entry?.data, length: value.length});
-      if (entry) {
-        restoreEntry(entry);
-      }
-    }
+    // The state says which entries are pinned, and whose are kept.
+    await store.rehydration;
+    const keys = await retryUntilSuccess(() => storage.getAllKeys());
+    await Promise.all(
+      keys.filter(key => key.startsWith(KEY_PREFIX)).map(restoreKey),
+    );
+    scheduleFlush();
   }
 
-  function isSaved({queryKey}: Query): boolean {
-    const id = (queryKey as CacheKey)[1].params?.id;
-    return getState().offline.savedItems.some(item => item.id === id);
-  }
-
-  /** Every saved item, and the newest other queries that fit. */
+  /** Every pinned query, and as many of the others as fit. */
   function planEntries() {
-    const plannedEntries = new Map<
-      string,
-      {data: unknown; length: number; newValue?: string}
-    >();
-    const storableQueries = queryCache.getAll().filter(isStorable);
-    let totalLength = 0;
-    for (const query of storableQueries.sort(
-      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-    )) {
+    const plannedEntries = new Map<string, PlannedEntry>();
+    let evictableLength = 0;
+    for (const query of queryCache
+      .getAll()
+      .filter(isStorable)
+      .sort(compareByPriority)) {
       const key = KEY_PREFIX + query.queryHash;
       const {data} = query.state;
       const stored = storedEntries.get(key);
       const newValue =
         stored?.data === data ? undefined : JSON.stringify(createEntry(query));
       const length = newValue?.length ?? stored?.length ?? 0;
-      if (
-        isSaved(query) ||
-        (length <= MAX_VALUE_LENGTH && totalLength + length <= lengthBudget)
+      if (isPinned(store.getState(), query)) {
+        plannedEntries.set(key, {data, length, newValue, isEvictable: false});
+      } else if (
+        length <= MAX_VALUE_LENGTH &&
+        evictableLength + length <= lengthBudget
       ) {
-        plannedEntries.set(key, {data, length, newValue});
-        totalLength += length;
+        plannedEntries.set(key, {data, length, newValue, isEvictable: true});
+        evictableLength += length;
       }
     }
-    return plannedEntries;
+    return {plannedEntries, evictableLength};
+  }
+
+  /** Lasts for this run. Returns false when nothing is left to evict. */
+  function halveBudget(): boolean {
+    const {evictableLength} = planEntries();
+    if (evictableLength > 0) {
+      lengthBudget = evictableLength / 2;
+    }
+    return evictableLength > 0;
   }
 
   async function removeEntry(key: string) {
@@ -119,24 +123,15 @@ export function createCachePersistence({
     storedEntries.delete(key);
   }
 
-  async function writeEntries() {
-    const plannedEntries = planEntries();
-    for (const key of [...storedEntries.keys()].filter(
-      storedKey => !plannedEntries.has(storedKey),
-    )) {
-      await removeEntry(key);
-    }
-    for (const [key, {newValue, ...entry}] of plannedEntries) {
-      if (newValue) {
-        storedEntries.set(key, entry);
-        // On a full disk the old value goes: it could hold a withdrawn story.
-        await storage.setItem(key, newValue).catch(() => removeEntry(key));
-      }
-    }
-    const language = selectLanguage(getState());
+  async function writeStartupValue() {
+    const language = selectLanguage(store.getState());
     const startupQueries = queryCache
       .getAll()
-      .filter(query => isStorable(query) && isNeededAtStartup(query, language));
+      .filter(
+        query =>
+          storedEntries.has(KEY_PREFIX + query.queryHash) &&
+          isNeededAtStartup(query, language),
+      );
     const startupValue = JSON.stringify(startupQueries.map(createStartupEntry));
     if (startupValue !== storedStartupValue) {
       await storage
@@ -146,17 +141,58 @@ export function createCachePersistence({
     }
   }
 
+  /** Resolves to whether every pinned entry is on disk. */
+  async function writeEntries(): Promise<boolean> {
+    const {plannedEntries} = planEntries();
+    let arePinnedEntriesStored = true;
+    for (const key of [...storedEntries.keys()].filter(
+      storedKey => !plannedEntries.has(storedKey),
+    )) {
+      await removeEntry(key);
+    }
+    for (const [key, {newValue, isEvictable, ...entry}] of plannedEntries) {
+      if (!newValue) {
+        continue;
+      }
+      try {
+        await storage.setItem(key, newValue);
+        storedEntries.set(key, entry);
+      } catch {
+        if (isEvictable) {
+          // The old value could hold a withdrawn story.
+          await removeEntry(key);
+        } else {
+          arePinnedEntriesStored = false;
+        }
+      }
+    }
+    await writeStartupValue();
+    return arePinnedEntriesStored;
+  }
+
+  async function writeUntilPinnedEntriesFit(): Promise<boolean> {
+    let isStored = await writeEntries();
+    while (!isStored && halveBudget()) {
+      isStored = await writeEntries();
+    }
+    return isStored;
+  }
+
   function restoreAll(): Promise<void> {
     restoration ??= restoreEntries();
     return restoration;
   }
 
-  /** Writes only after everything is restored, so nothing unread is overwritten. */
-  async function flush() {
+  /** Resolves to whether the disk is up to date. Nothing unread is overwritten. */
+  async function flush(): Promise<boolean> {
+    await restoreAll();
     clearTimeout(writeTimer);
     writeTimer = undefined;
-    await restoreAll();
-    await enqueueWrite(writeEntries);
+    return enqueueWrite(writeUntilPinnedEntriesFit).catch(() => false);
+  }
+
+  function scheduleFlush() {
+    writeTimer ??= setTimeout(flush, WRITE_DELAY_MS);
   }
 
   queryCache.subscribe(event => {
@@ -165,10 +201,7 @@ export function createCachePersistence({
       event.type === 'removed' ||
       (event.type === 'updated' && event.action.type === 'success')
     ) {
-      writeTimer ??= setTimeout(
-        () => flush().catch(ignoreFailure),
-        WRITE_DELAY_MS,
-      );
+      scheduleFlush();
     }
   });
 
@@ -184,10 +217,12 @@ export function createCachePersistence({
       );
     },
 
-    /** Gives the cache's space, apart from saved items, to drafts and the queue. */
-    async releaseSpace() {
-      lengthBudget = 0;
+    /** Evicts half of the cache. Resolves to false when nothing was left to evict. */
+    async releaseSpace(): Promise<boolean> {
+      await restoreAll();
+      const hasShrunk = halveBudget();
       await flush();
+      return hasShrunk;
     },
   };
 }

@@ -1,70 +1,116 @@
-import {getThumbUrl, summarizeMarkdown} from '@halqa/contract';
+import {
+  getThumbUrl,
+  languages,
+  summarizeMarkdown,
+  type Language,
+} from '@halqa/contract';
+import {updateSyncProgress} from '../../store/offline';
 import {selectLanguage} from '../../store/selectors';
 import type {CoreServices} from '../coreServices';
+import {hasElapsed} from '../elapsedTime';
+import type {CacheKey, Queries} from './queries';
 
-/** Fills the cache with the first page of every tab, and their small images. */
+// A tab is also refreshed whenever the reader opens it.
+const PREFETCH_INTERVAL_MS = 30 * 60_000;
+
+type QueryOptions = {queryKey: CacheKey; queryFn(): Promise<unknown>};
+type CoverList = {items?: {coverUrl?: string | null}[]};
+
+/** The most important first, since the connection may not last. */
+function listPublicQueries(
+  {getOptions, getListOptions}: Queries,
+  locale: Language,
+): QueryOptions[] {
+  const query = {locale};
+  return [
+    // In both languages, because the reader can switch while offline.
+    ...languages.flatMap(language => [
+      getOptions('getPage', {
+        params: {name: 'help'},
+        query: {locale: language},
+      }),
+      getOptions('listTopics', {query: {locale: language}}),
+    ]),
+    getListOptions('listArticles', {query: {locale, kind: 'post'}}),
+    getListOptions('listStories', {query}),
+    getListOptions('listArticles', {query: {locale, kind: 'article'}}),
+    getListOptions('listEvents', {query}),
+    getListOptions('listQuizzes', {query}),
+    getListOptions('listAlbums', {query}),
+    getOptions('getPage', {params: {name: 'about'}, query}),
+  ];
+}
+
+function listPersonalQueries(
+  {getOptions, getListOptions}: Queries,
+  locale: Language,
+): QueryOptions[] {
+  return [
+    getListOptions('listMyApplications', {query: {locale}}),
+    getListOptions('listMyAttempts', {}),
+    getOptions('listMyBestScores', {}),
+  ];
+}
+
+/**
+ * Fills the cache with the first page of every tab, and their small images.
+ * Sends one request at a time: on a slow link, parallel ones would all time out.
+ */
 export async function prefetchTabs({
   platform,
   store,
   queryClient,
   queries,
 }: CoreServices) {
-  const query = {locale: selectLanguage(store.getState())};
-  const {getOptions, getListOptions} = queries;
-  const prefetchCovers = (list: {items: {coverUrl: string | null}[]}) =>
-    platform.imageCache.prefetch(
-      list.items.flatMap(({coverUrl}) =>
-        coverUrl ? platform.apiUrl + getThumbUrl(coverUrl) : [],
-      ),
-    );
+  const locale = selectLanguage(store.getState());
+  const isDue = hasElapsed(
+    PREFETCH_INTERVAL_MS,
+    store.getState().offline.lastPrefetchAt,
+  );
+  const isMissing = ({queryKey}: QueryOptions) =>
+    !queryClient.getQueryData(queryKey);
+  const coverUrls: string[] = [];
 
-  await Promise.allSettled([
-    queryClient
-      .fetchQuery(
-        getListOptions('listArticles', {query: {...query, kind: 'post'}}),
-      )
-      .then(prefetchCovers),
-    queryClient
-      .fetchQuery(
-        getListOptions('listArticles', {query: {...query, kind: 'article'}}),
-      )
-      .then(prefetchCovers),
-    queryClient
-      .fetchQuery(getListOptions('listEvents', {query}))
-      .then(prefetchCovers),
-    queryClient
-      .fetchQuery(getListOptions('listAlbums', {query}))
-      .then(prefetchCovers),
-    queryClient.fetchQuery(getListOptions('listStories', {query})),
-    queryClient.fetchQuery(getListOptions('listQuizzes', {query})),
-    queryClient.fetchQuery(
-      getOptions('getPage', {params: {name: 'help'}, query}),
-    ),
-    queryClient.fetchQuery(
-      getOptions('getPage', {params: {name: 'about'}, query}),
-    ),
-  ]);
+  for (const options of listPublicQueries(queries, locale)) {
+    if (isDue || isMissing(options)) {
+      const {items = []} = (await queryClient.fetchQuery({
+        ...options,
+        staleTime: PREFETCH_INTERVAL_MS,
+      })) as CoverList;
+      coverUrls.push(...items.flatMap(item => item.coverUrl ?? []));
+    }
+  }
+  platform.imageCache.prefetch(
+    coverUrls.map(url => platform.apiUrl + getThumbUrl(url)),
+  );
+  if (isDue) {
+    store.dispatch(updateSyncProgress({lastPrefetchAt: Date.now()}));
+  }
+
   if (store.getState().session.user) {
     // These cannot answer 304, so they are fetched only while missing.
-    await Promise.allSettled([
-      queryClient.ensureQueryData(
-        getListOptions('listMyApplications', {query}),
-      ),
-      queryClient.ensureQueryData(getListOptions('listMyAttempts', {})),
-      queryClient.ensureQueryData(getOptions('listMyBestScores', {})),
-    ]);
+    for (const options of listPersonalQueries(queries, locale)) {
+      await queryClient.ensureQueryData(options);
+    }
   }
 }
 
 export function pinSavedImages({platform, store, items}: CoreServices) {
   const copies = items.listCopies('article');
-  const imageUrls = store.getState().offline.savedItems.flatMap(({id}) => {
-    const article = copies.find(copy => copy.item.id === id)?.item;
-    const coverUrls = article?.coverUrl
-      ? [article.coverUrl, getThumbUrl(article.coverUrl)]
-      : [];
-    return [...coverUrls, ...summarizeMarkdown(article?.body ?? '').imageUrls];
-  });
+  const imageUrls = store
+    .getState()
+    .offline.savedItems.flatMap(({type, id}) => {
+      const article = copies.find(
+        copy => copy.type === type && copy.item.id === id,
+      )?.item;
+      const coverUrls = article?.coverUrl
+        ? [article.coverUrl, getThumbUrl(article.coverUrl)]
+        : [];
+      return [
+        ...coverUrls,
+        ...summarizeMarkdown(article?.body ?? '').imageUrls,
+      ];
+    });
   return platform.imageCache.setPinnedUrls(
     imageUrls.map(url => platform.apiUrl + url),
   );

@@ -1,12 +1,11 @@
 import {
   limits,
   routes,
-  type Page,
   type RouteInput,
   type RouteName,
   type RouteResponse,
 } from '@halqa/contract';
-import {QueryClient} from '@tanstack/react-query';
+import type {QueryClient} from '@tanstack/react-query';
 import type {Store} from '../../store/createStore';
 import {selectOwnerId} from '../../store/selectors';
 import type {Api} from '../api/createApi';
@@ -14,15 +13,16 @@ import {RequestError} from '../api/RequestError';
 import {
   applyFirstPage,
   applyNextPage,
+  getFirstPage,
   removeRepeats,
   replaceListItem,
   type CachedList,
+  type FetchedPage,
   type Identified,
   type ListItem,
   type ListRouteName,
 } from './lists';
-
-const STALE_AFTER_MS = 30_000;
+import type {CachePersistence} from './persistence';
 
 /** The phone joins these lists with others, so it needs every page of them. */
 const COMPLETE_LISTS: RouteName[] = [
@@ -31,7 +31,10 @@ const COMPLETE_LISTS: RouteName[] = [
   'listEditorAlbumMedia',
 ];
 
-type KeyInput = {params?: {id?: string}; query?: Record<string, unknown>};
+type KeyInput = {
+  params?: {id?: string; name?: string};
+  query?: Record<string, unknown>;
+};
 /** ownerId is null for public data, which every account on the phone shares. */
 export type CacheKey = readonly [
   name: RouteName,
@@ -42,42 +45,20 @@ export type CacheKey = readonly [
 export type ListData<Name extends ListRouteName> = RouteResponse<Name> &
   CachedList<ListItem<Name>>;
 
-export function createQueryClient() {
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      // NetInfo can be wrong either way, so requests are always tried.
-      queries: {
-        networkMode: 'always',
-        retry: false,
-        staleTime: STALE_AFTER_MS,
-        gcTime: Infinity,
-      },
-      mutations: {networkMode: 'always', gcTime: 0},
-    },
-  });
-  // No search history is kept, in memory either.
-  queryClient.setQueryDefaults(['search'], {gcTime: 0});
-  // Editors act on what they see, so their screens check again each time they open.
-  for (const [name, {access}] of Object.entries(routes)) {
-    if (access === 'editor') {
-      queryClient.setQueryDefaults([name], {
-        staleTime: name === 'listTimeZones' ? Infinity : 0,
-      });
-    }
-  }
-  return queryClient;
-}
-
 /** Builds react-query options from the route table. */
 export function createQueries({
   api,
   store,
   queryClient,
+  persistence,
 }: {
   api: Api;
   store: Store;
   queryClient: QueryClient;
+  persistence: CachePersistence;
 }) {
+  const pendingPages = new Set<{name: RouteName; removedIds: Set<string>}>();
+
   function getKey<Name extends RouteName>(
     name: Name,
     input: RouteInput<Name>,
@@ -87,27 +68,50 @@ export function createQueries({
     return [name, input as KeyInput, ownerId];
   }
 
-  async function requestByKey(
+  /** Resolves to cachedResponse when the server confirms its etag. */
+  async function requestByKey<Response extends {etag?: string}>(
     [name, input, ownerId]: CacheKey,
-    extraQuery?: object,
-  ): Promise<unknown> {
+    extraQuery: object,
+    cachedResponse?: Response,
+  ): Promise<Response> {
     if (ownerId !== null && ownerId !== store.getState().session.user?.id) {
       // Another account's query must never be filled with this account's data.
       throw new RequestError('cancelled');
     }
-    return api.request(name, {
-      ...input,
-      query: {...input.query, ...extraQuery},
-    } as never);
+    const response = await api.requestIfChanged(
+      name,
+      {...input, query: {...input.query, ...extraQuery}} as never,
+      cachedResponse?.etag,
+    );
+    return (response ?? cachedResponse) as Response;
   }
 
-  const requestPage = (key: CacheKey, extraQuery?: object) =>
-    requestByKey(key, extraQuery) as Promise<Page<Identified>>;
+  /** Leaves out the items that were removed from the cache during the request. */
+  async function requestPage(
+    key: CacheKey,
+    extraQuery: object,
+    cachedPage?: FetchedPage,
+  ) {
+    const pendingPage = {name: key[0], removedIds: new Set<string>()};
+    pendingPages.add(pendingPage);
+    const page = await requestByKey(key, extraQuery, cachedPage).finally(() =>
+      pendingPages.delete(pendingPage),
+    );
+    const items = page.items.filter(({id}) => !pendingPage.removedIds.has(id));
+    return items.length < page.items.length
+      ? {...page, items, etag: undefined}
+      : page;
+  }
+
+  async function getRestoredData<Data>(key: CacheKey) {
+    await persistence.restoreAll();
+    return queryClient.getQueryData<Data>(key);
+  }
 
   async function requestAllPages(
     key: CacheKey,
     cursor?: string,
-  ): Promise<Page<Identified>> {
+  ): Promise<FetchedPage> {
     const page = await requestPage(key, {cursor, limit: limits.maxPageSize});
     const rest = page.nextCursor
       ? await requestAllPages(key, page.nextCursor)
@@ -120,10 +124,15 @@ export function createQueries({
 
     getOptions<Name extends RouteName>(name: Name, input: RouteInput<Name>) {
       const queryKey = getKey(name, input);
-      return {
-        queryKey,
-        queryFn: () => requestByKey(queryKey) as Promise<RouteResponse<Name>>,
-      };
+      async function queryFn() {
+        const cachedResponse = await getRestoredData<{etag?: string}>(queryKey);
+        return (await requestByKey(
+          queryKey,
+          {},
+          cachedResponse,
+        )) as RouteResponse<Name>;
+      }
+      return {queryKey, queryFn};
     },
 
     /** A refresh costs one request, however many pages are loaded. */
@@ -133,10 +142,12 @@ export function createQueries({
     ) {
       const queryKey = getKey(name, input);
       async function queryFn() {
+        const list = await getRestoredData<CachedList>(queryKey);
         const page = await (COMPLETE_LISTS.includes(name)
           ? requestAllPages(queryKey)
-          : requestPage(queryKey));
+          : requestPage(queryKey, {}, list && getFirstPage(list)));
         return applyFirstPage(
+          name,
           queryClient.getQueryData<CachedList>(queryKey),
           page,
         ) as ListData<Name>;
@@ -150,7 +161,9 @@ export function createQueries({
         const page = await requestPage(queryKey, {cursor});
         // A refresh may have replaced the list meanwhile.
         queryClient.setQueryData<CachedList>(queryKey, list =>
-          list?.nextCursor === cursor ? applyNextPage(list, page) : undefined,
+          list?.nextCursor === cursor
+            ? applyNextPage(queryKey[0], list, page)
+            : undefined,
         );
       }
     },
@@ -172,6 +185,15 @@ export function createQueries({
       ).filter(item => item.topic === query.topic);
     },
 
+    /** Keeps a response that is already on its way from bringing an item back. */
+    removeFromPendingPages(name: RouteName, id: string) {
+      for (const pendingPage of pendingPages) {
+        if (pendingPage.name === name) {
+          pendingPage.removedIds.add(id);
+        }
+      }
+    },
+
     /** Marks these routes' data stale, and refetches what is on screen. */
     invalidateRoutes(...names: RouteName[]) {
       return queryClient.invalidateQueries({
@@ -187,7 +209,11 @@ export function createQueries({
     ) {
       queryClient.setQueriesData<CachedList>({queryKey: [name]}, list =>
         list?.items.some(candidate => candidate.id === id)
-          ? replaceListItem(list, id, item as Identified | null)
+          ? replaceListItem(
+              list,
+              candidate => candidate.id === id,
+              item as Identified | null,
+            )
           : undefined,
       );
     },

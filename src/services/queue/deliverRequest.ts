@@ -33,12 +33,16 @@ export async function deliverRequest(
       }
       break;
     }
-    case 'deleteStory':
+    case 'deleteStory': {
       await api.request(request.name, request.input);
+      const seenStoryStatuses = {...getActivity().seenStoryStatuses};
+      delete seenStoryStatuses[subjectId];
+      store.dispatch(updateActivity({ownerId, seenStoryStatuses}));
       queries.replaceInLists('listMyStories', subjectId, null);
       queries.invalidateRoutes('listMyStories');
       items.removeItem('story', subjectId);
       break;
+    }
     case 'createApplication': {
       const query = {locale: selectLanguage(store.getState())};
       queries.prependToList(

@@ -1,65 +1,74 @@
-import type {StoryInput} from '@halqa/contract';
-import {deleteDraft, draftPrefixes} from '../../store/drafts';
-import {removeQueueItems} from '../../store/queue';
-import {selectOwnerId} from '../../store/selectors';
+import {limits, type StoryInput} from '@halqa/contract';
+import {draftPrefixes} from '../../store/drafts';
+import {removeQueueItems, updateQueueItem} from '../../store/queue';
 import {createId} from '../../utils/createId';
 import type {Services} from '../createServices';
 
 type QueueServices = Pick<Services, 'sendQueue' | 'store'>;
 
-function findUntriedItems({sendQueue}: QueueServices, storyId: string) {
-  const items = sendQueue.listItems(storyId).filter(item => !item.wasTried);
-  return {
-    replacedIds: items.map(item => item.id),
-    isUnknownToServer: items.some(item => item.request.name === 'createStory'),
-  };
-}
+const REDACTED_BODY = '.'.repeat(limits.storyMinLength);
 
 /** Queues a new story, or an edit when storyId is given. */
 export function queueStory(
-  services: QueueServices,
-  story: {storyId?: string; input: StoryInput; sourceDraftKey: string},
-) {
-  const {storyId = createId(), input, sourceDraftKey} = story;
-  const {replacedIds, isUnknownToServer} = findUntriedItems(services, storyId);
-  return services.sendQueue.addItem({
-    subjectId: storyId,
-    request:
-      !story.storyId || isUnknownToServer
-        ? {name: 'createStory', input: {body: {...input, id: storyId}}}
-        : {
-            name: 'updateStory',
-            input: {
-              params: {id: storyId},
-              body: {...input, editId: createId()},
-            },
-          },
-    draft: {key: draftPrefixes.story + storyId, values: input},
+  {sendQueue}: QueueServices,
+  {
+    storyId,
+    input,
     sourceDraftKey,
-    replacedIds,
+  }: {storyId?: string; input: StoryInput; sourceDraftKey: string},
+) {
+  if (storyId) {
+    return sendQueue.addItem({
+      subjectId: storyId,
+      request: {
+        name: 'updateStory',
+        input: {params: {id: storyId}, body: {...input, editId: createId()}},
+      },
+      draft: {key: draftPrefixes.story + storyId, values: input},
+      sourceDraftKey,
+    });
+  }
+  const id = createId();
+  return sendQueue.addItem({
+    subjectId: id,
+    request: {name: 'createStory', input: {body: {...input, id}}},
+    draft: {key: `${draftPrefixes.story}new:${id}`, values: input},
+    sourceDraftKey,
   });
+}
+
+/** Removes a story's text from the queue, so that it is neither kept nor uploaded. */
+function redactQueuedStory({store, sendQueue}: QueueServices, storyId: string) {
+  for (const {id, request} of sendQueue.listItems(storyId)) {
+    if (request.name === 'updateStory') {
+      store.dispatch(removeQueueItems([id]));
+    } else if (request.name === 'createStory') {
+      // Still sent, to use up the id: a delayed earlier try could outlast the deletion.
+      const body = {
+        id: storyId,
+        topic: request.input.body.topic,
+        body: REDACTED_BODY,
+      };
+      store.dispatch(
+        updateQueueItem({
+          id,
+          request: {name: 'createStory', input: {body}},
+          draft: undefined,
+        }),
+      );
+    }
+  }
 }
 
 export async function queueStoryDeletion(
   services: QueueServices,
   storyId: string,
 ) {
-  const {store, sendQueue} = services;
-  const {replacedIds, isUnknownToServer} = findUntriedItems(services, storyId);
-  store.dispatch(
-    deleteDraft({
-      ownerId: selectOwnerId(store.getState()),
-      key: draftPrefixes.story + storyId,
-    }),
-  );
-  if (isUnknownToServer) {
-    store.dispatch(removeQueueItems(replacedIds));
-    await store.flush();
-  } else {
-    await sendQueue.addItem({
-      subjectId: storyId,
-      request: {name: 'deleteStory', input: {params: {id: storyId}}},
-      replacedIds,
-    });
-  }
+  await services.sendQueue.addItem({
+    subjectId: storyId,
+    request: {name: 'deleteStory', input: {params: {id: storyId}}},
+    sourceDraftKey: draftPrefixes.story + storyId,
+  });
+  redactQueuedStory(services, storyId);
+  await services.store.flush();
 }

@@ -1,4 +1,5 @@
 import {afterAll, onTestFinished, vi} from 'vitest';
+import {insertMember} from '../../support/insertMember';
 import {startTestBackend} from '../../support/testBackend';
 import {createTestPhone} from './testPhone';
 
@@ -13,10 +14,32 @@ export async function setUpBackend() {
     return phone;
   }
 
-  return {backend, createPhone};
+  /** Its services are started, but send nothing until the test asks. */
+  async function createSignedInPhone(account?) {
+    const member = account ?? (await insertMember(backend));
+    const phone = await createPhone();
+    await phone.startServices();
+    await phone.signIn(member);
+    return {phone, member};
+  }
+
+  return {backend, createPhone, createSignedInPhone};
 }
 
 /** Repeats assertion until it passes. */
 export function waitUntil(assertion) {
   return vi.waitFor(assertion, {timeout: 30_000, interval: 20});
+}
+
+/** Shifts Date.now for the phone alone: the backend's clock is shifted back. */
+export function shiftPhoneClock(backend, offsetMs: number) {
+  const getRealTime = () => new Date().getTime();
+  const spy = vi
+    .spyOn(Date, 'now')
+    .mockImplementation(() => getRealTime() + offsetMs);
+  backend.clock.setTime(getRealTime());
+  onTestFinished(() => {
+    spy.mockRestore();
+    backend.clock.reset();
+  });
 }

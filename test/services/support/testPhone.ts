@@ -82,6 +82,17 @@ export async function createTestPhone(backend: TestBackend) {
       run.stopSync = syncWhileOpen(phone.services, appState);
     },
 
+    /** Stores everything, as leaving the app does, and starts a new process. */
+    async restartServices() {
+      await phone.flushStorage();
+      await phone.startServices();
+    },
+
+    async flushStorage() {
+      await phone.services.store.flush();
+      await phone.services.persistence.flush();
+    },
+
     /** A background check of a closed app. */
     async runBackgroundCheck() {
       await phone.startServices();
