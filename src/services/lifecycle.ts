@@ -101,11 +101,7 @@ export function syncWhileOpen(
     store.dispatch(updateRuntime({isCacheRestored: true}));
     uploadQueue.sendNext();
     notifications.connect();
-    await Promise.allSettled([
-      sendQueue.sendAll(),
-      notifications.synchronize(),
-      prefetchTabs(services),
-    ]);
+    await Promise.allSettled([sendQueue.sendAll(), prefetchTabs(services)]);
   }
 
   function resumeAll() {

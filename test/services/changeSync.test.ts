@@ -189,6 +189,20 @@ test("withdrawing a story that has a post's id leaves the post alone", async () 
   expect(getResults()).toMatchObject([{type: 'post'}]);
 });
 
+test('a cached post learns of its new translation', async () => {
+  const post = await createArticle(backend);
+  const phone = await createStartedPhone();
+  await savePost(phone, post);
+  const translation = await createArticle(backend, {
+    language: 'ar',
+    translationOf: post.id,
+  });
+  await phone.services.syncCache();
+  expect(phone.services.items.listCopies('article')).toMatchObject([
+    {item: {translationId: translation.id}},
+  ]);
+});
+
 test('an edited event changes in the list of each language', async () => {
   const event = await createEvent(backend);
   const phone = await createStartedPhone();

@@ -1,4 +1,4 @@
-import type {Change} from '@halqa/contract';
+import type {Article, Change} from '@halqa/contract';
 import {updateSyncProgress} from '../../store/offline';
 import type {CoreServices} from '../coreServices';
 import {
@@ -56,7 +56,11 @@ function isOutdated(item: Item, change: Change | undefined): boolean {
   if (!change?.version) {
     return false;
   }
-  return item.version < change.version;
+  // Publishing or withdrawing a translation does not raise the original's version.
+  const hasOtherTranslation =
+    change.type === 'article' &&
+    (item as Article).translationId !== (change.translationId ?? null);
+  return item.version < change.version || hasOtherTranslation;
 }
 
 async function refetchEditedItems(
