@@ -188,6 +188,23 @@ describe('an interrupted upload', () => {
     await expectNothingStored();
   });
 
+  it('leaves nothing when the connection closes during encoding', async () => {
+    const {mediaStore} = backend.context;
+    const {finish, serverSocket} = await startPartialUpload();
+    const publishFiles = vi
+      .spyOn(mediaStore, 'publishFiles')
+      .mockImplementationOnce((...parameters) => {
+        serverSocket.destroy();
+        return mediaStore.publishFiles(...parameters);
+      });
+    await finish();
+    await vi.waitUntil(
+      () => publishFiles.mock.settledResults[0]?.type === 'fulfilled',
+      WAIT_OPTIONS,
+    );
+    await expectNothingStored();
+  });
+
   it('leaves nothing when the body ends without its closing boundary', async () => {
     const {request, result} = await startPartialUpload();
     await waitForPartialFile();

@@ -1,0 +1,119 @@
+import {once} from 'node:events';
+import {limits} from '@halqa/contract';
+import {beforeEach, describe, expect, it, onTestFinished, vi} from 'vitest';
+import {
+  canRetryUpload,
+  findSizeError,
+  UPLOAD_IDLE_TIMEOUT_MS,
+} from '../../src/services/queue/uploadQueue';
+import {createAlbum} from '../support/factories';
+import {createPhoto} from '../support/mediaFiles';
+import {setUpBackend, waitUntil} from './support/fixtures';
+
+const {backend, createPhone} = await setUpBackend();
+
+describe('findSizeError', () => {
+  it.each([
+    [{mimeType: 'image/jpg', byteSize: limits.photoBytes}, null],
+    [{mimeType: 'image/jpg', byteSize: limits.photoBytes + 1}, 'photoTooLarge'],
+    [{name: 'ورشة (1).HEIC', byteSize: limits.photoBytes + 1}, 'photoTooLarge'],
+    [{mimeType: 'video/mp4', byteSize: limits.videoBytes}, null],
+    [{mimeType: 'video/mp4', byteSize: limits.videoBytes + 1}, 'videoTooLarge'],
+    [{byteSize: limits.photoBytes + 1}, null],
+    [{mimeType: 'image/jpeg'}, null],
+  ])('maps %j to %s', (details, expectedCode) => {
+    expect(findSizeError({name: 'file', ...details})).toBe(expectedCode);
+  });
+});
+
+describe('the upload queue', () => {
+  let phone;
+  let album;
+
+  beforeEach(async () => {
+    album = await createAlbum(backend);
+    phone = await createPhone();
+    phone.platform.mediaPicker = {
+      async createUploadBody({uri}) {
+        const form = new FormData();
+        form.append('file', await (await fetch(uri)).blob());
+        return form;
+      },
+    };
+    await phone.startServices();
+    await phone.signIn(await backend.createMember({isEditor: true}));
+  });
+
+  const getUploads = () => phone.getState().uploads;
+  const listErrorCodes = () => getUploads().map(upload => upload.errorCode);
+
+  function addFiles(...contents) {
+    phone.services.uploadQueue.addFiles(
+      album.id,
+      contents.map(content => ({
+        name: 'file',
+        uri: `data:;base64,${content.toString('base64')}`,
+      })),
+    );
+  }
+
+  async function listStoredWidths() {
+    const {items} = await backend.editor.call('listEditorAlbumMedia', {
+      params: {id: album.id},
+    });
+    return items.map(item => item.width);
+  }
+
+  it('keeps failed files across a restart, and retries them in order', async () => {
+    phone.goOffline();
+    addFiles(await createPhoto({width: 101}), await createPhoto({width: 102}));
+    await waitUntil(() =>
+      expect(listErrorCodes()).toEqual(['offline', 'offline']),
+    );
+    await phone.services.store.flush();
+
+    await phone.startServices();
+    phone.goOnline();
+    phone.services.uploadQueue.retryUploads(getUploads());
+
+    await waitUntil(() => expect(getUploads()).toEqual([]));
+    expect(await listStoredWidths()).toEqual([101, 102]);
+  });
+
+  it('offers no retry for a file of an unsupported kind', async () => {
+    addFiles(Buffer.from('Not a photo'));
+    await waitUntil(() =>
+      expect(listErrorCodes()).toEqual(['unsupportedFile']),
+    );
+    expect(canRetryUpload(getUploads()[0])).toBe(false);
+  });
+
+  it('deletes a cancelled file that the server had already stored', async () => {
+    const {arrival} = phone.proxy.holdResponse('uploadAlbumMedia');
+    addFiles(await createPhoto());
+    await arrival;
+    expect(await listStoredWidths()).toHaveLength(1);
+
+    phone.services.uploadQueue.cancelUploads(getUploads());
+
+    await waitUntil(async () => expect(await listStoredWidths()).toEqual([]));
+  });
+
+  it('fails an upload that makes no progress before the idle timeout', async () => {
+    const photo = await createPhoto();
+    const uploadFile = vi
+      .spyOn(phone.services.api, 'uploadFile')
+      .mockImplementation(async (_name, _input, {signal}) => {
+        await once(signal, 'abort');
+        throw signal.reason;
+      });
+    vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
+    onTestFinished(() => vi.useRealTimers());
+
+    addFiles(photo);
+    await waitUntil(() => expect(uploadFile).toHaveBeenCalled());
+    await vi.advanceTimersByTimeAsync(UPLOAD_IDLE_TIMEOUT_MS);
+
+    expect(listErrorCodes()).toEqual(['offline']);
+  });
+});
