@@ -39,6 +39,11 @@ export function MediaPage({
   const isOffline = useAppSelector(selectIsOffline);
   const [hasFailed, setFailed] = useState(false);
   const isVideo = item.type === 'video';
+  // Keeps the video's controls clear of the viewer's header and the home bar.
+  const bounds = [
+    StyleSheet.absoluteFill,
+    isVideo && {top: insets.top + HEADER_HEIGHT, bottom: insets.bottom},
+  ];
 
   // Each page moves by itself. Inside one moving track, pages after the first
   // lie outside their parent, where Android gives the video's controls no touches.
@@ -65,16 +70,10 @@ export function MediaPage({
 
   if (isPlaying) {
     return (
-      <Animated.View style={[StyleSheet.absoluteFill, pageStyle]}>
+      <Animated.View style={[bounds, pageStyle]}>
         <VideoView
           url={apiUrl + item.url}
-          style={[
-            styles.video,
-            {
-              marginTop: insets.top + HEADER_HEIGHT,
-              marginBottom: insets.bottom,
-            },
-          ]}
+          style={styles.video}
           onError={showFailure}
         />
       </Animated.View>
@@ -83,7 +82,7 @@ export function MediaPage({
   return (
     <Animated.View
       aria-hidden={!isCurrent}
-      style={[StyleSheet.absoluteFill, styles.page, pageStyle]}>
+      style={[bounds, styles.page, pageStyle]}>
       <Animated.View
         accessible
         role="img"

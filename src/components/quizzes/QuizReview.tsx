@@ -57,7 +57,7 @@ export function QuizReview({
               isCentered
               maxFontSizeMultiplier={1}>{`${percentage}%`}</AppText>
           </ScoreRing>
-          <Column>
+          <Column gap={4}>
             <AppText variant="heading" isCentered>
               {headline}
             </AppText>

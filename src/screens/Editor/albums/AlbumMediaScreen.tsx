@@ -112,6 +112,7 @@ export function AlbumMediaScreen({
         <Button
           icon={ImagePlusIcon}
           label={t('albumEditor.addMedia')}
+          isBusy={picking.isRunning}
           onPress={picking.run}
         />
       }>

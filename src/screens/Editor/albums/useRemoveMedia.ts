@@ -17,6 +17,7 @@ export function useRemoveMedia() {
     });
     if (isConfirmed) {
       await api.request('deleteMedia', {params: {id}});
+      queries.replaceInLists('listEditorAlbumMedia', id, null);
       queries.invalidateRoutes(...ALBUM_ROUTES);
     }
     return isConfirmed;
