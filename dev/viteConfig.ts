@@ -1,10 +1,12 @@
 import {fileURLToPath} from 'node:url';
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
-import type {InlineConfig, Plugin} from 'vite';
+import {normalizePath, type InlineConfig, type Plugin} from 'vite';
 
 const resolvePath = (relativePath: string) =>
   fileURLToPath(new URL(relativePath, import.meta.url));
+
+const SOURCE_DIRECTORY = normalizePath(resolvePath('../src/'));
 
 // The .web.* files belong to libraries; this project has none.
 const extensions = [
@@ -25,7 +27,7 @@ const workletsPlugin: Plugin = {
   enforce: 'post',
   async transform(source, filename) {
     if (
-      filename.includes('/node_modules/') ||
+      !filename.startsWith(SOURCE_DIRECTORY) ||
       !/react-native-(reanimated|worklets)/.test(source)
     ) {
       return null;
@@ -58,7 +60,7 @@ export function createViteConfig({
     root: resolvePath('./browser'),
     cacheDir: resolvePath('../.local/vite'),
     logLevel: 'error',
-    plugins: [react(), workletsPlugin],
+    plugins: [react({include: /\.tsx?$/}), workletsPlugin],
     define,
     resolve: {
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
