@@ -1,7 +1,6 @@
 // Run once for each release: npx tsx test/releases/captureDatabase.ts
 import {cp, mkdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {format, resolveConfig} from 'prettier';
 import {dumpDatabase} from '../support/databaseInspection';
 import {
   buildStory,
@@ -10,6 +9,7 @@ import {
 } from '../support/factories';
 import {startTestBackend} from '../support/testBackend';
 import {createValidRequest} from '../support/validRequests';
+import {writeJsonFile} from './writeJsonFile';
 
 const LOGIN = {
   email: 'release-member@example.org',
@@ -100,14 +100,7 @@ try {
   };
   await rm(outputDirectory, {recursive: true, force: true});
   await mkdir(outputDirectory, {recursive: true});
-  const filepath = path.join(outputDirectory, 'manifest.json');
-  await writeFile(
-    filepath,
-    await format(JSON.stringify(manifest), {
-      ...(await resolveConfig(filepath)),
-      filepath,
-    }),
-  );
+  await writeJsonFile(path.join(outputDirectory, 'manifest.json'), manifest);
   await writeFile(
     path.join(outputDirectory, 'database.sql'),
     await createPortableDump(backend.databaseUrl),

@@ -11,7 +11,7 @@ export function getStoredByteCount(values: Map<string, string>): number {
 
 export function limitStorage(
   {platform: {storage}},
-  {valueBytes = Infinity, totalBytes},
+  {valueBytes = Infinity, totalBytes = Infinity},
 ) {
   const {values, setItem} = storage;
   storage.setItem = async (key, value) => {
