@@ -147,6 +147,13 @@ export const storyRoutes = {
     }),
     response: createPageSchema(moderatedStorySchema),
   },
+  getModeratedStory: {
+    method: 'GET',
+    path: '/editor/stories/:id',
+    access: 'editor',
+    params: idParamsSchema,
+    response: moderatedStorySchema,
+  },
   decideStory: {
     method: 'POST',
     path: '/editor/stories/:id/decision',

@@ -63,6 +63,13 @@ export function listModeratedStories(
   });
 }
 
+export function getModeratedStory(executor: Executor, id: string) {
+  return selectModeratedStories(executor)
+    .where(and(eq(stories.id, id), isNotDeleted))
+    .then(requireRow)
+    .then(toModeratedStory);
+}
+
 export function decideStory(
   {database, clock}: Context,
   {params: {id}, body: decision}: RouteRequest<'decideStory'>,
@@ -103,10 +110,7 @@ export function decideStory(
         now,
       );
     }
-    return selectModeratedStories(transaction)
-      .where(eq(stories.id, id))
-      .then(requireRow)
-      .then(toModeratedStory);
+    return getModeratedStory(transaction, id);
   });
 }
 

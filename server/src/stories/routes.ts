@@ -14,6 +14,7 @@ import {
 import {
   decideStory,
   eraseModeratedStory,
+  getModeratedStory,
   listModeratedStories,
 } from './moderation';
 import {
@@ -62,6 +63,8 @@ export function createStoryHandlers(
     },
 
     listModeratedStories: ({query}) => listModeratedStories(context, query),
+    getModeratedStory: ({params}) =>
+      getModeratedStory(context.database, params.id),
     decideStory: input => decideStory(context, input),
 
     async deleteModeratedStory({params}) {

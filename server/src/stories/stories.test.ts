@@ -226,6 +226,16 @@ describe('deleting', () => {
     },
   );
 
+  test('an editor cannot fetch a deleted story', async () => {
+    const story = await submitStory();
+    await deleteStory(story);
+    expect(
+      await getOutcome(
+        backend.editor.send('getModeratedStory', {params: {id: story.id}}),
+      ),
+    ).toBe('404 notFound');
+  });
+
   test('erases the text, topic and reports', async () => {
     const story = await publishStory({title: 'A title', contentNote: 'grief'});
     await reportStory(story, readers[0]);

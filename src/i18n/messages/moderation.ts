@@ -62,7 +62,7 @@ export const en = {
 export const ar = {
   moderation: {
     title: 'المراجعة',
-    rule: 'تُرفض أي قصة فيها اسم أو رقم هاتف أو تفصيل آخر يكشف الهوية.',
+    rule: 'تُرفض أي قصة فيها اسم أو رقم هاتف أو أي معلومة أخرى تكشف الهوية.',
     queues: {
       pending: 'قيد المراجعة',
       reported: 'مبلَّغ عنها',
@@ -71,12 +71,12 @@ export const ar = {
     showList: 'العرض في قائمة',
     showOne: 'عرض قصة واحدة',
     empty: 'لا توجد قصص في هذه القائمة',
-    details_zero: 'لا تفاصيل كاشفة:',
-    details_one: 'تفصيل قد يكشف هوية:',
-    details_two: 'تفصيلان قد يكشفان هوية:',
-    details_few: '{{count}} تفاصيل قد تكشف هوية:',
-    details_many: '{{count}} تفصيلًا قد يكشف هوية:',
-    details_other: '{{count}} تفصيل قد يكشف هوية:',
+    details_zero: 'لا معلومات كاشفة:',
+    details_one: 'معلومة قد تكشف هوية شخص:',
+    details_two: 'معلومتان قد تكشفان هوية شخص:',
+    details_few: '{{count}} معلومات قد تكشف هوية شخص:',
+    details_many: '{{count}} معلومة قد تكشف هوية شخص:',
+    details_other: '{{count}} معلومة قد تكشف هوية شخص:',
     detailKinds: {
       phone: 'رقم هاتف',
       idNumber: 'رقم هوية',
@@ -101,7 +101,7 @@ export const ar = {
       grief: 'الفقد',
     },
     approve: 'موافقة',
-    approveAnywayTitle: 'ما زال هناك تفصيل مظلَّل',
+    approveAnywayTitle: 'ما زالت في القصة معلومة مظلَّلة',
     approveAnyway: 'الموافقة رغم ذلك',
     reject: 'رفض',
     rejectTitle: 'ما سبب عدم النشر؟',

@@ -32,21 +32,22 @@ import {joinDetails} from '../../../i18n/formats';
 import type {ScreenProps} from '../../../navigation/types';
 import {useOverview} from '../desk/useOverview';
 import {ReviewedStory} from './ReviewedStory';
-import {useModerationQueue} from './useModerationQueue';
+import {getVersionKey, useModerationQueue} from './useModerationQueue';
 import {useReview} from './useReview';
+
+type Props = ScreenProps<'Moderation'> & {
+  showsList: boolean;
+  setShowsList: (showsList: boolean) => void;
+};
 
 const PREVIEW_LENGTH = 100;
 
-export function ModerationScreen({
-  navigation,
-  route,
-}: ScreenProps<'Moderation'>) {
+function QueueScreen({navigation, route, showsList, setShowsList}: Props) {
   const {t} = useTranslation();
   const {queue} = route.params;
-  const {source, stories, story, index, reviewKey, showStory, decideStory} =
+  const {source, stories, openStory, openIndex, showStory, decideStory} =
     useModerationQueue(queue);
-  const [showsList, setShowsList] = useState(false);
-  const review = useReview(showsList ? undefined : story, decideStory);
+  const review = useReview(showsList ? undefined : openStory, decideStory);
   const {data: overview} = useOverview();
   const counts = {
     pending: overview?.pendingStoryCount,
@@ -73,12 +74,12 @@ export function ModerationScreen({
   );
 
   function renderStory(item: ModeratedStory) {
-    function openStory() {
+    function reviewStory() {
       showStory(item);
       setShowsList(false);
     }
     return (
-      <Card onPress={openStory}>
+      <Card onPress={reviewStory}>
         <StoryByline story={item} day={item.createdAt} showsLanguage />
         {item.title ? (
           <AppText variant="action" language={item.language}>
@@ -99,7 +100,7 @@ export function ModerationScreen({
         <>
           {review && (
             <AppText variant="meta" color="inkSoft" maxFontSizeMultiplier={1.2}>
-              {t('common.position', {index: index + 1, total})}
+              {t('common.position', {index: openIndex + 1, total})}
             </AppText>
           )}
           <IconButton
@@ -130,7 +131,10 @@ export function ModerationScreen({
         )
       }>
       {review ? (
-        <ScrollBody key={reviewKey} gap={12} padding={LIST_PADDING}>
+        <ScrollBody
+          key={getVersionKey(review.story)}
+          gap={12}
+          padding={LIST_PADDING}>
           <ConnectionBanner source={source} />
           {queueChips}
           <AppText variant="meta" color="inkSoft">
@@ -168,5 +172,17 @@ export function ModerationScreen({
         />
       )}
     </StackScreen>
+  );
+}
+
+export function ModerationScreen(props: ScreenProps<'Moderation'>) {
+  const [showsList, setShowsList] = useState(false);
+  return (
+    <QueueScreen
+      key={props.route.params.queue}
+      {...props}
+      showsList={showsList}
+      setShowsList={setShowsList}
+    />
   );
 }

@@ -1,25 +1,18 @@
 import {
   findIdentifyingDetails,
   reportReasons,
-  type IdentifyingDetail,
   type ModeratedStory,
 } from '@halqa/contract';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Notice} from '../../../components/basics';
 import {BanIcon, FlagIcon, ScanSearchIcon} from '../../../components/icons';
+import {findStoryDetails} from '../../../components/stories/findStoryDetails';
 import {HighlightedDetails} from '../../../components/stories/HighlightedDetails';
 import {StoryByline} from '../../../components/stories/StoryByline';
 import {joinDetails} from '../../../i18n/formats';
 import {addDirectionMarks} from '../../../utils/textDirection';
 
 type Props = {story: ModeratedStory};
-
-export function findStoryDetails({
-  title,
-  body,
-}: ModeratedStory): IdentifyingDetail[] {
-  return [title ?? '', body].flatMap(text => findIdentifyingDetails(text));
-}
 
 export function ReviewedStory({story}: Props) {
   const {t} = useTranslation();

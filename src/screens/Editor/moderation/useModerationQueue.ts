@@ -3,75 +3,86 @@ import type {
   ModerationQueue,
   RouteInput,
 } from '@halqa/contract';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useOverlays} from '../../../context/overlays';
 import {useServices} from '../../../context/services';
 import {useList} from '../../../hooks/useList';
 import {describeErrorCode} from '../../../i18n/errorText';
+import type {Api} from '../../../services/api/createApi';
 import {getErrorCode} from '../../../services/api/RequestError';
-import type {CachedList} from '../../../services/cache/lists';
+import {removeRepeats} from '../../../services/cache/lists';
+import {useOpenStory} from './useOpenStory';
 
 export type Decision =
   Omit<RouteInput<'decideStory'>['body'], 'version'> | 'delete';
 
-function getReviewKey({id, version}: ModeratedStory): string {
+export function getVersionKey({id, version}: ModeratedStory): string {
   return `${id}:${version}`;
 }
 
+function sendDecision(
+  api: Api,
+  {id, version}: ModeratedStory,
+  decision: Decision,
+) {
+  return decision === 'delete'
+    ? api.request('deleteModeratedStory', {params: {id}})
+    : api.request('decideStory', {params: {id}, body: {...decision, version}});
+}
+
+/** The undecided stories of a queue, and the one that is open. */
 export function useModerationQueue(queue: ModerationQueue) {
   const {t} = useTranslation();
-  const {api, queries, queryClient, syncCache} = useServices();
+  const {api, queries, syncCache} = useServices();
   const {showToast} = useOverlays();
   const source = useList('listModeratedStories', {query: {queue}});
   const [decidedKeys, setDecidedKeys] = useState<string[]>([]);
-  // The text on screen never changes by itself: a decision names the version that was read.
-  const [pinned, setPinned] = useState<{
-    queue: ModerationQueue;
-    story: ModeratedStory;
-  }>();
-
-  const stories = source.items.filter(
-    item => !decidedKeys.includes(getReviewKey(item)),
+  // An edit moves a story to the end of the queue, which may not be loaded.
+  const [editedStories, setEditedStories] = useState<ModeratedStory[]>([]);
+  const stories = removeRepeats(
+    [...editedStories, ...source.items].filter(
+      story => !decidedKeys.includes(getVersionKey(story)),
+    ),
   );
-  const pinnedIndex =
-    pinned?.queue === queue
-      ? stories.findIndex(item => item.id === pinned.story.id)
-      : -1;
-  const index = Math.max(0, pinnedIndex);
-  const story = pinnedIndex < 0 ? stories[0] : pinned?.story;
-  const showStory = (nextStory: ModeratedStory | undefined) =>
-    setPinned(nextStory && {queue, story: nextStory});
-  if (story !== pinned?.story) {
+  const {openStory, openIndex, showStory} = useOpenStory(stories);
+
+  // Only the list view loads pages by scrolling.
+  const loadAhead = useEffectEvent(() => source.loadThrough?.(openIndex));
+  useEffect(() => loadAhead(), [openIndex, source.data]);
+
+  function restoreStory(story: ModeratedStory) {
+    setDecidedKeys(keys => keys.filter(key => key !== getVersionKey(story)));
     showStory(story);
   }
 
-  /** Shows the next story at once, and brings this one back if the server refuses. */
-  async function decideStory(decidedStory: ModeratedStory, decision: Decision) {
-    const params = {id: decidedStory.id};
-    const reviewKey = getReviewKey(decidedStory);
-    setDecidedKeys(keys => [...keys, reviewKey]);
-    showStory(stories[index + 1]);
+  async function showLatestVersion({id}: ModeratedStory) {
+    const story = await api
+      .request('getModeratedStory', {params: {id}})
+      .catch(() => undefined);
+    // Any other status means that another editor has decided.
+    if (story?.status === 'pending') {
+      setEditedStories(earlierStories => [story, ...earlierStories]);
+      showStory(story);
+    }
+  }
+
+  /** Opens the next story at once, and returns to this one if the decision fails. */
+  async function decideStory(story: ModeratedStory, decision: Decision) {
+    setDecidedKeys(keys => [...keys, getVersionKey(story)]);
+    showStory(stories[openIndex + 1]);
     try {
-      await (decision === 'delete'
-        ? api.request('deleteModeratedStory', {params})
-        : api.request('decideStory', {
-            params,
-            body: {...decision, version: decidedStory.version},
-          }));
+      await sendDecision(api, story, decision);
+      queries.replaceInLists('listModeratedStories', story.id, null);
     } catch (error) {
       const code = getErrorCode(error);
-      await queries.invalidateRoutes('listModeratedStories');
-      const latestList = queryClient.getQueryData<CachedList<ModeratedStory>>(
-        queries.getKey('listModeratedStories', {query: {queue}}),
-      );
-      setDecidedKeys(keys => keys.filter(key => key !== reviewKey));
-      showStory(latestList?.items.find(item => item.id === decidedStory.id));
-      showToast(
-        code === 'staleVersion'
-          ? t('moderation.changedMeanwhile')
-          : describeErrorCode(t, code),
-      );
+      if (code === 'staleVersion' || code === 'notFound') {
+        await showLatestVersion(story);
+        showToast(t('moderation.changedMeanwhile'));
+      } else {
+        restoreStory(story);
+        showToast(describeErrorCode(t, code));
+      }
     }
     queries.invalidateRoutes(
       'listModeratedStories',
@@ -81,13 +92,5 @@ export function useModerationQueue(queue: ModerationQueue) {
     syncCache();
   }
 
-  return {
-    source,
-    stories,
-    story,
-    index,
-    reviewKey: story && getReviewKey(story),
-    showStory,
-    decideStory,
-  };
+  return {source, stories, openStory, openIndex, showStory, decideStory};
 }

@@ -5,9 +5,9 @@ import {
 } from '@halqa/contract';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {findStoryDetails} from '../../../components/stories/findStoryDetails';
 import {useOverlays} from '../../../context/overlays';
 import {useRejectionMenu} from '../../../hooks/useRejectionMenu';
-import {findStoryDetails} from './ReviewedStory';
 import type {Decision} from './useModerationQueue';
 
 // The next story appears at once, so a double tap must not decide it unread.
