@@ -3,13 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {useOverlays} from '../context/overlays';
 import {useServices} from '../context/services';
 import type {RootState} from '../store/createStore';
+import {draftPrefixes} from '../store/drafts';
 import {selectDrafts, selectOwnerId} from '../store/selectors';
 import {useAction} from './useAction';
+import {useIsPinLocked} from './useIsPinLocked';
 
 function hasUnsentWork(state: RootState): boolean {
   const ownerId = selectOwnerId(state);
   return (
-    Object.keys(selectDrafts(state)).length > 0 ||
+    Object.keys(selectDrafts(state)).some(
+      key => !key.startsWith(draftPrefixes.quizProgress),
+    ) ||
     [...state.queue, ...state.uploads].some(item => item.ownerId === ownerId)
   );
 }
@@ -31,10 +35,11 @@ export function useSignOut(
   const {store, account} = useServices();
   const {askToConfirm} = useOverlays();
   const returnToMore = useReturnToMore();
+  const isPinLocked = useIsPinLocked();
   return useAction(async () => {
     // Whoever lacks the PIN must not learn from this warning that a draft exists.
     const warning =
-      occasion === 'forgottenPin' || hasUnsentWork(store.getState())
+      isPinLocked || hasUnsentWork(store.getState())
         ? `\n\n${t('account.unsentWarning')}`
         : '';
     if (

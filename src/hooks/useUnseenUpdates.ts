@@ -3,6 +3,7 @@ import {useAppSelector} from '../context/services';
 import type {Activity} from '../store/activity';
 import {draftPrefixes} from '../store/drafts';
 import {selectActivity, selectDrafts} from '../store/selectors';
+import {useIsPinLocked} from './useIsPinLocked';
 import {useList} from './useList';
 
 export function hasStatusChanged(
@@ -29,10 +30,13 @@ export function useUnseenUpdates() {
     {isEnabled: Object.keys(seenStoryStatuses).length > 0},
   );
   const hasReturnedStory = useHasRefusal(draftPrefixes.story);
+  const hasChangedStory = stories.items.some(story =>
+    hasStatusChanged(story, seenStoryStatuses),
+  );
+  const isPinLocked = useIsPinLocked();
   return {
-    hasStoryUpdate:
-      hasReturnedStory ||
-      stories.items.some(story => hasStatusChanged(story, seenStoryStatuses)),
+    // A dot on the day that a story appears in the feed would point to its author.
+    hasStoryUpdate: !isPinLocked && (hasReturnedStory || hasChangedStory),
     hasReturnedApplication: useHasRefusal(draftPrefixes.application),
     hasQuizResult: recentAttempts.some(recent => !recent.isSeen),
   };

@@ -1,4 +1,4 @@
-import {truncateText, type Story} from '@halqa/contract';
+import {countCharacters, truncateText, type Story} from '@halqa/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useRecyclingState} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
@@ -26,8 +26,11 @@ export function StoryCard({story}: Props) {
   ]);
   const [isExpanded, setExpanded] = useRecyclingState(false, [story.id]);
   const isFolded = (isReported || story.contentNote !== null) && !isRevealed;
-  const preview = truncateText(story.body, PREVIEW_LENGTH);
-  const canExpand = !isFolded && preview !== story.body;
+  const isLong = countCharacters(story.body) > PREVIEW_LENGTH;
+  const preview = isLong
+    ? truncateText(story.body, PREVIEW_LENGTH)
+    : story.body;
+  const canExpand = isLong && !isFolded;
 
   function openStory() {
     items.setItem('story', story);

@@ -13,9 +13,9 @@ import {IconButton} from '../basics';
 import {BanIcon, BookmarkIcon, EllipsisIcon, FlagIcon} from '../icons';
 import {useIsReported} from './StoryNotices';
 
-type Props = {story: Story};
+type Props = {story: Story; onTakenDown?: () => void};
 
-export function StoryMenuButton({story}: Props) {
+export function StoryMenuButton({story, onTakenDown}: Props) {
   const {t} = useTranslation();
   const {api, store, items, queries, syncCache} = useServices();
   const {chooseOption, showToast} = useOverlays();
@@ -63,6 +63,7 @@ export function StoryMenuButton({story}: Props) {
           body: {version: story.version, status: 'rejected', reason},
         })
         .finally(syncCache);
+      onTakenDown?.();
       items.removeItem('story', story.id);
       queries.invalidateRoutes('listModeratedStories', 'getOverview');
       showToast(t('moderation.takenDown'));

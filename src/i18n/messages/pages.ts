@@ -26,7 +26,7 @@ export const en = {
     },
     sharedPhone: {
       title: 'If you share this phone',
-      text: 'Lock My stories and your draft with a PIN. Signing out erases your drafts and personal data from the phone.\nAnyone who uses this phone can see what is in Saved.',
+      text: 'Lock My stories and your draft with a PIN. Signing out erases your drafts and personal data from the phone.\nIf your email or a saved password is on this phone, someone could use it to sign in again without the PIN.\nWe ask the keyboard not to suggest words while you write, but some keyboards still learn them. Use its private mode if it has one.\nAnyone who uses this phone can see what is in Saved.',
     },
     editors: {
       title: 'What editors see',
@@ -66,7 +66,7 @@ export const ar = {
     },
     sharedPhone: {
       title: 'إن كان الهاتف مشتركًا',
-      text: 'يمكن قفل «قصصي» ومسودتك برمز. وتسجيل الخروج يمحو مسوداتك وبياناتك الشخصية من الهاتف.\nأما «المحفوظة» فيراها كل من يستخدم هذا الهاتف.',
+      text: 'يمكن قفل «قصصي» ومسودتك برمز. وتسجيل الخروج يمحو مسوداتك وبياناتك الشخصية من الهاتف.\nإن كان بريدك مفتوحًا على هذا الهاتف أو كلمة مرورك محفوظة فيه، فقد يسجّل غيرك الدخول من جديد دون الرمز.\nنطلب من لوحة المفاتيح إيقاف الاقتراحات أثناء الكتابة، لكن بعض اللوحات يحفظ الكلمات رغم ذلك، فالأفضل تفعيل وضع التخفي فيها إن وُجد.\nأما «المحفوظة» فيراها كل من يستخدم هذا الهاتف.',
     },
     editors: {
       title: 'ما يراه فريق التحرير',

@@ -48,6 +48,8 @@ export const en = {
       displayName: 'This is the name on your account.',
     },
     reminderTitle: 'Before you send',
+    detailsRemain:
+      'Your story still has a detail that could identify you. You can remove it first.',
     reminderMessage:
       "No check catches everything. Look once more for other people's names, a school or a village.\n\nNobody can contact you about a story, so this isn't the place for an emergency. If you need help now, open Get help.",
     sendNow: 'Send',
@@ -56,7 +58,7 @@ export const en = {
   myStories: {
     title: 'My stories',
     empty: "You haven't shared a story yet",
-    emptyMessage: 'Only you can see this list.',
+    emptyMessage: 'Readers and editors never see this list.',
     statuses: {
       draft: 'Draft',
       queued: 'Waiting to send',
@@ -73,6 +75,7 @@ export const en = {
       other: "It doesn't quite fit this space as it is.",
     },
     editAndResend: 'Edit and send again',
+    unsentEdit: "You have changes that you haven't sent.",
     editPublishedTitle: 'Edit a published story?',
     editPublishedMessage:
       'Once you send the edit, the story is hidden until editors approve it again.',
@@ -81,7 +84,6 @@ export const en = {
       "Its text is erased for everyone, you too. You can't undo this.",
   },
   pin: {
-    label: 'PIN',
     sharedPhone: 'Sharing this phone?',
     set: 'Lock this list with a PIN',
     isOn: 'Locked with a PIN.',
@@ -96,7 +98,7 @@ export const en = {
     repeat: 'Type it again',
     mismatch: "Those didn't match. Start again.",
     locked: 'Locked',
-    unlockMessage: 'Enter your PIN to continue.',
+    enter: 'Enter your PIN',
     wrong: "That's not the PIN.",
     wait: 'Too many tries. Try again in {{time}}.',
     forgot: 'Forgot your PIN?',
@@ -156,6 +158,7 @@ export const ar = {
       displayName: 'هذا هو الاسم المسجل في حسابك.',
     },
     reminderTitle: 'قبل الإرسال',
+    detailsRemain: 'ما زال في قصتك ما قد يكشف هويتك، ويمكن إزالته أولًا.',
     reminderMessage:
       'لا يكشف الفحص كل شيء. يُستحسن التأكد من خلوّ القصة من أسماء الآخرين واسم المدرسة أو القرية.\n\nلا يستطيع أحد التواصل معك بشأن قصتك، فهذا ليس مكانًا للطوارئ. للمساعدة العاجلة توجد صفحة «الدعم والمساعدة».',
     sendNow: 'إرسال',
@@ -164,7 +167,7 @@ export const ar = {
   myStories: {
     title: 'قصصي',
     empty: 'لا توجد لك قصص بعد',
-    emptyMessage: 'لا يرى هذه القائمة أحد غيرك.',
+    emptyMessage: 'هذه القائمة لا يراها القرّاء ولا فريق التحرير.',
     statuses: {
       draft: 'مسودة',
       queued: 'بانتظار الإرسال',
@@ -181,6 +184,7 @@ export const ar = {
       other: 'لا تناسب هذه المساحة بصيغتها الحالية.',
     },
     editAndResend: 'التعديل وإعادة الإرسال',
+    unsentEdit: 'لديك تعديلات لم تُرسل بعد.',
     editPublishedTitle: 'تعديل قصة منشورة؟',
     editPublishedMessage:
       'بعد إرسال التعديل تُخفى القصة إلى أن يوافق عليها فريق التحرير من جديد.',
@@ -188,7 +192,6 @@ export const ar = {
     deleteMessage: 'سيُمحى نصها عندك وعند الجميع، ولا يمكن التراجع عن ذلك.',
   },
   pin: {
-    label: 'رمز القفل',
     sharedPhone: 'الهاتف مشترك؟',
     set: 'قفل هذه القائمة برمز',
     isOn: 'مقفلة برمز.',
@@ -198,11 +201,11 @@ export const ar = {
     setTitle: 'تعيين رمز قفل',
     setMessage:
       'يقفل «قصصي» ومسودتك عند كل مغادرة للتطبيق. وعند نسيانه يلزم تسجيل الخروج.',
-    choose: 'رمز من {{length}} أرقام',
+    choose: 'اختيار رمز من {{length}} أرقام',
     repeat: 'تأكيد الرمز',
     mismatch: 'الرمزان غير متطابقين. يرجى البدء من جديد.',
     locked: 'مقفل',
-    unlockMessage: 'يرجى إدخال رمز القفل للمتابعة.',
+    enter: 'يرجى إدخال رمز القفل',
     wrong: 'الرمز غير صحيح.',
     wait: 'محاولات كثيرة. المحاولة التالية بعد {{time}}.',
     forgot: 'نسيت الرمز؟',

@@ -1,38 +1,33 @@
-import {getOtherLanguage} from '@halqa/contract';
-import type {PropsWithChildren} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText, Column, Mark, PillButton, Row} from '../../components/basics';
-import {LanguagesIcon} from '../../components/icons';
+import {AppText, Column, Mark, Row} from '../../components/basics';
 import {ScrollBody} from '../../components/layout/ScrollBody';
 import {BackButton, ScreenFrame} from '../../components/layout/StackScreen';
-import {useAppLanguage, useServices} from '../../context/services';
-import {applyLanguage} from '../../services/language';
 
 type Props = PropsWithChildren<{
   title: string;
   message: string;
   isCompact?: boolean;
+  headerAction?: ReactNode;
 }>;
 
 const MIN_HEIGHT_FOR_LARGE_MARK = 700;
 
-export function AuthLayout({title, message, isCompact, children}: Props) {
-  const {t} = useTranslation();
-  const services = useServices();
-  const otherLanguage = getOtherLanguage(useAppLanguage());
+export function AuthLayout({
+  title,
+  message,
+  isCompact,
+  headerAction,
+  children,
+}: Props) {
   const hasLargeMark =
     useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_MARK && !isCompact;
   return (
     <ScreenFrame>
       <Row style={[styles.header, {marginTop: useSafeAreaInsets().top}]}>
         <BackButton isModal background="surface" />
-        <PillButton
-          icon={LanguagesIcon}
-          label={t(`language.ownNames.${otherLanguage}`)}
-          onPress={() => applyLanguage(services, otherLanguage)}
-        />
+        {headerAction}
       </Row>
       <ScrollBody padding={28}>
         <Column

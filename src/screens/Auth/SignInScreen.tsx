@@ -4,6 +4,7 @@ import {
   newPasswordSchema,
   passwordSignInSchema,
 } from '@halqa/contract';
+import {StackActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -13,14 +14,17 @@ import {AppText, Button, Row, TextButton} from '../../components/basics';
 import {TextField} from '../../components/forms/TextField';
 import {useAppLanguage, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
+import {useRestartDraft} from '../../hooks/useRestartDraft';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import type {ScreenProps} from '../../navigation/types';
 import {getErrorCode} from '../../services/api/RequestError';
 import {AuthLayout} from './AuthLayout';
 import {CodeStep, type AccountDetails} from './CodeStep';
+import {LanguageSwitch} from './LanguageSwitch';
 import {PasswordField} from './PasswordField';
 
 type Mode = 'code' | 'password' | 'register' | 'reset';
+type Progress = {mode: Mode; email: string; displayName: string};
 
 const SCHEMAS: Record<Mode, z.ZodType<AccountDetails>> = {
   code: z.object({email: emailSchema}),
@@ -40,11 +44,13 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
   const {api, account} = useServices();
   const locale = useAppLanguage();
-  const [mode, setMode] = useState<Mode>('code');
+  const {reason, destination} = route.params;
+  const {restoredValues, storeValues} = useRestartDraft<Progress>('sign-in');
+  const [mode, setMode] = useState(restoredValues?.mode ?? 'code');
   const [mailedDetails, setMailedDetails] = useState<AccountDetails>();
   const {form, submitForm} = useValidatedForm(SCHEMAS[mode], {
-    email: '',
-    displayName: '',
+    email: restoredValues?.email ?? '',
+    displayName: restoredValues?.displayName ?? '',
     password: '',
   });
 
@@ -54,10 +60,25 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
     setMode(newMode);
   }
 
+  function storeProgress() {
+    const {email, displayName} = form.getValues();
+    storeValues({mode, email, displayName});
+  }
+
+  function finishSignIn() {
+    if (destination) {
+      navigation.dispatch(
+        StackActions.replace(destination.name, destination.params),
+      );
+    } else {
+      navigation.goBack();
+    }
+  }
+
   async function signInWithPassword({email, password = ''}: AccountDetails) {
     try {
       await account.signInWithPassword({email, password});
-      navigation.goBack();
+      finishSignIn();
     } catch (error) {
       if (getErrorCode(error) !== 'wrongPassword') {
         throw error;
@@ -74,26 +95,26 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
   const submit = useAction(() =>
     submitForm(mode === 'password' ? signInWithPassword : requestCode),
   );
+  // A phone with little memory may end the app while its owner reads the mail.
+  const enterExistingCode = () =>
+    submitForm(async details => setMailedDetails(details));
 
   if (mailedDetails) {
     return (
       <CodeStep
         details={mailedDetails}
         onBack={() => setMailedDetails(undefined)}
-        onVerified={navigation.goBack}
+        onVerified={finishSignIn}
       />
     );
   }
   const isWelcome = mode === 'code' || mode === 'password';
   return (
     <AuthLayout
+      headerAction={<LanguageSwitch onBeforeRestart={storeProgress} />}
       isCompact={mode !== 'code'}
       title={t(isWelcome ? 'auth.welcome' : `auth.${mode}Title`)}
-      message={t(
-        isWelcome
-          ? `auth.reasons.${route.params.reason}`
-          : `auth.${mode}Message`,
-      )}>
+      message={t(isWelcome ? `auth.reasons.${reason}` : `auth.${mode}Message`)}>
       <FormProvider {...form}>
         <TextField
           name="email"
@@ -154,6 +175,14 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
           onPress={() => switchMode(isWelcome ? 'register' : 'code')}
         />
       </Row>
+      {mode === 'code' && (
+        <TextButton
+          color="inkSoft"
+          label={t('auth.haveCode')}
+          style={styles.codeLink}
+          onPress={enterExistingCode}
+        />
+      )}
     </AuthLayout>
   );
 }
@@ -161,4 +190,5 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
 const styles = StyleSheet.create({
   passwordLinks: {justifyContent: 'space-between'},
   accountLink: {justifyContent: 'center'},
+  codeLink: {alignSelf: 'center', marginTop: -16},
 });

@@ -27,7 +27,7 @@ export function AboutScreen() {
         </Column>
         <Markdown
           source={page?.body || t('about.defaultText')}
-          language={page?.language ?? locale}
+          language={page?.body ? page.language : locale}
         />
       </ScrollBody>
     </StackScreen>

@@ -18,6 +18,7 @@ import {useAction} from '../../hooks/useAction';
 import {useSignOut} from '../../hooks/useSignOut';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import type {ScreenProps} from '../../navigation/types';
+import {isolateLeftToRight} from '../../utils/textDirection';
 
 const schema = z.object({displayName: displayNameSchema});
 
@@ -61,7 +62,7 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>) {
           <ListRow
             icon={UserIcon}
             label={t('auth.email')}
-            description={member?.email}
+            description={isolateLeftToRight(member?.email ?? '')}
           />
           <ListRow
             icon={KeyRoundIcon}

@@ -6,6 +6,7 @@ import {OptionRow} from '../../components/forms/OptionRow';
 import {TriangleAlertIcon} from '../../components/icons';
 import {ScrollBody} from '../../components/layout/ScrollBody';
 import {StackScreen} from '../../components/layout/StackScreen';
+import {PinGate} from '../../components/pin/PinGate';
 import {useOverlays} from '../../context/overlays';
 import {useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
@@ -14,7 +15,7 @@ import {useReturnToMore} from '../../hooks/useSignOut';
 const STORY_CHOICES = ['keep', 'delete'] as const;
 type StoryChoice = (typeof STORY_CHOICES)[number];
 
-export function DeleteAccountScreen() {
+function DeleteAccount() {
   const {t} = useTranslation();
   const {account, syncCache} = useServices();
   const {askToConfirm, showToast} = useOverlays();
@@ -69,5 +70,14 @@ export function DeleteAccountScreen() {
         ))}
       </ScrollBody>
     </StackScreen>
+  );
+}
+
+/** Without the PIN, someone could delete the stories and see which ones leave the feed. */
+export function DeleteAccountScreen() {
+  return (
+    <PinGate>
+      <DeleteAccount />
+    </PinGate>
   );
 }

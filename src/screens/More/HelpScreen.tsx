@@ -16,6 +16,11 @@ import {useOpenLink} from '../../hooks/useOpenLink';
 import {useRouteQuery} from '../../hooks/useRouteQuery';
 import {isolateLeftToRight} from '../../utils/textDirection';
 
+function createPhoneUrl(phone: string): string {
+  const dialString = phone.replace(/[^\d+*#]/g, '');
+  return `tel:${dialString.replace(/#/g, '%23')}`;
+}
+
 export function HelpScreen() {
   const {t} = useTranslation();
   const locale = useAppLanguage();
@@ -34,13 +39,7 @@ export function HelpScreen() {
           text={t('help.emergency')}
         />
         {page?.contacts.map(({name, details, phone}, index) => (
-          <Card
-            key={index}
-            onPress={() =>
-              openLink(
-                `tel:${phone.replace(/[^\d+*#]/g, '').replace('#', '%23')}`,
-              )
-            }>
+          <Card key={index} onPress={() => openLink(createPhoneUrl(phone))}>
             <Row gap={12}>
               <Column isFlexible>
                 <AppText variant="action">{name}</AppText>
@@ -59,7 +58,7 @@ export function HelpScreen() {
         ))}
         <Markdown
           source={page?.body || t('help.generalAdvice')}
-          language={page?.language ?? locale}
+          language={page?.body ? page.language : locale}
         />
       </ScrollBody>
     </StackScreen>

@@ -35,6 +35,7 @@ import {useTextSizeMenu} from '../../hooks/useTextSizeMenu';
 import type {ScreenProps} from '../../navigation/types';
 import {applyLanguage} from '../../services/language';
 import {themeChoices, updateSettings} from '../../store/settings';
+import {isolateLeftToRight} from '../../utils/textDirection';
 import {NotificationToggles} from './NotificationToggles';
 import {ShortcutTiles} from './ShortcutTiles';
 
@@ -89,7 +90,9 @@ export function MoreScreen({navigation}: ScreenProps<'More'>) {
                 {t(member ? 'account.title' : 'auth.signIn')}
               </AppText>
               <AppText variant="meta" color="inkSoft">
-                {member?.email ?? t('more.signInHint')}
+                {member
+                  ? isolateLeftToRight(member.email)
+                  : t('more.signInHint')}
               </AppText>
             </Column>
             <Icon icon={ChevronRightIcon} size={18} />

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   AppText,
   Card,
@@ -26,10 +26,18 @@ type TileProps = Action & {
   isUpdated?: boolean;
 };
 
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 360;
+
 function Tile({label, onPress, icon, color, isUpdated}: TileProps) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_WIDTH_FOR_FOUR_COLUMNS;
   return (
-    <Card padding={8} gap={4} onPress={onPress} style={styles.tile}>
+    <Card
+      padding={2}
+      gap={4}
+      onPress={onPress}
+      style={[styles.tile, hasTwoColumns && styles.wideTile]}>
       <IconDisc icon={icon} color={color} />
       <AppText variant="caption" isCentered>
         {label}
@@ -45,7 +53,7 @@ export function ShortcutTiles() {
   const runAsMember = useMemberAction();
   const updates = useUnseenUpdates();
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.tiles}>
       <Tile
         icon={FeatherIcon}
         color="story"
@@ -78,6 +86,14 @@ export function ShortcutTiles() {
 }
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, minWidth: 76, alignItems: 'center', paddingTop: 12},
+  tiles: {alignItems: 'stretch'},
+  tile: {
+    flexGrow: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    paddingTop: 12,
+    paddingBottom: 8,
+  },
+  wideTile: {flexBasis: '40%'},
   dot: {position: 'absolute', top: 10, end: 10},
 });

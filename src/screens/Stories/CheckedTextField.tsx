@@ -1,7 +1,9 @@
 import {
+  detectLanguage,
   findIdentifyingDetails,
   removeIdentifyingDetail,
   truncateText,
+  type IdentifyingDetail,
 } from '@halqa/contract';
 import type {ComponentProps, PropsWithChildren} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
@@ -11,12 +13,29 @@ import {TextField} from '../../components/forms/TextField';
 import {TriangleAlertIcon} from '../../components/icons';
 import {HighlightedDetails} from '../../components/stories/HighlightedDetails';
 import {useMember} from '../../context/services';
+import {isolateLeftToRight} from '../../utils/textDirection';
 
 type Props = PropsWithChildren<ComponentProps<typeof TextField>>;
 
 // Removing one brings up the next.
 const MAX_WARNINGS = 5;
 const QUOTE_LENGTH = 40;
+
+// A keyboard that learns from a story suggests its words to the phone's next user.
+const PRIVATE_INPUT_PROPS = {
+  autoCorrect: false,
+  autoComplete: 'off',
+  importantForAutofill: 'no',
+  spellCheck: false,
+} as const;
+
+function quoteDetail(text: string, {start, end}: IdentifyingDetail): string {
+  const quote = truncateText(text.slice(start, end), QUOTE_LENGTH);
+  // In an Arabic line, the groups of a phone number would appear in reverse order.
+  return detectLanguage(quote, 'en') === 'en'
+    ? isolateLeftToRight(quote)
+    : quote;
+}
 
 /** A text field that points out identifying details. It warns and never blocks. */
 export function CheckedTextField({children, ...props}: Props) {
@@ -28,6 +47,7 @@ export function CheckedTextField({children, ...props}: Props) {
     <Column gap={8}>
       <TextField
         {...props}
+        {...PRIVATE_INPUT_PROPS}
         focusColor="story"
         backdrop={
           props.multiline ? (
@@ -48,7 +68,7 @@ export function CheckedTextField({children, ...props}: Props) {
               setValue(props.name, removeIdentifyingDetail(text, detail)),
           }}>
           <AppText variant="meta" weight="semiBold">
-            {truncateText(text.slice(detail.start, detail.end), QUOTE_LENGTH)}
+            {quoteDetail(text, detail)}
           </AppText>
         </Notice>
       ))}

@@ -1,56 +1,19 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {AppText, Icon, Row, TextButton} from '../../components/basics';
-import {FeatherIcon, LockIcon} from '../../components/icons';
+import {FeatherIcon} from '../../components/icons';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {ItemList} from '../../components/lists/ItemList';
-import {useOverlays} from '../../context/overlays';
-import {useAppSelector, useServices} from '../../context/services';
-import {useAction} from '../../hooks/useAction';
-import {hasStatusChanged} from '../../hooks/useUnseenUpdates';
+import {PinGate} from '../../components/pin/PinGate';
 import type {ScreenProps} from '../../navigation/types';
-import {updateActivity} from '../../store/activity';
-import {selectActivity, selectOwnerId} from '../../store/selectors';
 import {MyStoryCard} from './MyStoryCard';
-import {PinGate} from './PinGate';
-import {NEW_DRAFT_ID, useMyStories} from './useMyStories';
+import {PinSetting} from './PinSetting';
+import {NEW_DRAFT_ID} from './storyEntries';
+import {useMyStories} from './useMyStories';
+import {useStatusChanges} from './useStatusChanges';
 
 function MyStories({navigation}: ScreenProps<'MyStories'>) {
   const {t} = useTranslation();
-  const {store, pinLock} = useServices();
-  const {askToConfirm} = useOverlays();
   const {source, entries} = useMyStories();
-  const {hasPin, seenStoryStatuses} = useAppSelector(selectActivity);
-  const [statusesAtOpen] = useState(seenStoryStatuses);
-  const shownStories = useIsFocused() ? source.data?.items : undefined;
-
-  useEffect(() => {
-    if (shownStories) {
-      const statuses = Object.fromEntries(
-        shownStories.map(story => [story.id, story.status]),
-      );
-      store.dispatch(
-        updateActivity({
-          ownerId: selectOwnerId(store.getState()),
-          seenStoryStatuses: statuses,
-        }),
-      );
-    }
-  }, [store, shownStories]);
-
-  const pinRemoval = useAction(async () => {
-    if (
-      await askToConfirm({
-        title: t('pin.removeTitle'),
-        message: t('pin.removeMessage'),
-        confirmLabel: t('common.remove'),
-      })
-    ) {
-      await pinLock.removePin();
-    }
-  });
+  const newStatuses = useStatusChanges(source.data?.items);
 
   return (
     <StackScreen title={t('myStories.title')}>
@@ -60,27 +23,10 @@ function MyStories({navigation}: ScreenProps<'MyStories'>) {
         renderItem={entry => (
           <MyStoryCard
             entry={entry}
-            isUpdated={Boolean(
-              entry.story && hasStatusChanged(entry.story, statusesAtOpen),
-            )}
+            isUpdated={newStatuses[entry.id] === entry.status}
           />
         )}
-        header={
-          <Row isWrapping style={styles.pinRow}>
-            <Icon icon={LockIcon} size={16} />
-            <AppText variant="meta" color="inkSoft">
-              {t(hasPin ? 'pin.isOn' : 'pin.sharedPhone')}
-            </AppText>
-            <TextButton
-              variant="meta"
-              color="story"
-              label={t(hasPin ? 'pin.remove' : 'pin.set')}
-              onPress={
-                hasPin ? pinRemoval.run : () => navigation.navigate('SetPin')
-              }
-            />
-          </Row>
-        }
+        header={<PinSetting />}
         empty={{
           icon: FeatherIcon,
           color: 'story',
@@ -104,7 +50,3 @@ export function MyStoriesScreen(props: ScreenProps<'MyStories'>) {
     </PinGate>
   );
 }
-
-const styles = StyleSheet.create({
-  pinRow: {rowGap: 0, marginVertical: -8, paddingHorizontal: 4},
-});

@@ -24,12 +24,12 @@ import {
 import {useOverlays} from '../../context/overlays';
 import {useAppLanguage, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
-import {useDraft} from '../../hooks/useDraft';
 import {useFormats} from '../../hooks/useFormats';
 import {describeErrorCode} from '../../i18n/errorText';
 import {queueStoryDeletion} from '../../services/queue/storyQueue';
 import {draftPrefixes} from '../../store/drafts';
-import type {StoryEntry} from './useMyStories';
+import type {StoryEntry} from './storyEntries';
+import {useDiscardPrompt} from './useDiscardPrompt';
 
 type Props = {entry: StoryEntry; isUpdated: boolean};
 
@@ -43,16 +43,14 @@ const BADGES: Record<StoryEntry['status'], Omit<BadgeProps, 'label'>> = {
   rejected: {color: 'danger', icon: XIcon},
 };
 
-export function MyStoryCard({
-  entry: {id, status, input, story, errorCode},
-  isUpdated,
-}: Props) {
+export function MyStoryCard({entry, isUpdated}: Props) {
+  const {id, storyId, status, input, day, rejectionReason, errorCode} = entry;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
   const {askToConfirm} = useOverlays();
   const {formatDay} = useFormats();
-  const {discardDraft} = useDraft(draftPrefixes.story + id);
+  const confirmDiscard = useDiscardPrompt(draftPrefixes.story + id);
   const language = detectLanguage(input.body, useAppLanguage());
 
   async function editStory() {
@@ -65,38 +63,32 @@ export function MyStoryCard({
         color: 'story',
       }));
     if (mayEdit) {
-      navigation.navigate('StoryComposer', {
-        draftId: id,
-        storyId: status === 'draft' ? undefined : id,
-      });
+      navigation.navigate('StoryComposer', {draftId: id, storyId});
     }
   }
 
   const deletion = useAction(async () => {
-    if (
-      await askToConfirm({
-        title: t('myStories.deleteTitle'),
-        message: t('myStories.deleteMessage'),
-        confirmLabel: t('common.delete'),
-      })
-    ) {
-      await (status === 'draft'
-        ? discardDraft()
-        : queueStoryDeletion(services, id));
+    const isConfirmed = await askToConfirm({
+      title: t('myStories.deleteTitle'),
+      message: t('myStories.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) {
+      await queueStoryDeletion(services, id);
     }
   });
 
   return (
     <Card gap={4}>
       <Row gap={0} style={styles.header}>
-        <Row isFlexible isWrapping>
+        <Row isFlexible isWrapping style={styles.status}>
           <Badge
             {...BADGES[status]}
             label={t(`myStories.statuses.${status}`)}
           />
-          {story && (
+          {day !== undefined && (
             <AppText variant="meta" color="inkSoft">
-              {formatDay(moment.utc(story.createdAt))}
+              {formatDay(moment.utc(day))}
             </AppText>
           )}
           {isUpdated && <Dot label={t('common.updated')} />}
@@ -111,7 +103,7 @@ export function MyStoryCard({
           icon={TrashIcon}
           color="inkSoft"
           label={t('common.delete')}
-          onPress={deletion.run}
+          onPress={status === 'draft' ? confirmDiscard : deletion.run}
         />
       </Row>
       {input.title ? (
@@ -122,12 +114,12 @@ export function MyStoryCard({
       <AppText color="inkSoft" language={language}>
         {truncateText(input.body, PREVIEW_LENGTH)}
       </AppText>
-      {story?.reason ? (
+      {rejectionReason ? (
         <Notice
-          text={t(`myStories.reasons.${story.reason}`)}
+          text={t(`myStories.reasons.${rejectionReason}`)}
           actionColor="story"
           action={
-            story.reason === 'support'
+            rejectionReason === 'support'
               ? {
                   label: t('help.title'),
                   onPress: () => navigation.navigate('Help'),
@@ -136,6 +128,14 @@ export function MyStoryCard({
           }
         />
       ) : null}
+      {entry.hasUnsentEdit && (
+        <Notice
+          color="story"
+          icon={PencilIcon}
+          text={t('myStories.unsentEdit')}
+          action={{label: t('composer.keepEditing'), onPress: editStory}}
+        />
+      )}
       {errorCode ? (
         <Notice
           color="warn"
@@ -147,4 +147,7 @@ export function MyStoryCard({
   );
 }
 
-const styles = StyleSheet.create({header: {marginTop: -10, marginEnd: -10}});
+const styles = StyleSheet.create({
+  header: {marginTop: -10, marginEnd: -10},
+  status: {rowGap: 4, paddingVertical: 10},
+});

@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/basics';
 import {StackScreen} from '../../components/layout/StackScreen';
+import {PinEntry} from '../../components/pin/PinEntry';
 import {useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
 import type {ScreenProps} from '../../navigation/types';
 import {PIN_LENGTH} from '../../services/pinLock';
-import {PinEntry} from './PinEntry';
 
 export function SetPinScreen({navigation}: ScreenProps<'SetPin'>) {
   const {t} = useTranslation();
@@ -26,13 +27,15 @@ export function SetPinScreen({navigation}: ScreenProps<'SetPin'>) {
   return (
     <StackScreen isModal title={t('pin.setTitle')}>
       <PinEntry
-        label={
+        prompt={
           firstPin ? t('pin.repeat') : t('pin.choose', {length: PIN_LENGTH})
         }
-        message={t('pin.setMessage')}
         error={hasMismatch ? t('pin.mismatch') : undefined}
-        onComplete={entry.run}
-      />
+        onComplete={entry.run}>
+        <AppText variant="meta" color="inkSoft" isCentered>
+          {t('pin.setMessage')}
+        </AppText>
+      </PinEntry>
     </StackScreen>
   );
 }

@@ -15,7 +15,7 @@ import {StoryCard} from '../../components/stories/StoryCard';
 import {useBottomInset, useHiddenFraction} from '../../context/bars';
 import {useList} from '../../hooks/useList';
 import {useListLanguage} from '../../hooks/useListLanguage';
-import {useMemberAction} from '../../hooks/useMemberAction';
+import {useMemberNavigation} from '../../hooks/useMemberNavigation';
 import type {ScreenProps} from '../../navigation/types';
 import {radius, TAB_BAR_HEIGHT} from '../../theme/metrics';
 
@@ -28,7 +28,7 @@ export function StoriesScreen({navigation}: ScreenProps<'Stories'>) {
   const stories = useList('listStories', {
     query: {locale: listLanguage.locale, topic},
   });
-  const runAsMember = useMemberAction();
+  const openAsMember = useMemberNavigation();
   const hiddenFraction = useHiddenFraction();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: TAB_BAR_HEIGHT * hiddenFraction.get()}],
@@ -85,9 +85,7 @@ export function StoriesScreen({navigation}: ScreenProps<'Stories'>) {
           color="story"
           label={t('stories.share')}
           style={styles.shareButton}
-          onPress={() =>
-            runAsMember('story', () => navigation.navigate('StoryComposer', {}))
-          }
+          onPress={() => openAsMember('story', 'StoryComposer', {})}
         />
       </Animated.View>
     </TabScreen>

@@ -25,8 +25,10 @@ import {
 } from '../../components/icons';
 import {ScrollBody} from '../../components/layout/ScrollBody';
 import {StackScreen} from '../../components/layout/StackScreen';
+import {PinGate} from '../../components/pin/PinGate';
+import {findStoryDetails} from '../../components/stories/findStoryDetails';
 import {useOverlays} from '../../context/overlays';
-import {useServices} from '../../context/services';
+import {useMember, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
 import {useDraftForm} from '../../hooks/useValidatedForm';
 import {describeErrorCode} from '../../i18n/errorText';
@@ -35,24 +37,29 @@ import type {ScreenProps} from '../../navigation/types';
 import {queueStory} from '../../services/queue/storyQueue';
 import {draftPrefixes} from '../../store/drafts';
 import {CheckedTextField} from './CheckedTextField';
-import {PinGate} from './PinGate';
-import {NEW_DRAFT_ID, useMyStories} from './useMyStories';
+import {NEW_DRAFT_ID} from './storyEntries';
+import {useDiscardPrompt} from './useDiscardPrompt';
+import {useMyStories} from './useMyStories';
+
+const PADDING = 16;
 
 function StoryComposer({navigation, route}: ScreenProps<'StoryComposer'>) {
   const {t} = useTranslation();
   const services = useServices();
   const {askToConfirm} = useOverlays();
+  const displayName = useMember()?.displayName;
   const {storyId, draftId = NEW_DRAFT_ID} = route.params;
   const draftKey = draftPrefixes.story + draftId;
+  const confirmDiscard = useDiscardPrompt(draftKey);
   const sentInput = useMyStories().entries.find(
-    entry => entry.id === storyId,
+    entry => entry.id === storyId && entry.status !== 'draft',
   )?.input;
   const [initialValues] = useState({
     topic: sentInput?.topic ?? '',
     title: sentInput?.title ?? '',
     body: sentInput?.body ?? '',
   });
-  const {form, submitForm, discardDraft, initialDraft} = useDraftForm(
+  const {form, submitForm, initialDraft} = useDraftForm(
     draftKey,
     storyInputSchema,
     initialValues,
@@ -62,9 +69,14 @@ function StoryComposer({navigation, route}: ScreenProps<'StoryComposer'>) {
   const length = countCharacters(values.body);
 
   async function confirmAndQueue(input: StoryInput) {
+    // The warnings are under the text, where a long story or the keyboard hides them.
+    const detailReminder =
+      findStoryDetails(input, displayName).length > 0
+        ? `${t('composer.detailsRemain')}\n\n`
+        : '';
     const isConfirmed = await askToConfirm({
       title: t('composer.reminderTitle'),
-      message: t('composer.reminderMessage'),
+      message: detailReminder + t('composer.reminderMessage'),
       confirmLabel: t('composer.sendNow'),
       cancelLabel: t('composer.keepEditing'),
       color: 'story',
@@ -82,15 +94,8 @@ function StoryComposer({navigation, route}: ScreenProps<'StoryComposer'>) {
   }
   const send = useAction(() => submitForm(confirmAndQueue));
 
-  async function confirmDiscard() {
-    if (
-      await askToConfirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-      })
-    ) {
-      discardDraft();
+  async function discardAndClose() {
+    if (await confirmDiscard()) {
       navigation.goBack();
     }
   }
@@ -110,7 +115,7 @@ function StoryComposer({navigation, route}: ScreenProps<'StoryComposer'>) {
       footer={
         <Button color="story" label={t('composer.send')} onPress={send.run} />
       }>
-      <ScrollBody gap={12}>
+      <ScrollBody gap={12} padding={PADDING}>
         {initialDraft?.refusal && (
           <Notice
             color="danger"
@@ -126,7 +131,7 @@ function StoryComposer({navigation, route}: ScreenProps<'StoryComposer'>) {
           text={t('composer.promise')}
         />
         <FormProvider {...form}>
-          <TopicField color="story" />
+          <TopicField color="story" scrollInset={PADDING} />
           <CheckedTextField
             name="title"
             label={t('composer.title')}
@@ -162,7 +167,7 @@ function StoryComposer({navigation, route}: ScreenProps<'StoryComposer'>) {
             icon={TrashIcon}
             color="danger"
             label={t('common.discardDraft')}
-            onPress={confirmDiscard}
+            onPress={discardAndClose}
           />
         )}
       </ScrollBody>

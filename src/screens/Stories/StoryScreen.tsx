@@ -19,7 +19,10 @@ import {useItem} from '../../hooks/useRouteQuery';
 import {useTextSizeMenu} from '../../hooks/useTextSizeMenu';
 import type {ScreenProps} from '../../navigation/types';
 
-export function StoryScreen({route: {params}}: ScreenProps<'Story'>) {
+export function StoryScreen({
+  navigation,
+  route: {params},
+}: ScreenProps<'Story'>) {
   const {t} = useTranslation();
   const {data: story, ...source} = useItem('story', params.id);
   const openTextSizeMenu = useTextSizeMenu();
@@ -45,7 +48,7 @@ export function StoryScreen({route: {params}}: ScreenProps<'Story'>) {
       <ScrollBody padding={20}>
         <ConnectionBanner />
         <StoryByline story={story} day={story.approvedAt}>
-          <StoryMenuButton story={story} />
+          <StoryMenuButton story={story} onTakenDown={navigation.goBack} />
         </StoryByline>
         {foldReason && foldReason !== dismissedReason ? (
           <FoldedStory
