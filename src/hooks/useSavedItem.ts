@@ -4,22 +4,20 @@ import {useOverlays} from '../context/overlays';
 import {useAppSelector, useServices} from '../context/services';
 import {pinSavedImages} from '../services/cache/prefetch';
 import {addSavedItem, removeSavedItem, type SavedItem} from '../store/offline';
+import {selectIsSaved} from '../store/selectors';
 import {ignoreFailure} from '../utils/async';
 
 export function useSavedItem(type: SavedItem['type'], item: Article | Story) {
   const {t} = useTranslation();
   const services = useServices();
   const {showToast} = useOverlays();
-  const isSaved = useAppSelector(state =>
-    state.offline.savedItems.some(saved => saved.id === item.id),
-  );
+  const address = {type, id: item.id};
+  const isSaved = useAppSelector(state => selectIsSaved(state, address));
 
   function toggleSaved() {
     services.items.setItem(type, item);
     services.store.dispatch(
-      isSaved
-        ? removeSavedItem({type, id: item.id})
-        : addSavedItem({type, id: item.id}),
+      isSaved ? removeSavedItem(address) : addSavedItem(address),
     );
     pinSavedImages(services).catch(ignoreFailure);
     if (!isSaved) {

@@ -93,7 +93,7 @@ export const ArticleStrip = memo(function ArticleStripContent({
 
 const styles = StyleSheet.create({
   strip: {marginHorizontal: -LIST_PADDING},
-  tiles: {gap: 8, paddingHorizontal: LIST_PADDING},
+  tiles: {flexGrow: 1, gap: 8, paddingHorizontal: LIST_PADDING},
   tile: {width: TILE_WIDTH, minHeight: 152},
   tileText: {
     flexGrow: 1,

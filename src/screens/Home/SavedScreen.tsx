@@ -23,7 +23,8 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>) {
           refresh: syncCache,
         }}
         items={savedItems.flatMap(
-          ({id}) => cachedResults.find(result => result.id === id) ?? [],
+          ({type, id}) =>
+            cachedResults.find(result => result[type]?.id === id) ?? [],
         )}
         getItemType={result => result.type}
         renderItem={result => <ResultRow result={result} />}

@@ -99,5 +99,5 @@ export function EditorArticlesScreen({
 
 const styles = StyleSheet.create({
   filterScroller: {marginHorizontal: -LIST_PADDING, marginVertical: -4},
-  filters: {gap: 16, paddingHorizontal: LIST_PADDING},
+  filters: {flexGrow: 1, gap: 16, paddingHorizontal: LIST_PADDING},
 });

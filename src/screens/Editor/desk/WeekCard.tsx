@@ -105,7 +105,7 @@ export function WeekCard({week}: Props) {
               aria-label={`${formatDate(day.day, 'weekday')} ${formatDate(day.day, 'dayAndMonth')}: ${t(`desk.dayStates.${state}`)}`}
               onPress={() => openDayMenu(day, {isToday: index === 0})}
               style={styles.day}>
-              <WeekdayLabel date={day.day} />{' '}
+              <WeekdayLabel date={day.day} />
               <IconDisc {...DAY_STYLES[state]} size={DISC_SIZE} />
             </Touchable>
           );
