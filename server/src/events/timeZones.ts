@@ -2,12 +2,17 @@ import {languages, type Language, type TimeZone} from '@halqa/contract';
 import moment from 'moment-timezone';
 import {ARABIC_CITY_NAMES} from './arabicCityNames';
 
-const COUNTRY_NAMES = languages.map(
-  language => new Intl.DisplayNames(language, {type: 'region'}),
-);
+// The short style has the names that people type, such as "UK" and "Palestine".
+const COUNTRY_NAMES = languages.flatMap(language => [
+  new Intl.DisplayNames(language, {type: 'region', style: 'long'}),
+  new Intl.DisplayNames(language, {type: 'region', style: 'short'}),
+]);
 
 // Building an Intl.DateTimeFormat is slow, and there are only some 600 zones.
-const arabicNames = new Map<string, string>();
+const arabicNames = new Map([
+  // Intl transliterates the English name.
+  ['Asia/Hebron', 'توقيت الخليل'],
+]);
 
 export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.names().includes(timeZone);
@@ -64,7 +69,7 @@ export function listTimeZones(language: Language, now: Date): TimeZone[] {
       id,
       name: getTimeZoneName(id, language),
       city: getCityName(id, language),
-      keywords: listKeywords(id).join(' '),
+      keywords: [...new Set(listKeywords(id))].join(' '),
       utcOffset: moment.tz(now, id).utcOffset(),
     }))
     .sort((first, second) => first.name.localeCompare(second.name, language));
