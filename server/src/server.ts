@@ -73,13 +73,9 @@ export async function startServer({settings, ...dependencies}: Dependencies) {
   await prepareDatabase(context.database, context.keys.fingerprint);
 
   const app = await createHttpApp(context, settings);
-  registerRoutes(
-    app,
-    context,
-    createHandlers(context, app),
-    createPublicCache(),
-  );
-  await registerLiveSocket(app, context);
+  const publicCache = createPublicCache();
+  registerRoutes(app, context, createHandlers(context, app), publicCache);
+  await registerLiveSocket(app, context, publicCache);
   const {host, port} = settings;
   const url = await app.listen({host, port}).catch(error => {
     throw new StartupError(

@@ -179,6 +179,16 @@ describe('with two servers', () => {
     expect(secondMessages).toEqual(firstMessages);
   });
 
+  it('lists an event from the other server as soon as it announces it', async () => {
+    const socket = await connectClient(member, secondServer);
+    const listEvents = () =>
+      createApiClient(secondServer.url).call('listEvents');
+    await listEvents();
+    const {id} = await createEvent(backend);
+    await socket.waitForMessage('event', id);
+    expect((await listEvents()).items.map(event => event.id)).toContain(id);
+  });
+
   it('sends one reminder for each start time, and none after a cancellation', async () => {
     const sockets = await connectToBoth();
     const movedEvent = await createEvent(backend);

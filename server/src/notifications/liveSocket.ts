@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import {listenForSignals} from '../database/signals';
 import {createAccessCheck} from '../http/access';
 import {ApiError} from '../http/ApiError';
+import type {PublicCache} from '../http/publicCache';
 import {createRouteOptions} from '../http/registerRoutes';
 import type {Context} from '../runtime/context';
 import {createLiveDelivery} from './liveDelivery';
@@ -15,6 +16,7 @@ const HEARTBEAT_INTERVAL_MS = 50_000;
 export async function registerLiveSocket(
   app: FastifyInstance,
   context: Context,
+  publicCache: PublicCache,
 ) {
   const delivery = await createLiveDelivery(context);
   const socketsAwaitingPong = new WeakSet<WebSocket>();
@@ -24,6 +26,12 @@ export async function registerLiveSocket(
     runInOrder(task).catch(error =>
       context.logger.error('Live delivery failed', error),
     );
+  }
+
+  /** Phones refetch on a message, and the write may have been another process's. */
+  function scheduleDelivery(deliver: () => Promise<void>) {
+    publicCache.clear();
+    scheduleTask(deliver);
   }
 
   function pingSocket(socket: WebSocket) {
@@ -50,8 +58,9 @@ export async function registerLiveSocket(
   });
 
   const stopListening = await listenForSignals(context, {
-    notification_added: () => scheduleTask(delivery.deliverNewNotifications),
-    events_changed: () => scheduleTask(delivery.announceEventChange),
+    notification_added: () =>
+      scheduleDelivery(delivery.deliverNewNotifications),
+    events_changed: () => scheduleDelivery(delivery.announceEventChange),
     session_ended: () => scheduleTask(delivery.closeEndedSessions),
   });
   const heartbeat = setInterval(() => {
