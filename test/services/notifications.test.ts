@@ -267,6 +267,39 @@ describe('toggles', () => {
   });
 });
 
+describe('without permission', () => {
+  async function openPhoneWithoutPermission() {
+    const {phone} = await openMemberPhone();
+    const {push} = phone.platform;
+    const permission = vi.spyOn(push, 'hasPermission').mockResolvedValue(false);
+    async function grantPermission() {
+      permission.mockResolvedValue(true);
+      await phone.services.notifications.requestPermissionOnce();
+    }
+    return {phone, grantPermission};
+  }
+
+  it('does not save up alerts until it is granted', async () => {
+    const {phone, grantPermission} = await openPhoneWithoutPermission();
+    const quiz = await createQuiz(backend);
+    await synchronize(phone);
+    await grantPermission();
+    await synchronize(phone);
+
+    expect(listAlertTypes(phone, quiz)).toEqual([]);
+  });
+
+  it('schedules reminders once it is granted', async () => {
+    const {phone, grantPermission} = await openPhoneWithoutPermission();
+    const event = await createEvent(backend);
+    await synchronize(phone);
+    expect(listReminders(phone, event)).toEqual([]);
+    await grantPermission();
+
+    await waitUntil(() => expect(listReminders(phone, event)).toHaveLength(1));
+  });
+});
+
 describe('ending the session', () => {
   const unregisteredState = {
     registration: null,
@@ -307,6 +340,20 @@ describe('ending the session', () => {
     await synchronization;
     expect(phone.platform.push.state).toEqual(unregisteredState);
     expect(phone.getState().activity).not.toHaveProperty(member.user.id);
+  });
+
+  it('stores nothing for a member who signs out while an alert is being shown', async () => {
+    const {phone, member} = await openMemberPhone();
+    await phone.startServices();
+    await createQuiz(backend);
+    let signOut;
+    vi.spyOn(phone.platform.push, 'showAlert').mockImplementation(async () => {
+      signOut = phone.services.account.signOut();
+    });
+    await synchronize(phone);
+    await signOut;
+
+    expect(phone.dumpStorage()).not.toContain(member.user.id);
   });
 
   it('shows no cancellation at a background check after signing out', async () => {

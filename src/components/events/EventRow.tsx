@@ -80,9 +80,11 @@ export function EventRow({
           text={location.split('\n')[0] ?? ''}
           numberOfLines={2}
         />
-        <Row isWrapping gap={4} style={styles.footer}>
+        <Row isWrapping gap={4}>
           <DetailLine {...detail} />
-          <Badge {...badge} />
+          <Column style={styles.badge}>
+            <Badge {...badge} />
+          </Column>
         </Row>
       </Column>
     </Card>
@@ -92,6 +94,6 @@ export function EventRow({
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'flex-start'},
   date: {minWidth: 56, padding: 6, borderRadius: radius.control},
-  footer: {justifyContent: 'space-between'},
+  badge: {marginStart: 'auto', maxWidth: '100%'},
   shrinking: {flexShrink: 1},
 });

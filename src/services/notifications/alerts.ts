@@ -4,8 +4,7 @@ import {
   type NotificationType,
   type RouteName,
 } from '@halqa/contract';
-import {updateActivity} from '../../store/activity';
-import {selectActivity, selectLanguage} from '../../store/selectors';
+import {selectLanguage} from '../../store/selectors';
 import type {DeliveryContext} from './deliveryContext';
 import {cancelUnlessFired} from './reminders';
 
@@ -25,19 +24,18 @@ const MAX_ANNOUNCEMENTS_PER_CATCH_UP = 5;
 
 /** Shows notification unless the cursor has passed it, and advances the cursor. */
 function showOnce(context: DeliveryContext, notification: AppNotification) {
-  const {store, platform, ownerId, updatePhone} = context;
+  const {store, platform, getActivity, setActivity, updatePhone} = context;
   return updatePhone(async () => {
-    const {shownSequence} = selectActivity(store.getState(), ownerId);
+    const {shownSequence} = getActivity();
     if (notification.sequence <= (shownSequence ?? 0)) {
       return;
     }
     const {hasFired} = await cancelUnlessFired(context, notification.key);
-    if (!hasFired) {
+    // iOS can reject an alert that is not permitted, which would stall the cursor.
+    if (!hasFired && (await platform.push.hasPermission())) {
       await platform.push.showAlert(notification);
     }
-    store.dispatch(
-      updateActivity({ownerId, shownSequence: notification.sequence}),
-    );
+    setActivity({shownSequence: notification.sequence});
     await store.flush();
   });
 }
@@ -62,26 +60,11 @@ export async function showLiveNotification(
 }
 
 /** What existed before the first sign-in on this phone counts as shown and read. */
-async function initializeCursor({
-  api,
-  store,
-  queries,
-  ownerId,
-  updatePhone,
-}: DeliveryContext) {
+async function initializeCursor({api, store, setActivity}: DeliveryContext) {
   const {items} = await api.request('listMyNotifications', {query: {limit: 1}});
   const sequence = items[0]?.sequence ?? 0;
-  await updatePhone(() => {
-    store.dispatch(
-      updateActivity({
-        ownerId,
-        shownSequence: sequence,
-        readSequence: sequence,
-      }),
-    );
-    return store.flush();
-  });
-  queries.invalidateRoutes('listMyNotifications');
+  setActivity({shownSequence: sequence, readSequence: sequence});
+  await store.flush();
 }
 
 /** Every notification whose sequence is greater than after, newest first. */
@@ -107,8 +90,8 @@ export async function catchUp(
   context: DeliveryContext,
   mutedTypes: readonly NotificationType[] = [],
 ) {
-  const {store, ownerId, updatePhone} = context;
-  const {shownSequence} = selectActivity(store.getState(), ownerId);
+  const {store, getActivity, setActivity} = context;
+  const {shownSequence} = getActivity();
   if (shownSequence === null) {
     return initializeCursor(context);
   }
@@ -128,8 +111,6 @@ export async function catchUp(
       await showOnce(context, notification);
     }
   }
-  await updatePhone(() => {
-    store.dispatch(updateActivity({ownerId, shownSequence: newest.sequence}));
-    return store.flush();
-  });
+  setActivity({shownSequence: newest.sequence});
+  await store.flush();
 }

@@ -3,7 +3,8 @@ import {
   type LiveMessage,
   type NotificationToggle,
 } from '@halqa/contract';
-import {selectUser} from '../../store/selectors';
+import {updateActivity} from '../../store/activity';
+import {selectActivity, selectUser} from '../../store/selectors';
 import {setUser} from '../../store/session';
 import {updateSettings} from '../../store/settings';
 import {createTaskQueue, ignoreFailure} from '../../utils/async';
@@ -44,16 +45,25 @@ export function createNotificationDelivery(services: CoreServices) {
         throw new RequestError('cancelled');
       }
     }
-    const updatePhone: DeliveryContext['updatePhone'] = update =>
-      enqueuePhoneUpdate(() => {
+    const context: DeliveryContext = {
+      ...services,
+      ownerId,
+      getActivity: () => selectActivity(store.getState(), ownerId),
+      setActivity(values) {
         assertSameSession();
-        return update();
-      });
+        store.dispatch(updateActivity({ownerId, ...values}));
+      },
+      updatePhone: update =>
+        enqueuePhoneUpdate(() => {
+          assertSameSession();
+          return update();
+        }),
+    };
 
     await enqueueTask(async () => {
       try {
         assertSameSession();
-        await task({...services, ownerId, updatePhone});
+        await task(context);
       } catch (error) {
         isCaughtUp = false;
         throw error;
@@ -132,6 +142,7 @@ export function createNotificationDelivery(services: CoreServices) {
       if (!store.getState().settings.hasAskedForPermission) {
         store.dispatch(updateSettings({hasAskedForPermission: true}));
         await push.requestPermission();
+        runInSession(planReminders).catch(ignoreFailure);
       }
     },
   };

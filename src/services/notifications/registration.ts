@@ -1,5 +1,4 @@
-import {updateActivity} from '../../store/activity';
-import {selectActivity, selectLanguage} from '../../store/selectors';
+import {selectLanguage} from '../../store/selectors';
 import {createId} from '../../utils/createId';
 import type {DeliveryContext} from './deliveryContext';
 
@@ -13,10 +12,12 @@ export function createDeviceRegistration() {
     credentials,
     platform: {push, device},
     ownerId,
+    getActivity,
+    setActivity,
     updatePhone,
   }: DeliveryContext) {
     const locale = selectLanguage(store.getState());
-    const {registration} = selectActivity(store.getState(), ownerId);
+    const {registration} = getActivity();
     const pushToken = registration?.pushToken ?? createId();
     const key = `${credentials.getToken()}:${locale}`;
     if (registeredKey !== key) {
@@ -31,11 +32,7 @@ export function createDeviceRegistration() {
       });
       // Mail follows the account's language.
       await api.request('updateMe', {body: {locale}});
-      await updatePhone(async () =>
-        store.dispatch(
-          updateActivity({ownerId, registration: {pushToken, locale}}),
-        ),
-      );
+      setActivity({registration: {pushToken, locale}});
     }
   };
 }

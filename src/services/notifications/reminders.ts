@@ -1,25 +1,19 @@
 import {limits, type PlannedReminder} from '@halqa/contract';
-import {updateActivity} from '../../store/activity';
-import {
-  selectActivity,
-  selectLanguage,
-  selectUser,
-} from '../../store/selectors';
+import {selectLanguage, selectUser} from '../../store/selectors';
 import type {DeliveryContext} from './deliveryContext';
 
 // After the event has started, the server no longer sends its reminder.
 const FIRED_RECORD_LIFETIME_MS = limits.reminderHours * 3_600_000;
 
 /** A reminder that has a record, is due and is no longer scheduled has fired. */
-function getRecords({store, ownerId}: DeliveryContext) {
-  return selectActivity(store.getState(), ownerId).scheduledReminders;
+function getRecords({getActivity}: DeliveryContext) {
+  return getActivity().scheduledReminders;
 }
 
 function deleteRecord(context: DeliveryContext, key: string) {
-  const {store, ownerId} = context;
   const scheduledReminders = {...getRecords(context)};
   delete scheduledReminders[key];
-  store.dispatch(updateActivity({ownerId, scheduledReminders}));
+  context.setActivity({scheduledReminders});
 }
 
 async function cancelReminder(context: DeliveryContext, key: string) {
@@ -31,12 +25,11 @@ async function scheduleReminder(
   context: DeliveryContext,
   reminder: PlannedReminder,
 ) {
-  const {store, platform, ownerId} = context;
   const {key, showAt} = reminder;
-  await platform.push.scheduleReminder(reminder);
+  await context.platform.push.scheduleReminder(reminder);
   if (!getRecords(context)[key]) {
     const scheduledReminders = {...getRecords(context), [key]: {showAt}};
-    store.dispatch(updateActivity({ownerId, scheduledReminders}));
+    context.setActivity({scheduledReminders});
   }
 }
 
@@ -61,8 +54,11 @@ async function applyPlan(context: DeliveryContext, plan: PlannedReminder[]) {
   await context.store.flush();
 }
 
-async function fetchPlan({api, store}: DeliveryContext) {
-  if (!selectUser(store.getState())?.notifyEvents) {
+async function fetchPlan({api, store, platform}: DeliveryContext) {
+  if (
+    !selectUser(store.getState())?.notifyEvents ||
+    !(await platform.push.hasPermission())
+  ) {
     return [];
   }
   const {items} = await api.request('listMyReminders', {
