@@ -1,0 +1,92 @@
+import {act, fireEvent, screen} from '@testing-library/react-native/pure';
+import {DeviceEventEmitter, Platform} from 'react-native';
+import {
+  flushUpdates,
+  getNavigation,
+  navigateTo,
+  pressButton,
+  resetStorage,
+  startApp,
+  stopApp,
+  t,
+} from './support/app';
+import {takeConsoleMessages} from './support/consoleMessages';
+import {ids} from './support/content';
+
+jest.mock('../../src/screens/More/HelpScreen', () => ({
+  HelpScreen() {
+    throw new Error('Render failure');
+  },
+}));
+
+const getRouteName = () => getNavigation().getCurrentRoute().name;
+
+beforeEach(() => resetStorage().then(() => startApp()));
+afterEach(stopApp);
+
+describe('a screen that throws', () => {
+  const DRAFT_TEXT = 'The first half of a story';
+
+  beforeEach(async () => {
+    await navigateTo('StoryComposer', {});
+    fireEvent.changeText(screen.getByLabelText(t('composer.body')), DRAFT_TEXT);
+    await navigateTo('Help');
+    expect(takeConsoleMessages()).toEqual([
+      expect.stringContaining('Render failure'),
+    ]);
+  });
+
+  test('shows a way back', async () => {
+    await pressButton(t('common.goBack'));
+    expect(getRouteName()).toBe('StoryComposer');
+  });
+
+  test('keeps a draft for the next start', async () => {
+    await stopApp();
+    await startApp();
+    await navigateTo('StoryComposer', {});
+    expect(screen.getByLabelText(t('composer.body')).props.value).toBe(
+      DRAFT_TEXT,
+    );
+  });
+});
+
+test('a title wraps but takes no line break', async () => {
+  await navigateTo('StoryComposer', {});
+  fireEvent.changeText(
+    screen.getByLabelText(t('composer.title')),
+    'Pasted\ntitle',
+  );
+  await flushUpdates();
+  expect(screen.getByLabelText(t('composer.title')).props).toMatchObject({
+    multiline: true,
+    value: 'Pasted title',
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe("Android's Back button", () => {
+    async function pressBack() {
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await flushUpdates();
+    }
+
+    beforeEach(async () => {
+      await navigateTo('Article', {id: ids.article});
+      await pressButton(t('reading.textSize'));
+      expect(screen.queryByText(t('reading.textSizes.largest'))).not.toBeNull();
+    });
+
+    test('closes a sheet and leaves its screen open', async () => {
+      await pressBack();
+      expect(screen.queryByText(t('reading.textSizes.largest'))).toBeNull();
+      expect(getRouteName()).toBe('Article');
+    });
+
+    test('leaves the screen once its sheet is closed', async () => {
+      await pressBack();
+      await pressBack();
+      expect(getRouteName()).toBe('Home');
+    });
+  });
+}
