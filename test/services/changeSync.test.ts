@@ -232,6 +232,21 @@ test('a deleted photo leaves its cached album', async () => {
   expect(await listCachedIds(phone, list)).toEqual([]);
 });
 
+test('a restored list is still due for a refresh after a withdrawal', async () => {
+  const {story} = await createMarkedStory();
+  const phone = await createStartedPhone();
+  await refreshList(phone, STORIES);
+  await phone.restartServices();
+  await deleteStory(story);
+  const {story: newStory} = await createMarkedStory();
+  const {queryClient, queries, syncCache} = phone.services;
+  await syncCache();
+  const {items} = await queryClient.fetchQuery(
+    queries.getListOptions(...STORIES),
+  );
+  expect(items[0]).toEqual(newStory);
+});
+
 test('a slow list response does not bring a withdrawn story back', async () => {
   const {story} = await createMarkedStory();
   const phone = await createStartedPhone();

@@ -144,16 +144,13 @@ export function createItemCache({
   }
 
   function replaceCopy(copy: ItemCopy, item: Item | null) {
-    const {type, queryKey, updatedAt} = copy;
+    const {type, queryKey} = copy;
     const isCopy = (entry: Identified) =>
       unwrapEntry(queryKey[0], type, entry)?.id === copy.item.id;
-    queryClient.setQueryData<CachedList | Identified | null>(
-      queryKey,
-      data =>
-        isCachedList(data)
-          ? replaceListItem(data, isCopy, item && createListEntry(copy, item))
-          : data && item,
-      {updatedAt},
+    queries.patchData<CachedList | Item | null>(queryKey, data =>
+      isCachedList(data)
+        ? replaceListItem(data, isCopy, item && createListEntry(copy, item))
+        : item,
     );
   }
 

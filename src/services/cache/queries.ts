@@ -5,7 +5,7 @@ import {
   type RouteName,
   type RouteResponse,
 } from '@halqa/contract';
-import type {QueryClient} from '@tanstack/react-query';
+import type {QueryClient, QueryKey} from '@tanstack/react-query';
 import type {Store} from '../../store/createStore';
 import {selectOwnerId} from '../../store/selectors';
 import type {Api} from '../api/createApi';
@@ -119,8 +119,27 @@ export function createQueries({
     return {items: [...page.items, ...(rest?.items ?? [])], nextCursor: null};
   }
 
+  /** Changes cached data without making it count as fresh, as setQueryData alone would. */
+  function patchData<Data>(queryKey: QueryKey, update: (data: Data) => Data) {
+    const state = queryClient.getQueryState<Data>(queryKey);
+    const data = state?.data && update(state.data);
+    if (state && data !== state.data) {
+      queryClient.setQueryData(queryKey, data, {
+        updatedAt: state.dataUpdatedAt,
+      });
+      if (state.isInvalidated) {
+        queryClient.invalidateQueries({
+          queryKey,
+          exact: true,
+          refetchType: 'none',
+        });
+      }
+    }
+  }
+
   return {
     getKey,
+    patchData,
 
     getOptions<Name extends RouteName>(name: Name, input: RouteInput<Name>) {
       const queryKey = getKey(name, input);
@@ -160,10 +179,10 @@ export function createQueries({
       if (cursor) {
         const page = await requestPage(queryKey, {cursor});
         // A refresh may have replaced the list meanwhile.
-        queryClient.setQueryData<CachedList>(queryKey, list =>
-          list?.nextCursor === cursor
+        patchData<CachedList>(queryKey, list =>
+          list.nextCursor === cursor
             ? applyNextPage(queryKey[0], list, page)
-            : undefined,
+            : list,
         );
       }
     },
@@ -207,15 +226,15 @@ export function createQueries({
       id: string,
       item: ListItem<Name> | null,
     ) {
-      queryClient.setQueriesData<CachedList>({queryKey: [name]}, list =>
-        list?.items.some(candidate => candidate.id === id)
-          ? replaceListItem(
-              list,
-              candidate => candidate.id === id,
-              item as Identified | null,
-            )
-          : undefined,
-      );
+      for (const [queryKey] of queryClient.getQueriesData({queryKey: [name]})) {
+        patchData<CachedList>(queryKey, list =>
+          replaceListItem(
+            list,
+            candidate => candidate.id === id,
+            item as Identified | null,
+          ),
+        );
+      }
     },
 
     /** Puts a write's answer first in a list, which is then refetched. */

@@ -1,15 +1,11 @@
 import {routes} from '@halqa/contract';
 import {QueryClient, type Query} from '@tanstack/react-query';
-import {isCachedList} from './lists';
 
 const STALE_AFTER_MS = 30_000;
 
-function getStaleTime({state: {data, dataUpdatedAt}}: Query): number {
-  // A restored list has no cursor until its first page is fetched again.
-  const needsCursor =
-    isCachedList(data) && data.verifiedCount === 0 && data.items.length > 0;
-  const wasClockSetBack = dataUpdatedAt > Date.now();
-  return needsCursor || wasClockSetBack ? 0 : STALE_AFTER_MS;
+function getStaleTime({state}: Query): number {
+  const wasClockSetBack = state.dataUpdatedAt > Date.now();
+  return wasClockSetBack ? 0 : STALE_AFTER_MS;
 }
 
 export function createQueryClient() {

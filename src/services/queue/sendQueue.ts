@@ -86,6 +86,8 @@ export function createSendQueue(services: CoreServices) {
     try {
       await deliverRequest(services, item);
       store.dispatch(removeQueueItems([item.id]));
+      // The throttled write waits for a pause, so a crash would repeat the whole backlog.
+      await store.flush();
     } catch (error) {
       if (isRefusal(error)) {
         returnToDraft(item, error);
