@@ -100,7 +100,11 @@ test('acceptance check 12: three photos and a video fill the grid, and the video
   backend,
   openPhone,
 }, testInfo) => {
-  testInfo.skip(shouldSkipVideoTests(), FFMPEG_SKIP_REASON);
+  if (shouldSkipVideoTests()) {
+    // The list reporter does not print a skip's reason.
+    console.warn(`Skipped acceptance check 12: ${FFMPEG_SKIP_REASON}`);
+    testInfo.skip(true, FFMPEG_SKIP_REASON);
+  }
   const editor = await openPhone({account: backend.editor});
   await openEditorAlbums(editor);
   await editor.tapButton('New album');
