@@ -87,3 +87,13 @@ dialog button {
     border-radius: 28px;
   }
 }
+
+/* A phone keeps a detached screen's layout; without it, a list loses its position. */
+#root [style*='display: none'] {
+  display: flex !important;
+}
+
+#root [style*='display: none'],
+#root [style*='display: none'] * {
+  visibility: hidden !important;
+}

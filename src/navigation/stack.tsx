@@ -10,6 +10,8 @@ import type {ScreenParams} from './types';
 
 type LayoutProps = {children: ReactElement};
 
+const INSTANT = {animation: 'timing', config: {duration: 0}} as const;
+
 const {Navigator, Screen, Group} = createStackNavigator<ScreenParams>();
 export {Group, Screen};
 
@@ -33,7 +35,10 @@ export function renderEditorLayout({children}: LayoutProps) {
 export function useAnimationOptions(
   animation?: StackNavigationOptions['animation'],
 ): StackNavigationOptions {
-  return {animation: useReducedMotion() ? 'none' : animation};
+  // animation "none" would hide the covered screen, whose list then loses its position.
+  return useReducedMotion()
+    ? {animation, transitionSpec: {open: INSTANT, close: INSTANT}}
+    : {animation};
 }
 
 /** Screens draw their own headers. */

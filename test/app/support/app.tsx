@@ -22,6 +22,8 @@ const FLUSH_ROUND_MS = 250;
 export const {language} = nativePlatform.device;
 export const t = createI18n().getFixedT(language);
 
+// React captures a stack for each element, which is slow at Jest's limit of 100.
+Error.stackTraceLimit = 10;
 jest.useFakeTimers({now: new Date(NOW)});
 global.WebSocket = class IdleSocket {
   close() {}
