@@ -1,5 +1,5 @@
 import {routes, type RouteInput} from '@halqa/contract';
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {hashKey, useMutation, useQuery} from '@tanstack/react-query';
 import {useAppSelector, useServices} from '../context/services';
 import type {ListItem, ListRouteName} from '../services/cache/lists';
 import {selectOwnerId} from '../store/selectors';
@@ -14,7 +14,7 @@ export type ListSource = {
   refresh(): Promise<unknown>;
   hasRefreshFailed?: boolean;
   nextPageStatus?: LoadStatus;
-  /** Loads the next page if the item at index is near the end of the fresh ones. */
+  /** Loads more pages if the item at index is near the end of the fresh ones. */
   loadThrough?(index: number): void;
 };
 
@@ -62,7 +62,10 @@ export function useList<Name extends ListRouteName>(
       options.getRefetchInterval?.(state.data?.items ?? []) ?? false,
   });
   const nextPage = useMutation({
-    mutationFn: () => queries.loadNextPage(queryOptions.queryKey),
+    mutationFn: (index: number) =>
+      queries.loadThrough(queryOptions.queryKey, index),
+    // Two scroll events in one frame must not download the same page twice.
+    scope: {id: hashKey(queryOptions.queryKey)},
   });
   useRefetchOnFocus(queryOptions.queryKey);
 
@@ -85,7 +88,7 @@ export function useList<Name extends ListRouteName>(
         index + PREFETCH_DISTANCE >= data.verifiedCount &&
         !nextPage.isPending
       ) {
-        nextPage.mutate();
+        nextPage.mutate(index + PREFETCH_DISTANCE);
       }
     },
   };

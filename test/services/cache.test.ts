@@ -84,6 +84,15 @@ test('a listed post opens without a request, however old the list is', async () 
   expect(phone.proxy.requests).toEqual([]);
 });
 
+test('reaching the end of a restored list loads past it', async () => {
+  const {phone, postIds} = await createReadingPhone(3);
+  await phone.restartServices();
+  await refreshList(phone, POSTS);
+  const {queries} = phone.services;
+  await queries.loadThrough(queries.getKey(...POSTS), postIds.length);
+  expect(await listCachedIds(phone, POSTS)).toHaveLength(80);
+});
+
 describe('a refresh', () => {
   test('after eight pages is one request, with the new post first and no repeats', async () => {
     const {phone, postIds} = await createReadingPhone(8);

@@ -247,6 +247,13 @@ test('a restored list is still due for a refresh after a withdrawal', async () =
   expect(items[0]).toEqual(newStory);
 });
 
+test("the day's changes are not downloaded twice", async () => {
+  const phone = await createStartedPhone();
+  await phone.services.syncCache();
+  await phone.services.syncCache();
+  expect(phone.proxy.requests).toMatchObject([{status: 200}, {status: 304}]);
+});
+
 test('a slow list response does not bring a withdrawn story back', async () => {
   const {story} = await createMarkedStory();
   const phone = await createStartedPhone();

@@ -139,7 +139,7 @@ test('a resume asks only for changes and notifications', async () => {
 
 test('a system dialog or a change of signal strength sends nothing', async () => {
   const {phone} = await openPrefetchedPhone();
-  const request = vi.spyOn(phone.services.api, 'request');
+  const request = vi.spyOn(phone.services.api, 'requestIfChanged');
   phone.setAppStatus('inactive');
   phone.setAppStatus('active');
   phone.platform.connectivity.emit(true);
@@ -176,6 +176,19 @@ test('a Wi-Fi login page counts as offline, and the app recovers by itself', asy
     expect(await listCachedIds(phone, POSTS)).toEqual([post.id]),
   );
   expect(isOffline(phone)).toBe(false);
+});
+
+test('a request with no answer times out, and counts as offline', async () => {
+  const phone = await createPhone();
+  await phone.startServices();
+  vi.useFakeTimers({toFake: ['setTimeout']});
+  onTestFinished(() => vi.useRealTimers());
+  const response = phone.proxy.holdResponse('listChanges');
+  const sync = phone.services.syncCache();
+  await response.arrival;
+  await vi.advanceTimersByTimeAsync(30_000);
+  await sync;
+  expect(isOffline(phone)).toBe(true);
 });
 
 test('on a link where only large responses fail, retries back off', async () => {

@@ -1,4 +1,4 @@
-import type {Article, Change} from '@halqa/contract';
+import type {Article, Change, RouteResponse} from '@halqa/contract';
 import {updateSyncProgress} from '../../store/offline';
 import type {CoreServices} from '../coreServices';
 import {
@@ -12,6 +12,8 @@ import {
 
 const EARLIEST_DAY = '2000-01-01';
 
+type ChangePage = RouteResponse<'listChanges'> & {etag?: string};
+
 /** Never from the phone's clock, which may be wrong. Undefined means the server's today. */
 function getSinceDay({store, items}: CoreServices): string | undefined {
   const hasCachedItems = () =>
@@ -22,17 +24,18 @@ function getSinceDay({store, items}: CoreServices): string | undefined {
   );
 }
 
-async function fetchChanges(services: CoreServices) {
-  const {api} = services;
-  const since = getSinceDay(services);
-  const firstPage = await api.request('listChanges', {query: {since}});
+async function fetchAllChanges(
+  {api}: CoreServices,
+  since: string | undefined,
+  firstPage: ChangePage,
+) {
   const changes = [...firstPage.items];
   for (let cursor = firstPage.nextCursor; cursor;) {
     const page = await api.request('listChanges', {query: {since, cursor}});
     changes.push(...page.items);
     cursor = page.nextCursor;
   }
-  return {changes, nextSince: firstPage.nextSince};
+  return changes;
 }
 
 function removeWithdrawnItems(
@@ -103,19 +106,35 @@ async function fetchMissingSavedItems({
   }
 }
 
-/** Drops or refetches every cached item that was withdrawn or edited. */
-export async function syncChanges(services: CoreServices) {
-  const {store, items, persistence} = services;
-  await persistence.restoreAll();
-  const {changes, nextSince} = await fetchChanges(services);
-  // Withdrawals go first, because they need no further request that could fail.
-  removeWithdrawnItems(services, changes);
-  for (const type of itemTypes) {
-    await refetchEditedItems(items, type, changes);
-  }
-  await fetchMissingSavedItems(services);
-  // The day advances only once the stored cache is correct too.
-  if (await persistence.flush()) {
-    store.dispatch(updateSyncProgress({changesSince: nextSince}));
-  }
+/** The result drops or refetches every cached item that was withdrawn or edited. */
+export function createChangeSync(services: CoreServices) {
+  const {api, store, items, persistence} = services;
+  // The server lists a whole day's changes each time, so most answers are 304.
+  let firstPage: ChangePage = {
+    items: [],
+    nextCursor: null,
+    nextSince: EARLIEST_DAY,
+  };
+
+  return async function syncChanges() {
+    await persistence.restoreAll();
+    const since = getSinceDay(services);
+    firstPage =
+      (await api.requestIfChanged(
+        'listChanges',
+        {query: {since}},
+        firstPage.etag,
+      )) ?? firstPage;
+    const changes = await fetchAllChanges(services, since, firstPage);
+    // Withdrawals go first, because they need no further request that could fail.
+    removeWithdrawnItems(services, changes);
+    for (const type of itemTypes) {
+      await refetchEditedItems(items, type, changes);
+    }
+    await fetchMissingSavedItems(services);
+    // The day advances only once the stored cache is correct too.
+    if (await persistence.flush()) {
+      store.dispatch(updateSyncProgress({changesSince: firstPage.nextSince}));
+    }
+  };
 }

@@ -174,15 +174,21 @@ export function createQueries({
       return {queryKey, queryFn};
     },
 
-    async loadNextPage(queryKey: CacheKey) {
-      const cursor = queryClient.getQueryData<CachedList>(queryKey)?.nextCursor;
-      if (cursor) {
+    /** Loads pages until the item at index is verified, or the list ends. */
+    async loadThrough(queryKey: CacheKey, index: number) {
+      const getList = () => queryClient.getQueryData<CachedList>(queryKey);
+      for (
+        let list = getList();
+        list?.nextCursor && list.verifiedCount <= index;
+        list = getList()
+      ) {
+        const cursor = list.nextCursor;
         const page = await requestPage(queryKey, {cursor});
         // A refresh may have replaced the list meanwhile.
-        patchData<CachedList>(queryKey, list =>
-          list.nextCursor === cursor
-            ? applyNextPage(queryKey[0], list, page)
-            : list,
+        patchData<CachedList>(queryKey, current =>
+          current.nextCursor === cursor
+            ? applyNextPage(queryKey[0], current, page)
+            : current,
         );
       }
     },

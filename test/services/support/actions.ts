@@ -26,7 +26,8 @@ export async function loadPages(phone, list, pageCount) {
   const {queries} = phone.services;
   await refreshList(phone, list);
   for (let index = 1; index < pageCount; index += 1) {
-    await queries.loadNextPage(queries.getKey(...list));
+    const {verifiedCount} = await getCachedData(phone, list);
+    await queries.loadThrough(queries.getKey(...list), verifiedCount);
   }
 }
 

@@ -20,6 +20,7 @@ export async function setUpBackend() {
     const phone = await createPhone();
     await phone.startServices();
     await phone.signIn(member);
+    phone.services.notifications.disconnect();
     return {phone, member};
   }
 
