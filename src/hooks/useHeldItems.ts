@@ -4,27 +4,34 @@ import {useMemo, useState} from 'react';
 const ANCHOR_COUNT = 20;
 
 /**
- * Once the reader has touched a list, items that arrive above it are held back
- * until they ask for them. A new listKey starts over.
+ * After holdNewItems, items that arrive above the list are held back until
+ * releaseItems. A new listKey starts over.
  */
 export function useHeldItems<Item extends {id: string}>(
   items: Item[],
   listKey: string,
 ) {
-  const [anchor, setAnchor] = useState<{listKey: string; items: Item[]}>();
-  const shownItems = anchor?.listKey === listKey ? anchor.items : [];
-  const shownIds = new Set(shownItems.map(item => item.id));
-  const firstShownIndex =
-    shownIds.size === 0 ? 0 : items.findIndex(item => shownIds.has(item.id));
-  // With no item in common, the old list is gone and there is nothing to hold.
-  const heldCount = Math.max(0, firstShownIndex);
+  const [anchor, setAnchor] = useState<{listKey: string; ids: string[]}>();
+  const anchorIds =
+    anchor?.listKey === listKey
+      ? anchor.ids.filter(id => items.some(item => item.id === id))
+      : [];
+  if (anchor && anchorIds.length < anchor.ids.length) {
+    // A withdrawn item that is published again returns at the top, as a new one.
+    setAnchor({listKey, ids: anchorIds});
+  }
+  const isHolding = anchorIds.length > 0;
+  const heldCount = isHolding
+    ? items.findIndex(item => anchorIds.includes(item.id))
+    : 0;
 
   return {
     visibleItems: useMemo(() => items.slice(heldCount), [items, heldCount]),
     heldCount,
     holdNewItems() {
-      if (items.length > 0 && (shownIds.size === 0 || firstShownIndex < 0)) {
-        setAnchor({listKey, items: items.slice(0, ANCHOR_COUNT)});
+      if (!isHolding && items.length > 0) {
+        const ids = items.slice(0, ANCHOR_COUNT).map(item => item.id);
+        setAnchor({listKey, ids});
       }
     },
     releaseItems: () => setAnchor(undefined),

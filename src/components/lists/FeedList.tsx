@@ -1,5 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {useRef, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useHeldItems} from '../../hooks/useHeldItems';
 import {HEADER_HEIGHT, radius, TOUCH_TARGET} from '../../theme/metrics';
@@ -32,6 +32,24 @@ export function FeedList<Item extends {id: string}>({
     items,
     listKey,
   );
+  const wasTouched = useRef(false);
+
+  // With more than a page of new items, the rest must load to be counted.
+  const loadHeldItems = useEffectEvent(() => source.loadThrough?.(heldCount));
+  useEffect(() => {
+    if (heldCount > 0 && source.nextPageStatus === 'ready') {
+      loadHeldItems();
+    }
+  }, [heldCount, source.nextPageStatus]);
+
+  async function refreshList() {
+    wasTouched.current = false;
+    await source.refresh();
+    // On a slow connection, the reader may have gone back to reading.
+    if (!wasTouched.current) {
+      releaseItems();
+    }
+  }
 
   function showNewItems() {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -47,10 +65,13 @@ export function FeedList<Item extends {id: string}>({
         renderItem={(item, index) => renderItem(item, visibleItems[index - 1])}
         source={{
           ...source,
-          refresh: () => source.refresh().then(releaseItems),
+          refresh: refreshList,
           loadThrough: index => source.loadThrough?.(index + heldCount),
         }}
-        onTouchStart={holdNewItems}
+        onTouchStart={() => {
+          wasTouched.current = true;
+          holdNewItems();
+        }}
         onScroll={holdNewItems}
       />
       {heldCount > 0 && (
