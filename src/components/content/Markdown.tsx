@@ -27,6 +27,18 @@ type TextOptions = {
   variant?: TextVariant;
 };
 
+const DIGIT_WIDTH = 11;
+
+/** The width of the list's longest marker, so that its items line up. */
+function getMarkerWidth({
+  firstNumber,
+  items,
+}: Extract<MarkdownBlock, {type: 'list'}>): number {
+  const digitCount =
+    firstNumber === null ? 1 : String(firstNumber + items.length - 1).length;
+  return digitCount * DIGIT_WIDTH;
+}
+
 /** Each line takes its own direction, so each is its own Text. */
 function splitIntoLines(spans: MarkdownSpan[]): MarkdownSpan[][] {
   const lines: MarkdownSpan[][] = [[]];
@@ -122,7 +134,7 @@ function Block({block, ...options}: TextOptions & {block: MarkdownBlock}) {
                   color="accent"
                   weight="bold"
                   isCentered
-                  style={styles.listMarker}>
+                  style={{minWidth: getMarkerWidth(block) * options.scale}}>
                   {block.firstNumber === null
                     ? '•'
                     : String(block.firstNumber + index)}
@@ -188,6 +200,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 12},
   reversedRow: {flexDirection: 'row-reverse'},
   quoteBar: {width: 3, borderRadius: radius.round},
-  listMarker: {minWidth: 12},
   link: {textDecorationLine: 'underline'},
 });

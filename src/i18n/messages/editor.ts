@@ -137,6 +137,8 @@ export const en = {
     contactsHint: 'Call each number yourself before you add it.',
     addContact: 'Add contact',
     newEditorEmail: "New editor's email",
+    newEditorHint: 'They sign in with a code sent to this address.',
+    currentEditors: 'Current editors',
     addEditor: 'Add editor',
     addEditorMessage:
       '{{email}} will be able to publish, moderate and read applications.',
@@ -292,6 +294,8 @@ export const ar = {
     contactsHint: 'يُرجى تجربة كل رقم قبل إضافته.',
     addContact: 'إضافة جهة',
     newEditorEmail: 'بريد المحرر الجديد',
+    newEditorHint: 'يكون تسجيل الدخول برمز يصل إلى هذا البريد.',
+    currentEditors: 'الفريق الحالي',
     addEditor: 'إضافة محرر',
     addEditorMessage:
       'سيتمكن حساب {{email}} من النشر والمراجعة وقراءة الطلبات.',

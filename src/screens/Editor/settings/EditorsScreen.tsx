@@ -6,6 +6,7 @@ import {
   IconButton,
   ListRow,
   RowGroup,
+  SectionTitle,
 } from '../../../components/basics';
 import {TextField} from '../../../components/forms/TextField';
 import {
@@ -87,6 +88,7 @@ export function EditorsScreen() {
             <TextField
               name="email"
               label={t('settings.newEditorEmail')}
+              hint={t('settings.newEditorHint')}
               language="en"
               inputMode="email"
               autoCapitalize="none"
@@ -99,6 +101,7 @@ export function EditorsScreen() {
               isBusy={addition.isRunning}
               onPress={addition.run}
             />
+            <SectionTitle title={t('settings.currentEditors')} />
           </FormProvider>
         }
         empty={{icon: UsersIcon, title: t('editor.emptyList')}}
