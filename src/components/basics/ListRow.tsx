@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {ColorName} from '../../theme/palette';
 import {ChevronRightIcon} from '../icons';
 import {AppText} from './AppText';
@@ -19,6 +19,9 @@ type Props = {
   hasChevron?: boolean;
 };
 
+// Below this width, what follows the label moves to its own line.
+const MIN_LABEL_WIDTH = 112;
+
 export function ListRow({
   label,
   description,
@@ -29,11 +32,12 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress),
 }: Props) {
+  const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
   const content = (
     <Row gap={12} style={styles.row}>
       {icon && <Icon icon={icon} color={color} />}
       <Row isFlexible isWrapping gap={4}>
-        <Column style={styles.labels}>
+        <Column style={[styles.labels, {flexBasis}]}>
           <AppText variant="action" weight="regular" color={color}>
             {label}
           </AppText>
@@ -58,6 +62,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {minHeight: 52, paddingHorizontal: 16, paddingVertical: 8},
-  labels: {flexGrow: 1, flexShrink: 1, flexBasis: 112},
+  labels: {flexGrow: 1, flexShrink: 1},
   value: {flexShrink: 1},
 });

@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useAppTheme} from '../../context/appTheme';
 import {radius, TOUCH_TARGET} from '../../theme/metrics';
 import type {ColorName} from '../../theme/palette';
@@ -19,6 +19,9 @@ type Props = PropsWithChildren<{
   actionColor?: ColorName;
 }>;
 
+// Below this width, the action moves to its own line.
+const MIN_TEXT_WIDTH = 160;
+
 export function Notice({
   color,
   icon,
@@ -29,6 +32,7 @@ export function Notice({
   children,
 }: Props) {
   const {colors, getTint} = useAppTheme();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row
       gap={12}
@@ -39,7 +43,7 @@ export function Notice({
       ]}>
       {icon && <Icon icon={icon} color={color} />}
       <Row isFlexible isWrapping gap={0} style={styles.content}>
-        <Column style={styles.text}>
+        <Column style={[styles.text, {flexBasis}]}>
           <AppText scale={0.93}>
             {lead ? (
               <TextSpan weight="bold">{text ? `${lead} ` : lead}</TextSpan>
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   content: {columnGap: 12},
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: 10},
+  text: {flexGrow: 1, flexShrink: 1, paddingVertical: 10},
 });

@@ -31,6 +31,9 @@ export type TextBoxProps = TextInputProps & {
 const MIN_HEIGHT = 48;
 const MAX_HEIGHT = 260;
 const VIEWPORT_MARGIN = 16;
+const LANGUAGE_SAMPLE_LENGTH = 500;
+// A URL's letters would outnumber those of a short Arabic text.
+const MARKDOWN_LINK_TARGET = /\]\([^)]*/g;
 
 /** One line of prose, such as a title, wraps as it grows but takes no line break. */
 function getWrappingProps(props: TextInputProps): TextInputProps {
@@ -69,7 +72,9 @@ export function TextBox({
   const boxRef = useRef<View>(null);
   const [isFocused, setFocused] = useState(false);
   const textLanguage = detectLanguage(
-    props.value?.slice(0, 500) ?? '',
+    props.value
+      ?.slice(0, LANGUAGE_SAMPLE_LENGTH)
+      .replace(MARKDOWN_LINK_TARGET, '') ?? '',
     language ?? appLanguage,
   );
   const {lineHeight, ...font} = getTextStyle('reading', textLanguage, {
