@@ -15,5 +15,5 @@ export function useRestartDraft<Values>(name: string) {
 
 /** The screens that were open at the restart. */
 export function useNavigationDraft() {
-  return useRestartDraft<InitialState | undefined>('navigation');
+  return useRestartDraft<InitialState>('navigation');
 }

@@ -76,6 +76,8 @@ export const en = {
     },
     editAndResend: 'Edit and send again',
     unsentEdit: "You have changes that you haven't sent.",
+    originalMissing:
+      'The story you edited is no longer there. You can send this as a new one.',
     editPublishedTitle: 'Edit a published story?',
     editPublishedMessage:
       'Once you send the edit, the story is hidden until editors approve it again.',
@@ -185,6 +187,8 @@ export const ar = {
     },
     editAndResend: 'التعديل وإعادة الإرسال',
     unsentEdit: 'لديك تعديلات لم تُرسل بعد.',
+    originalMissing:
+      'لم تعد القصة الأصلية موجودة، ويمكن إرسال هذا النص قصةً جديدة.',
     editPublishedTitle: 'تعديل قصة منشورة؟',
     editPublishedMessage:
       'بعد إرسال التعديل تُخفى القصة إلى أن يوافق عليها فريق التحرير من جديد.',

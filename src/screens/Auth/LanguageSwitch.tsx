@@ -19,7 +19,13 @@ export function LanguageSwitch({onBeforeRestart}: Props) {
 
   function switchLanguage() {
     onBeforeRestart();
-    navigationDraft.storeValues(navigation.getState());
+    const routes = navigation.getState()?.routes ?? [];
+    navigationDraft.storeValues({
+      // The params of a nested navigator name an earlier screen, and would override its state.
+      routes: routes.map(({name, params, state}) =>
+        state ? {name, state} : {name, params},
+      ),
+    });
     applyLanguage(services, otherLanguage);
   }
 

@@ -21,7 +21,8 @@ export function SetPasswordScreen({navigation}: ScreenProps<'SetPassword'>) {
   const {api} = useServices();
   const {showToast} = useOverlays();
   const locale = useAppLanguage();
-  const email = useMember()?.email ?? '';
+  const member = useMember();
+  const email = member?.email ?? '';
   const [password, setPassword] = useState<string>();
   const {form, submitForm} = useValidatedForm(schema, {password: ''});
   const submit = useAction(() =>
@@ -47,7 +48,9 @@ export function SetPasswordScreen({navigation}: ScreenProps<'SetPassword'>) {
   }
   return (
     <StackScreen
-      title={t('account.setPassword')}
+      title={t(
+        member?.hasPassword ? 'account.changePassword' : 'account.setPassword',
+      )}
       footer={
         <Button
           label={t('auth.emailCode')}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   AppText,
   Card,
@@ -26,18 +26,10 @@ type TileProps = Action & {
   isUpdated?: boolean;
 };
 
-const MIN_WIDTH_FOR_FOUR_COLUMNS = 360;
-
 function Tile({label, onPress, icon, color, isUpdated}: TileProps) {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
-  const hasTwoColumns = width / fontScale < MIN_WIDTH_FOR_FOUR_COLUMNS;
   return (
-    <Card
-      padding={2}
-      gap={4}
-      onPress={onPress}
-      style={[styles.tile, hasTwoColumns && styles.wideTile]}>
+    <Card padding={8} gap={4} onPress={onPress} style={styles.tile}>
       <IconDisc icon={icon} color={color} />
       <AppText variant="caption" isCentered>
         {label}
@@ -53,47 +45,45 @@ export function ShortcutTiles() {
   const runAsMember = useMemberAction();
   const updates = useUnseenUpdates();
   return (
-    <Row isWrapping style={styles.tiles}>
-      <Tile
-        icon={FeatherIcon}
-        color="story"
-        label={t('myStories.title')}
-        isUpdated={updates.hasStoryUpdate}
-        onPress={() =>
-          runAsMember('general', () => navigation.navigate('MyStories'))
-        }
-      />
-      <Tile
-        icon={ClipboardListIcon}
-        label={t('events.myApplications')}
-        isUpdated={updates.hasReturnedApplication}
-        onPress={() =>
-          runAsMember('general', () => navigation.navigate('MyApplications'))
-        }
-      />
-      <Tile
-        icon={BookmarkIcon}
-        label={t('reading.saved')}
-        onPress={() => navigation.navigate('Saved')}
-      />
-      <Tile
-        icon={ImagesIcon}
-        label={t('gallery.title')}
-        onPress={() => navigation.navigate('Albums', {})}
-      />
+    <Row isWrapping>
+      <Row style={styles.pair}>
+        <Tile
+          icon={FeatherIcon}
+          color="story"
+          label={t('myStories.title')}
+          isUpdated={updates.hasStoryUpdate}
+          onPress={() =>
+            runAsMember('general', () => navigation.navigate('MyStories'))
+          }
+        />
+        <Tile
+          icon={ClipboardListIcon}
+          label={t('events.myApplications')}
+          isUpdated={updates.hasReturnedApplication}
+          onPress={() =>
+            runAsMember('general', () => navigation.navigate('MyApplications'))
+          }
+        />
+      </Row>
+      <Row style={styles.pair}>
+        <Tile
+          icon={BookmarkIcon}
+          label={t('reading.saved')}
+          onPress={() => navigation.navigate('Saved')}
+        />
+        <Tile
+          icon={ImagesIcon}
+          label={t('gallery.title')}
+          onPress={() => navigation.navigate('Albums', {})}
+        />
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: {alignItems: 'stretch'},
-  tile: {
-    flexGrow: 1,
-    flexBasis: 0,
-    alignItems: 'center',
-    paddingTop: 12,
-    paddingBottom: 8,
-  },
-  wideTile: {flexBasis: '40%'},
+  // Tiles wrap in pairs, so that none is left alone on a line.
+  pair: {flexGrow: 1, flexShrink: 1, alignItems: 'stretch'},
+  tile: {flexGrow: 1, flexShrink: 1, minWidth: 76, alignItems: 'center'},
   dot: {position: 'absolute', top: 10, end: 10},
 });

@@ -28,7 +28,7 @@ import {useFormats} from '../../hooks/useFormats';
 import {describeErrorCode} from '../../i18n/errorText';
 import {queueStoryDeletion} from '../../services/queue/storyQueue';
 import {draftPrefixes} from '../../store/drafts';
-import type {StoryEntry} from './storyEntries';
+import {isStoryMissing, type StoryEntry} from './storyEntries';
 import {useDiscardPrompt} from './useDiscardPrompt';
 
 type Props = {entry: StoryEntry; isUpdated: boolean};
@@ -140,7 +140,11 @@ export function MyStoryCard({entry, isUpdated}: Props) {
         <Notice
           color="warn"
           lead={t('common.notSentLead')}
-          text={describeErrorCode(t, errorCode)}
+          text={
+            isStoryMissing(errorCode)
+              ? t('myStories.originalMissing')
+              : describeErrorCode(t, errorCode)
+          }
         />
       ) : null}
     </Card>

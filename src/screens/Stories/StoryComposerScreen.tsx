@@ -41,7 +41,7 @@ import {NEW_DRAFT_ID} from './storyEntries';
 import {useDiscardPrompt} from './useDiscardPrompt';
 import {useMyStories} from './useMyStories';
 
-const PADDING = 16;
+const PADDING = 12;
 
 function StoryComposer({navigation, route}: ScreenProps<'StoryComposer'>) {
   const {t} = useTranslation();
@@ -66,6 +66,8 @@ function StoryComposer({navigation, route}: ScreenProps<'StoryComposer'>) {
   );
   const values = form.watch();
   const hasDraft = JSON.stringify(values) !== JSON.stringify(initialValues);
+  // In a scrolling row, a topic chosen earlier could start out of view.
+  const wrapsTopics = Boolean(form.formState.defaultValues?.topic);
   const length = countCharacters(values.body);
 
   async function confirmAndQueue(input: StoryInput) {
@@ -131,7 +133,10 @@ function StoryComposer({navigation, route}: ScreenProps<'StoryComposer'>) {
           text={t('composer.promise')}
         />
         <FormProvider {...form}>
-          <TopicField color="story" scrollInset={PADDING} />
+          <TopicField
+            color="story"
+            scrollInset={wrapsTopics ? undefined : PADDING}
+          />
           <CheckedTextField
             name="title"
             label={t('composer.title')}

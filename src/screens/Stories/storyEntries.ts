@@ -6,8 +6,6 @@ import type {QueueItem} from '../../store/queue';
 /** The id of a new story's draft starts with this. Any other draft has its story's id. */
 export const NEW_DRAFT_ID = 'new';
 
-const STORY_MISSING_CODES = ['notFound', 'storyDeleted'];
-
 type StoryDraft = Draft<StoryInput> & {id: string};
 
 export type StoryEntry = {
@@ -23,6 +21,10 @@ export type StoryEntry = {
   /** Why the latest text was refused or is delayed. */
   errorCode?: string;
 };
+
+export function isStoryMissing(errorCode: string | undefined): boolean {
+  return errorCode === 'notFound' || errorCode === 'storyDeleted';
+}
 
 function toQueuedEntries(item: QueueItem): StoryEntry[] {
   if (!item.draft?.key.startsWith(draftPrefixes.story)) {
@@ -55,8 +57,7 @@ function toStoredEntry(story: OwnStory): StoryEntry {
 /** An edit stays an edit, even with no list loaded, until the server says that its story is gone. */
 function toDraftEntry({id, values, refusal}: StoryDraft): StoryEntry {
   const isNewStory =
-    id.startsWith(NEW_DRAFT_ID) ||
-    STORY_MISSING_CODES.includes(refusal?.code ?? '');
+    id.startsWith(NEW_DRAFT_ID) || isStoryMissing(refusal?.code);
   return {
     id,
     storyId: isNewStory ? undefined : id,

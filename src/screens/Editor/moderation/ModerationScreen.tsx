@@ -1,14 +1,9 @@
-import {
-  moderationQueues,
-  truncateText,
-  type ModeratedStory,
-} from '@halqa/contract';
+import {moderationQueues, type ModeratedStory} from '@halqa/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Button,
-  Card,
   ChipRow,
   IconButton,
   ListRow,
@@ -27,11 +22,11 @@ import {ScrollBody} from '../../../components/layout/ScrollBody';
 import {ButtonRow, StackScreen} from '../../../components/layout/StackScreen';
 import {ConnectionBanner} from '../../../components/lists/ConnectionBanner';
 import {ItemList, LIST_PADDING} from '../../../components/lists/ItemList';
-import {StoryByline} from '../../../components/stories/StoryByline';
 import {joinDetails} from '../../../i18n/formats';
 import type {ScreenProps} from '../../../navigation/types';
 import {useOverview} from '../desk/useOverview';
 import {ReviewedStory} from './ReviewedStory';
+import {StoryPreviewCard} from './StoryPreviewCard';
 import {getVersionKey, useModerationQueue} from './useModerationQueue';
 import {useReview} from './useReview';
 
@@ -39,8 +34,6 @@ type Props = ScreenProps<'Moderation'> & {
   showsList: boolean;
   setShowsList: (showsList: boolean) => void;
 };
-
-const PREVIEW_LENGTH = 100;
 
 function QueueScreen({navigation, route, showsList, setShowsList}: Props) {
   const {t} = useTranslation();
@@ -73,24 +66,9 @@ function QueueScreen({navigation, route, showsList, setShowsList}: Props) {
     />
   );
 
-  function renderStory(item: ModeratedStory) {
-    function reviewStory() {
-      showStory(item);
-      setShowsList(false);
-    }
-    return (
-      <Card onPress={reviewStory}>
-        <StoryByline story={item} day={item.createdAt} showsLanguage />
-        {item.title ? (
-          <AppText variant="action" language={item.language}>
-            {item.title}
-          </AppText>
-        ) : null}
-        <AppText color="inkSoft" language={item.language}>
-          {truncateText(item.body, PREVIEW_LENGTH)}
-        </AppText>
-      </Card>
-    );
+  function reviewStory(story: ModeratedStory) {
+    showStory(story);
+    setShowsList(false);
   }
 
   return (
@@ -161,7 +139,12 @@ function QueueScreen({navigation, route, showsList, setShowsList}: Props) {
         <ItemList
           source={source}
           items={stories}
-          renderItem={renderStory}
+          renderItem={story => (
+            <StoryPreviewCard
+              story={story}
+              onPress={() => reviewStory(story)}
+            />
+          )}
           header={queueChips}
           empty={{
             icon: ShieldCheckIcon,
