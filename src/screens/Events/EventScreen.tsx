@@ -29,7 +29,7 @@ import {PendingScreen} from '../../components/layout/PendingScreen';
 import {usePlatform} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
 import {useFormats} from '../../hooks/useFormats';
-import {useMemberAction} from '../../hooks/useMemberAction';
+import {useMemberNavigation} from '../../hooks/useMemberNavigation';
 import {useNotifications} from '../../hooks/useNotifications';
 import type {ScreenProps} from '../../navigation/types';
 import {createCalendarFile} from './calendarFile';
@@ -43,7 +43,7 @@ import {isEventOver, useVenueTimes} from './venueTime';
 function ApplyFooter({event}: {event: NetworkEvent}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const runAsMember = useMemberAction();
+  const openAsMember = useMemberNavigation();
   const status = useMyApplications().getActiveStatus(event.id);
   if (status && event.status !== 'cancelled') {
     const {label, ...badge} = getApplicationBadge(t, status);
@@ -64,9 +64,7 @@ function ApplyFooter({event}: {event: NetworkEvent}) {
       label={t('events.apply')}
       isDisabled={!isOpenForApplications(event, new Date())}
       onPress={() =>
-        runAsMember('apply', () =>
-          navigation.navigate('ApplicationForm', {eventId: event.id}),
-        )
+        openAsMember('apply', 'ApplicationForm', {eventId: event.id})
       }
     />
   );
@@ -76,13 +74,17 @@ function EventActions({event}: {event: NetworkEvent}) {
   const {t} = useTranslation();
   const {sharing} = usePlatform();
   const {day, hours} = useVenueTimes(event);
+  const details =
+    event.status === 'cancelled'
+      ? [day, t('events.eventCancelled')]
+      : [day, hours, event.location];
   const addToCalendar = useAction(() =>
     sharing.shareFile(createCalendarFile(event)),
   );
   const share = useAction(() =>
     sharing.shareText({
       title: event.title,
-      message: [event.title, day, hours, event.location].join('\n'),
+      message: [event.title, ...details].join('\n'),
     }),
   );
   return (
