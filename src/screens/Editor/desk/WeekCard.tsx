@@ -53,6 +53,7 @@ function WeekdayLabel({date}: {date: Moment | string}) {
       weight="regular"
       color="inkSoft"
       numberOfLines={1}
+      adjustsFontSizeToFit
       maxFontSizeMultiplier={1.2}>
       {formatDate(date, 'weekday')}
     </AppText>

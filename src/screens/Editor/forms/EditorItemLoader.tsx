@@ -40,10 +40,10 @@ export function EditorItemLoader<Values extends EditorValues, Input>({
   async function loadSavedValues(): Promise<Values> {
     try {
       return await kind.loadValues(api, id);
-    } catch (error) {
+    } catch (loadError) {
       const draft = selectDrafts(store.getState())[kind.draftPrefix + id];
       if (!draft) {
-        throw error;
+        throw loadError;
       }
       // A draft opens without a connection. Its status still decides whether
       // saving it as a draft must be confirmed as unpublishing.
