@@ -2,6 +2,7 @@ import {sampleArticles} from '../../dev/content/articles';
 import {sampleEvents} from '../../dev/content/events';
 import {samplePosts} from '../../dev/content/posts';
 import {sampleQuizzes} from '../../dev/content/quizzes';
+import {PIN_LENGTH} from '../../src/services/pinLock';
 
 /** A step is the message key of a button or tab, or a function of the phone. */
 export async function runStep(phone, step) {
@@ -27,12 +28,18 @@ const openPost = tapSample(language => samplePosts[0][language].title);
 const openEvent = tapSample(language => sampleEvents[0].title[language]);
 const openAlbum = tapSample(language => sampleEvents[5].title[language]);
 const openQuiz = tapSample(language => sampleQuizzes[0][language].title);
-const chooseAnswer = phone => phone.page.getByRole('radio').nth(1).click();
-const answerQuiz = [
-  ...Array(3).fill([chooseAnswer, 'common.next']).flat(),
-  chooseAnswer,
-  'quizzes.submit',
-];
+const chooseOption = index => phone =>
+  phone.page.getByRole('radio').nth(index).click();
+
+// Every answer is correct but the second.
+const answerQuiz = sampleQuizzes[0].en.questions.flatMap(
+  ({correctIndex, options}, index, questions) => [
+    chooseOption(
+      index === 1 ? (correctIndex + 1) % options.length : correctIndex,
+    ),
+    index < questions.length - 1 ? 'common.next' : 'quizzes.submit',
+  ],
+);
 
 const writeStory = [
   'tabs.StoriesTab',
@@ -44,6 +51,7 @@ const writeStory = [
   }),
 ];
 
+const PIN = '1'.repeat(PIN_LENGTH);
 const more = 'tabs.MoreTab';
 const desk = 'tabs.EditorTab';
 const signIn = ['tabs.StoriesTab', 'stories.share'];
@@ -114,12 +122,24 @@ export const catalog = {
     'composer-reminder': [...writeStory, 'composer.send'],
     'my-stories': [more, 'myStories.title'],
     'set-pin': [more, 'myStories.title', 'pin.set'],
+    'pin-lock': [
+      more,
+      'myStories.title',
+      'pin.set',
+      phone =>
+        phone.fillField(phone.t('pin.choose', {length: PIN.length}), PIN),
+      fillField('pin.repeat', PIN),
+      phone => phone.getButton(phone.t('pin.remove')).waitFor(),
+      phone => phone.restartApp(),
+      more,
+      'myStories.title',
+    ],
     events: ['tabs.EventsTab'],
     'application-form': [
       'tabs.EventsTab',
       openEvent,
       'events.apply',
-      chooseAnswer,
+      chooseOption(1),
       'events.submit',
     ],
     'my-applications': [more, 'events.myApplications', 'events.showAnswers'],
@@ -177,6 +197,13 @@ export const catalog = {
     'quiz-statistics': [...editorQuiz.slice(0, 2), 'quizEditor.statistics'],
     'editor-albums': [desk, 'albumEditor.listTitle'],
     'album-media': [desk, 'albumEditor.listTitle', openAlbum],
+    'media-preview': [
+      desk,
+      'albumEditor.listTitle',
+      openAlbum,
+      phone => phone.tapButton(/0:06/),
+      'common.view',
+    ],
     'album-editor': [
       desk,
       'albumEditor.listTitle',
@@ -194,4 +221,15 @@ export const catalog = {
     'page-editor': [desk, 'desk.fillHelp', 'settings.addContact'],
     editors: [desk, 'settings.title', 'settings.editors'],
   },
+};
+
+/** What a new network's first guest and first editor see. */
+export const emptyCatalog = {
+  guest: {
+    'home-empty': [],
+    'events-empty': ['tabs.EventsTab'],
+    'stories-empty': ['tabs.StoriesTab'],
+    'quizzes-empty': ['tabs.QuizzesTab'],
+  },
+  editor: {'desk-empty': [desk]},
 };

@@ -73,6 +73,7 @@ export async function openPhone(
   return {
     page,
     pageErrors,
+    language,
     t: createI18n().getFixedT(language),
     getButton,
     getField,
