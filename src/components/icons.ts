@@ -5,7 +5,6 @@ export {default as ArrowLeftIcon} from 'lucide-react-native/icons/arrow-left';
 export {default as ArrowUpIcon} from 'lucide-react-native/icons/arrow-up';
 export {default as BanIcon} from 'lucide-react-native/icons/ban';
 export {default as BellIcon} from 'lucide-react-native/icons/bell';
-export {default as BellOffIcon} from 'lucide-react-native/icons/bell-off';
 export {default as BoldIcon} from 'lucide-react-native/icons/bold';
 export {default as BookmarkIcon} from 'lucide-react-native/icons/bookmark';
 export {default as CalendarClockIcon} from 'lucide-react-native/icons/calendar-clock';

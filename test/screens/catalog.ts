@@ -18,6 +18,7 @@ const tapSample = getText => phone => phone.tapText(getText(phone.language));
 const fillField = (key, text) => phone =>
   phone.fillField(phone.t(key), text[phone.language] ?? text);
 const tapFirstItem = phone => phone.tapButton(/^.?1\. /);
+const openSetPin = phone => phone.tapText(phone.t('pin.set'));
 const goOffline = phone => phone.goOffline();
 
 const [newestArticle] = sampleArticles.toSorted(
@@ -121,15 +122,15 @@ export const catalog = {
     composer: writeStory,
     'composer-reminder': [...writeStory, 'composer.send'],
     'my-stories': [more, 'myStories.title'],
-    'set-pin': [more, 'myStories.title', 'pin.set'],
+    'set-pin': [more, 'myStories.title', openSetPin],
     'pin-lock': [
       more,
       'myStories.title',
-      'pin.set',
+      openSetPin,
       phone =>
         phone.fillField(phone.t('pin.choose', {length: PIN.length}), PIN),
       fillField('pin.repeat', PIN),
-      phone => phone.getButton(phone.t('pin.remove')).waitFor(),
+      phone => phone.getText(phone.t('pin.remove')).waitFor(),
       phone => phone.restartApp(),
       more,
       'myStories.title',
