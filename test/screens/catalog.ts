@@ -18,7 +18,6 @@ const tapSample = getText => phone => phone.tapText(getText(phone.language));
 const fillField = (key, text) => phone =>
   phone.fillField(phone.t(key), text[phone.language] ?? text);
 const tapFirstItem = phone => phone.tapButton(/^.?1\. /);
-const openSetPin = phone => phone.tapText(phone.t('pin.set'));
 const goOffline = phone => phone.goOffline();
 
 const [newestArticle] = sampleArticles.toSorted(
@@ -52,7 +51,7 @@ const writeStory = [
   }),
 ];
 
-const PIN = '1'.repeat(PIN_LENGTH);
+const enterPin = Array(PIN_LENGTH).fill(phone => phone.tapButton('1'));
 const more = 'tabs.MoreTab';
 const desk = 'tabs.EditorTab';
 const signIn = ['tabs.StoriesTab', 'stories.share'];
@@ -122,14 +121,14 @@ export const catalog = {
     composer: writeStory,
     'composer-reminder': [...writeStory, 'composer.send'],
     'my-stories': [more, 'myStories.title'],
-    'set-pin': [more, 'myStories.title', openSetPin],
+    'set-pin': [more, 'myStories.title', 'pin.set'],
     'pin-lock': [
       more,
       'myStories.title',
-      openSetPin,
-      phone =>
-        phone.fillField(phone.t('pin.choose', {length: PIN.length}), PIN),
-      fillField('pin.repeat', PIN),
+      'pin.set',
+      ...enterPin,
+      phone => phone.getText(phone.t('pin.repeat')).waitFor(),
+      ...enterPin,
       phone => phone.getText(phone.t('pin.remove')).waitFor(),
       phone => phone.restartApp(),
       more,
