@@ -26,6 +26,11 @@ async function openModeration(phone) {
   await phone.tapText(phone.t('desk.moderation'));
 }
 
+/** Installed any later, the clock would move performance.now() backwards. */
+function installClock(page) {
+  return page.clock.install();
+}
+
 /** Returns to the app late enough for its lists to be stale. */
 async function returnLater(phone) {
   await phone.page.clock.setSystemTime(Date.now() + 10 * MINUTE_MS);
@@ -131,7 +136,7 @@ test('leaving the app hides stories, the draft, an open sheet and the dot behind
 }) => {
   const account = await backend.createMember();
   const story = await submitStory(backend, account);
-  const phone = await openPhone({account});
+  const phone = await openPhone({account, beforeStart: installClock});
   await writeStory(phone, EDITED_BODY);
   await tapButtons(phone, 'common.close');
   await setPin(phone);
@@ -214,7 +219,7 @@ test('a rejection shows a dot and its reason, and the story can be edited and se
   openPhone,
 }) => {
   const account = await backend.createMember();
-  const phone = await openPhone({account});
+  const phone = await openPhone({account, beforeStart: installClock});
   await writeStory(phone, STORY_BODY);
   await tapButtons(phone, 'composer.send', 'composer.sendNow');
   await expect(phone.getText('Pending review')).toBeVisible();
