@@ -23,7 +23,11 @@ export function StoryPreviewCard({story, onPress}: Props) {
       </AppText>
       {story.reportCount > 0 && (
         <Row>
-          <Badge color="danger" icon={FlagIcon} label={t('moderation.reports', {total: story.reportCount})} />
+          <Badge
+            color="danger"
+            icon={FlagIcon}
+            label={t('moderation.reports', {total: story.reportCount})}
+          />
         </Row>
       )}
     </Card>
