@@ -56,7 +56,9 @@ function ArticleForm(item: LoadedItem<ArticleValues>) {
   function openPreview() {
     const values = editor.form.getValues();
     const {excerpt, readingMinutes} = summarizeMarkdown(values.body);
-    const publishedAt = moment(values.scheduledAt || undefined).toISOString();
+    const publicationTime =
+      timing === 'later' ? values.scheduledAt : isVisible && values.publishedAt;
+    const publishedAt = moment(publicationTime || undefined).toISOString();
     navigation.navigate('ArticlePreview', {
       article: {
         ...values,

@@ -21,6 +21,7 @@ export type ArticleValues = EditorValues &
     | 'translationOf'
   > & {
     coverSeed?: string;
+    publishedAt?: string | null;
     timing: 'now' | 'later';
     /** Wall-clock time on the editor's phone. */
     scheduledAt: string;
