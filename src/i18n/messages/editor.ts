@@ -22,6 +22,7 @@ export const en = {
     keptOnPhone: 'Your changes are kept on this phone until you save.',
     unsavedLead: 'Not saved yet:',
     discardChanges: 'Discard changes',
+    deleted: 'Deleted',
     deleteTitle: 'Delete this for good?',
     conflicts: {
       staleVersion:
@@ -172,6 +173,7 @@ export const ar = {
     keptOnPhone: 'تبقى تعديلاتك على هذا الهاتف إلى حين حفظها.',
     unsavedLead: 'لم يُحفظ بعد:',
     discardChanges: 'تجاهل التعديلات',
+    deleted: 'تم الحذف',
     deleteTitle: 'حذف نهائي؟',
     conflicts: {
       staleVersion: 'سبقك محرر آخر إلى الحفظ. مسودتك باقية على هذا الهاتف.',

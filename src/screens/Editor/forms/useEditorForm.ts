@@ -47,7 +47,7 @@ export function useEditorForm<Values extends EditorValues, Input>(
     discardDraft();
     queryClient.invalidateQueries();
     syncCache();
-    showToast(t(`common.${outcome}`));
+    showToast(t(outcome === 'saved' ? 'common.saved' : 'editor.deleted'));
     // On a slow connection, the editor may be on another screen by now.
     if (navigation.isFocused()) {
       (onFinished ?? navigation.goBack)(outcome);
