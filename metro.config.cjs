@@ -9,6 +9,8 @@ module.exports = mergeConfig(defaultConfig, {
   // Babel inlines HALQA_API_URL, and Metro's cache key ignores the environment.
   cacheVersion: `HALQA_API_URL=${apiUrl}`,
   transformer: {
+    // Without @babel/runtime's version, each module gets its own copy of newer helpers.
+    enableBabelRuntime: '^7.25.0',
     // Runs once per bundle, cached or not, for Gradle, Xcode and the CLI alike.
     getTransformOptions(entryPoints, options, getDependencies) {
       if (!options.dev && !HTTPS_ORIGIN_PATTERN.test(apiUrl)) {
