@@ -9,15 +9,16 @@ import {StackScreen} from '../../components/layout/StackScreen';
 import {useOverlays} from '../../context/overlays';
 import {useAppLanguage, useMember, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
+import {useGoBackIfFocused} from '../../hooks/useGoBackIfFocused';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
-import type {ScreenProps} from '../../navigation/types';
 import {CodeStep} from './CodeStep';
 import {PasswordField} from './PasswordField';
 
 const schema = z.object({password: newPasswordSchema});
 
-export function SetPasswordScreen({navigation}: ScreenProps<'SetPassword'>) {
+export function SetPasswordScreen() {
   const {t} = useTranslation();
+  const goBackIfFocused = useGoBackIfFocused();
   const {api} = useServices();
   const {showToast} = useOverlays();
   const locale = useAppLanguage();
@@ -34,7 +35,7 @@ export function SetPasswordScreen({navigation}: ScreenProps<'SetPassword'>) {
 
   function finishChange() {
     showToast(t('auth.passwordSet'));
-    navigation.goBack();
+    goBackIfFocused();
   }
 
   if (password) {

@@ -66,6 +66,10 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
   }
 
   function finishSignIn() {
+    // Closed during a slow request, this screen would replace or pop another one.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (destination) {
       navigation.dispatch(
         StackActions.replace(destination.name, destination.params),

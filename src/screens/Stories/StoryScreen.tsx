@@ -15,15 +15,14 @@ import {
   HelpLink,
   useIsReported,
 } from '../../components/stories/StoryNotices';
+import {useGoBackIfFocused} from '../../hooks/useGoBackIfFocused';
 import {useItem} from '../../hooks/useRouteQuery';
 import {useTextSizeMenu} from '../../hooks/useTextSizeMenu';
 import type {ScreenProps} from '../../navigation/types';
 
-export function StoryScreen({
-  navigation,
-  route: {params},
-}: ScreenProps<'Story'>) {
+export function StoryScreen({route: {params}}: ScreenProps<'Story'>) {
   const {t} = useTranslation();
+  const goBackIfFocused = useGoBackIfFocused();
   const {data: story, ...source} = useItem('story', params.id);
   const openTextSizeMenu = useTextSizeMenu();
   const scale = useReadingScale();
@@ -48,7 +47,7 @@ export function StoryScreen({
       <ScrollBody padding={20}>
         <ConnectionBanner />
         <StoryByline story={story} day={story.approvedAt}>
-          <StoryMenuButton story={story} onTakenDown={navigation.goBack} />
+          <StoryMenuButton story={story} onTakenDown={goBackIfFocused} />
         </StoryByline>
         {foldReason && foldReason !== dismissedReason ? (
           <FoldedStory

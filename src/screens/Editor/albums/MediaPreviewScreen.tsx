@@ -4,6 +4,7 @@ import {MediaViewer} from '../../../components/gallery/MediaViewer';
 import {TrashIcon} from '../../../components/icons';
 import {PendingScreen} from '../../../components/layout/PendingScreen';
 import {useAction} from '../../../hooks/useAction';
+import {useGoBackIfFocused} from '../../../hooks/useGoBackIfFocused';
 import {useList} from '../../../hooks/useList';
 import type {ScreenProps} from '../../../navigation/types';
 import {useRemoveMedia} from './useRemoveMedia';
@@ -14,6 +15,7 @@ export function MediaPreviewScreen({
   route,
 }: ScreenProps<'MediaPreview'>) {
   const {t} = useTranslation();
+  const goBackIfFocused = useGoBackIfFocused();
   const {albumId, mediaId} = route.params;
   const media = useList('listEditorAlbumMedia', {params: {id: albumId}});
   const items = media.items.filter(item => item.status === 'ready');
@@ -29,7 +31,7 @@ export function MediaPreviewScreen({
     if (adjacentItem) {
       navigation.setParams({mediaId: adjacentItem.id});
     } else {
-      navigation.goBack();
+      goBackIfFocused();
     }
   });
 

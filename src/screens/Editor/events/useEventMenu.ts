@@ -9,6 +9,7 @@ import type {Menu} from '../../../components/overlays/MenuSheet';
 import {useOverlays} from '../../../context/overlays';
 import {useServices} from '../../../context/services';
 import {useAction} from '../../../hooks/useAction';
+import {useGoBackIfFocused} from '../../../hooks/useGoBackIfFocused';
 import {createId} from '../../../utils/createId';
 import type {LoadedItem} from '../forms/EditorItemLoader';
 import type {EventValues} from './eventKind';
@@ -18,6 +19,7 @@ export function useEventMenu({
   savedValues,
 }: LoadedItem<EventValues>): Menu<() => void>['options'] {
   const {t} = useTranslation();
+  const goBackIfFocused = useGoBackIfFocused();
   const navigation = useNavigation();
   const {api, queryClient} = useServices();
   const {askToConfirm, showToast} = useOverlays();
@@ -33,7 +35,7 @@ export function useEventMenu({
       await api.request('cancelEvent', {params: {id}});
       queryClient.invalidateQueries();
       showToast(t('events.eventCancelled'));
-      navigation.goBack();
+      goBackIfFocused();
     }
   });
 
