@@ -16,7 +16,7 @@ import {getApplicationBadge} from '../../components/events/applicationBadge';
 import {useOverlays} from '../../context/overlays';
 import {useAppLanguage, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
-import {useDraft} from '../../hooks/useDraft';
+import {useDiscardPrompt} from '../../hooks/useDiscardPrompt';
 import {useFormats} from '../../hooks/useFormats';
 import {draftPrefixes} from '../../store/drafts';
 import {DeadlineLine} from './DeadlineLine';
@@ -36,7 +36,7 @@ export function ApplicationCard({
   const {askToConfirm} = useOverlays();
   const {formatDate} = useFormats();
   const locale = useAppLanguage();
-  const {discardDraft} = useDraft(draftPrefixes.application + eventId);
+  const confirmDiscard = useDiscardPrompt(draftPrefixes.application + eventId);
   const [showsAnswers, setShowsAnswers] = useRecyclingState(false, [id]);
   const isOpen = Boolean(event && isOpenForApplications(event, new Date()));
 
@@ -56,18 +56,6 @@ export function ApplicationCard({
       queries.replaceInLists('listMyApplications', id, withdrawnApplication);
     }
   });
-
-  async function confirmDiscard() {
-    if (
-      await askToConfirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-      })
-    ) {
-      discardDraft();
-    }
-  }
 
   function openEvent(shownEvent: NetworkEvent) {
     items.setItem('event', shownEvent);

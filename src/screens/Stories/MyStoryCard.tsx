@@ -24,12 +24,12 @@ import {
 import {useOverlays} from '../../context/overlays';
 import {useAppLanguage, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
+import {useDiscardPrompt} from '../../hooks/useDiscardPrompt';
 import {useFormats} from '../../hooks/useFormats';
 import {describeErrorCode} from '../../i18n/errorText';
 import {queueStoryDeletion} from '../../services/queue/storyQueue';
 import {draftPrefixes} from '../../store/drafts';
 import {isStoryMissing, type StoryEntry} from './storyEntries';
-import {useDiscardPrompt} from './useDiscardPrompt';
 
 type Props = {entry: StoryEntry; isUpdated: boolean};
 

@@ -30,6 +30,7 @@ import {findStoryDetails} from '../../components/stories/findStoryDetails';
 import {useOverlays} from '../../context/overlays';
 import {useMember, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
+import {useDiscardPrompt} from '../../hooks/useDiscardPrompt';
 import {useDraftForm} from '../../hooks/useValidatedForm';
 import {describeErrorCode} from '../../i18n/errorText';
 import {formatNumber} from '../../i18n/formats';
@@ -38,7 +39,6 @@ import {queueStory} from '../../services/queue/storyQueue';
 import {draftPrefixes} from '../../store/drafts';
 import {CheckedTextField} from './CheckedTextField';
 import {NEW_DRAFT_ID} from './storyEntries';
-import {useDiscardPrompt} from './useDiscardPrompt';
 import {useMyStories} from './useMyStories';
 
 const PADDING = 12;

@@ -6,6 +6,7 @@ import {Keyboard} from 'react-native';
 import {useOverlays} from '../../../context/overlays';
 import {useAppSelector, useServices} from '../../../context/services';
 import {useAction} from '../../../hooks/useAction';
+import {useDiscardPrompt} from '../../../hooks/useDiscardPrompt';
 import {useDraftForm} from '../../../hooks/useValidatedForm';
 import {getErrorCode} from '../../../services/api/RequestError';
 import {selectDrafts} from '../../../store/selectors';
@@ -31,6 +32,7 @@ export function useEditorForm<Values extends EditorValues, Input>(
     kind.schema,
     savedValues,
   );
+  const confirmDiscard = useDiscardPrompt(draftKey);
   const [conflict, setConflict] = useState<'staleVersion' | 'notFound'>();
   const isNew = form.getValues().version === 0;
 
@@ -99,15 +101,9 @@ export function useEditorForm<Values extends EditorValues, Input>(
   }
 
   async function discardChanges() {
-    const isConfirmed = await askToConfirm({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-    });
-    if (!isConfirmed) {
+    if (!(await confirmDiscard())) {
       return;
     }
-    discardDraft();
     if (isNew && !conflict) {
       navigation.goBack();
     } else {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useOverlays} from '../../context/overlays';
-import {useDraft} from '../../hooks/useDraft';
+import {useOverlays} from '../context/overlays';
+import {useDraft} from './useDraft';
 
 /** Returns a function that asks first, and resolves to whether the draft was discarded. */
 export function useDiscardPrompt(draftKey: string) {
