@@ -32,7 +32,7 @@ export function AlbumCard({album, onPress}: Props) {
     <Card padding={0} gap={0} onPress={onPress}>
       <Cover item={album} aspectRatio={2} />
       <Column style={styles.text}>
-        <AppText variant="heading" language={album.language}>
+        <AppText variant="heading" language={album.language} numberOfLines={3}>
           {album.title}
         </AppText>
         <AlbumDetails album={album} />

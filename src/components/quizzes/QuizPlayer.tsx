@@ -119,7 +119,7 @@ export function QuizPlayer({
 }
 
 const styles = StyleSheet.create({
-  position: {paddingEnd: 8},
+  position: {paddingHorizontal: 8},
   progress: {paddingHorizontal: 20, paddingTop: 16, paddingBottom: 8},
   options: {flexGrow: 1, marginVertical: 12},
 });

@@ -57,11 +57,15 @@ export function QuizReview({
               isCentered
               maxFontSizeMultiplier={1}>{`${percentage}%`}</AppText>
           </ScoreRing>
-          <Column gap={4}>
+          <Column gap={4} style={styles.caption}>
             <AppText variant="heading" isCentered>
               {headline}
             </AppText>
-            <AppText color="inkSoft" language={language} isCentered>
+            <AppText
+              color="inkSoft"
+              language={language}
+              isCentered
+              numberOfLines={3}>
               {title}
             </AppText>
           </Column>
@@ -109,4 +113,7 @@ export function QuizReview({
   );
 }
 
-const styles = StyleSheet.create({summary: {alignItems: 'center'}});
+const styles = StyleSheet.create({
+  summary: {alignItems: 'center'},
+  caption: {alignSelf: 'stretch'},
+});

@@ -47,7 +47,10 @@ export function StoryCard({story}: Props) {
       ) : (
         <Touchable onPress={openStory} style={styles.text}>
           {story.title ? (
-            <AppText variant="heading" language={story.language}>
+            <AppText
+              variant="heading"
+              language={story.language}
+              numberOfLines={isExpanded ? undefined : 3}>
               {story.title}
             </AppText>
           ) : null}

@@ -78,7 +78,10 @@ export function ApplicationCard({
       )}
       {event && (
         <Touchable onPress={() => openEvent(event)}>
-          <AppText variant="heading" language={event.language}>
+          <AppText
+            variant="heading"
+            language={event.language}
+            numberOfLines={3}>
             {event.title}
           </AppText>
           <AppText variant="meta" color="inkSoft">

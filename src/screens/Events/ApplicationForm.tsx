@@ -6,7 +6,7 @@ import {
 import {useEffect} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, Notice} from '../../components/basics';
+import {AppText, Button, Column, Notice} from '../../components/basics';
 import {AnswerField} from '../../components/events/AnswerField';
 import {EyeIcon, HourglassIcon} from '../../components/icons';
 import {ScrollBody} from '../../components/layout/ScrollBody';
@@ -14,7 +14,6 @@ import {StackScreen} from '../../components/layout/StackScreen';
 import {useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
 import {useDraftForm} from '../../hooks/useValidatedForm';
-import {joinDetails} from '../../i18n/formats';
 import {draftPrefixes} from '../../store/drafts';
 import {createId} from '../../utils/createId';
 import {fitAnswers} from './fitAnswers';
@@ -78,7 +77,18 @@ export function ApplicationForm({event}: Props) {
         />
       }>
       <ScrollBody padding={20}>
-        <AppText color="inkSoft">{joinDetails(event.title, day)}</AppText>
+        <Column>
+          <AppText
+            role="heading"
+            variant="heading"
+            language={event.language}
+            numberOfLines={2}>
+            {event.title}
+          </AppText>
+          <AppText variant="meta" color="inkSoft">
+            {day}
+          </AppText>
+        </Column>
         {refusal && <RefusalNotice code={refusal.code} />}
         {!refusal && !isOpen && (
           <Notice

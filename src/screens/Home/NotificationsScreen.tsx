@@ -83,7 +83,9 @@ export function NotificationsScreen({
             <AppText variant="meta" color="inkSoft">
               {joinDetails(title, formatDay(moment(notification.createdAt)))}
             </AppText>
-            <AppText variant="action">{subject}</AppText>
+            <AppText variant="action" numberOfLines={3}>
+              {subject}
+            </AppText>
             {time ? <AppText variant="meta">{time}</AppText> : null}
           </Column>
           {notification.sequence > readSequenceAtOpen && (

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   AppText,
   Card,
@@ -26,10 +26,13 @@ type TileProps = Action & {
   isUpdated?: boolean;
 };
 
+// Below this width, the second pair of tiles moves to its own line.
+const MIN_PAIR_WIDTH = 160;
+
 function Tile({label, onPress, icon, color, isUpdated}: TileProps) {
   const {t} = useTranslation();
   return (
-    <Card padding={8} gap={4} onPress={onPress} style={styles.tile}>
+    <Card padding={2} gap={4} onPress={onPress} style={styles.tile}>
       <IconDisc icon={icon} color={color} />
       <AppText variant="caption" isCentered>
         {label}
@@ -44,9 +47,10 @@ export function ShortcutTiles() {
   const navigation = useNavigation();
   const runAsMember = useMemberAction();
   const updates = useUnseenUpdates();
+  const flexBasis = MIN_PAIR_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row isWrapping>
-      <Row style={styles.pair}>
+      <Row style={[styles.pair, {flexBasis}]}>
         <Tile
           icon={FeatherIcon}
           color="story"
@@ -65,7 +69,7 @@ export function ShortcutTiles() {
           }
         />
       </Row>
-      <Row style={styles.pair}>
+      <Row style={[styles.pair, {flexBasis}]}>
         <Tile
           icon={BookmarkIcon}
           label={t('reading.saved')}
@@ -84,6 +88,6 @@ export function ShortcutTiles() {
 const styles = StyleSheet.create({
   // Tiles wrap in pairs, so that none is left alone on a line.
   pair: {flexGrow: 1, flexShrink: 1, alignItems: 'stretch'},
-  tile: {flexGrow: 1, flexShrink: 1, minWidth: 76, alignItems: 'center'},
+  tile: {flex: 1, alignItems: 'center', paddingVertical: 12},
   dot: {position: 'absolute', top: 10, end: 10},
 });

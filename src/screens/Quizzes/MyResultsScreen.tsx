@@ -40,7 +40,7 @@ export function MyResultsScreen({navigation}: ScreenProps<'MyResults'>) {
               maxFontSizeMultiplier={1}>{`${percentage}%`}</AppText>
           </ScoreRing>
           <Column isFlexible>
-            <AppText variant="action" language={language}>
+            <AppText variant="action" language={language} numberOfLines={2}>
               {quizTitle}
             </AppText>
             <AppText variant="meta" color="inkSoft">

@@ -79,7 +79,7 @@ function QuizCard({quiz, bestScore}: {quiz: Quiz; bestScore?: BestScore}) {
             {t('quizzes.questions', {count: quiz.questionCount})}
           </AppText>
         </Row>
-        <AppText variant="heading" language={quiz.language}>
+        <AppText variant="heading" language={quiz.language} numberOfLines={3}>
           {quiz.title}
         </AppText>
         {quiz.description ? (

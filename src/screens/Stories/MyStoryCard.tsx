@@ -107,7 +107,11 @@ export function MyStoryCard({entry, isUpdated}: Props) {
         />
       </Row>
       {input.title ? (
-        <AppText variant="action" weight="bold" language={language}>
+        <AppText
+          variant="action"
+          weight="bold"
+          language={language}
+          numberOfLines={3}>
           {input.title}
         </AppText>
       ) : null}

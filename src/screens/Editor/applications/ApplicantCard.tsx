@@ -99,7 +99,7 @@ export function ApplicantCard({
           style={styles.summary}>
           <Column isFlexible>
             <Row isWrapping gap={4} style={styles.nameRow}>
-              <AppText variant="action" style={styles.name}>
+              <AppText variant="action" style={styles.name} numberOfLines={3}>
                 {displayName}
               </AppText>
               <Badge {...getApplicationBadge(t, status)} />

@@ -152,7 +152,7 @@ export function ApplicationsScreen({route}: ScreenProps<'Applications'>) {
           <>
             {event && (
               <Card>
-                <AppText role="heading" variant="heading">
+                <AppText role="heading" variant="heading" numberOfLines={2}>
                   {selectText(event.title, locale)}
                 </AppText>
                 <AppText color="inkSoft">{describeAccepted(t, event)}</AppText>

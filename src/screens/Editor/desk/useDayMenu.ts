@@ -1,4 +1,9 @@
-import {languages, type Language, type Overview} from '@halqa/contract';
+import {
+  languages,
+  truncateText,
+  type Language,
+  type Overview,
+} from '@halqa/contract';
 import {useNavigation} from '@react-navigation/native';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +16,8 @@ import {getDefaultScheduleTime} from '../articles/articleKind';
 import {useTranslateArticle} from '../articles/useTranslateArticle';
 
 export type Day = Overview['week'][number];
+
+const TITLE_LENGTH = 60;
 
 export function listMissingLanguages({posts}: Day): Language[] {
   return languages.filter(
@@ -35,7 +42,7 @@ export function useDayMenu() {
       ...day.posts.map(({id, title, language}) => ({
         value: () => navigation.navigate('ArticleEditor', {id}),
         icon: PencilIcon,
-        label: title,
+        label: truncateText(title, TITLE_LENGTH),
         description: t(`language.names.${language}`),
       })),
       ...missingLanguages.flatMap(language =>
@@ -44,7 +51,10 @@ export function useDayMenu() {
           icon: LanguagesIcon,
           color: 'accent' as const,
           label: t(`desk.translateInto.${language}`),
-          description: day.posts.length > 1 ? title : undefined,
+          description:
+            day.posts.length > 1
+              ? truncateText(title, TITLE_LENGTH)
+              : undefined,
         })),
       ),
       ...missingLanguages.map(language => ({

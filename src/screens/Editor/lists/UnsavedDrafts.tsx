@@ -1,4 +1,4 @@
-import {selectText, type LocalizedText} from '@halqa/contract';
+import {selectText, truncateText, type LocalizedText} from '@halqa/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/basics';
@@ -22,6 +22,8 @@ type DraftValues = {
   name?: LocalizedText;
 };
 
+const TITLE_LENGTH = 60;
+
 export function UnsavedDrafts({editorScreen, draftPrefix}: UnsavedDraftsProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +44,7 @@ export function UnsavedDrafts({editorScreen, draftPrefix}: UnsavedDraftsProps) {
       color="warn"
       icon={PencilIcon}
       lead={t('editor.unsavedLead')}
-      text={getDraftTitle(values)}
+      text={truncateText(getDraftTitle(values), TITLE_LENGTH)}
       action={{
         label: t('common.continue'),
         onPress: () =>

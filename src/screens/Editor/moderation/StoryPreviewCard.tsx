@@ -14,7 +14,7 @@ export function StoryPreviewCard({story, onPress}: Props) {
     <Card onPress={onPress}>
       <StoryByline story={story} day={story.createdAt} showsLanguage />
       {story.title ? (
-        <AppText variant="action" language={story.language}>
+        <AppText variant="action" language={story.language} numberOfLines={3}>
           {story.title}
         </AppText>
       ) : null}

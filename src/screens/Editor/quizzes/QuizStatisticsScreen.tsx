@@ -66,7 +66,11 @@ export function QuizStatisticsScreen({
         }}
         header={
           <>
-            <AppText role="heading" variant="heading" language={data.language}>
+            <AppText
+              role="heading"
+              variant="heading"
+              language={data.language}
+              numberOfLines={3}>
               {data.title}
             </AppText>
             <ButtonRow>
