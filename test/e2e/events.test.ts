@@ -155,7 +155,7 @@ test('a form with all six field types is built, answered offline, accepted and e
   await addQuestion(editorPhone, 'Reason', 'Long text');
   await addQuestion(editorPhone, 'Age', 'Number');
   await addQuestion(editorPhone, 'City', 'One choice', ['Amman', 'Irbid']);
-  await addQuestion(editorPhone, 'Needs', 'Many choices', ['Bus', 'Lunch']);
+  await addQuestion(editorPhone, 'Needs', 'Several choices', ['Bus', 'Lunch']);
   await editorPhone.tapButton('Move option 2 up');
   await addQuestion(editorPhone, 'Volunteer', 'Yes or no');
   await editorPhone.tapButton('Move up');

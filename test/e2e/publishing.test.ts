@@ -118,9 +118,7 @@ for (const [language, content] of Object.entries(CONTENT)) {
 
       await phone.tapButton(t('common.back'));
       await phone.tapButton(t('editor.publish'));
-      await expect(
-        phone.getText(t('articleEditor.publishedToast')),
-      ).toBeVisible();
+      await expect(phone.getText(t('editor.publishedToast'))).toBeVisible();
       expect(await listStoredArticles(backend)).toMatchObject([
         {
           body: `## [${content.body}](https://example.org)`,

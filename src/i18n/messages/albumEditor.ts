@@ -47,7 +47,7 @@ export const ar = {
     pending: 'قيد الرفع: {{total}}',
     failed: 'لم يُرفع: {{total}}',
     showMore: 'عرض المزيد ({{total}})',
-    retryAll: 'إعادة الكل',
+    retryAll: 'إعادة رفع الكل',
     cancelAll: 'إلغاء الكل',
     cancelAllTitle: 'إلغاء رفع هذه الملفات؟',
     cancelAllMessage: 'يبقى ما وصل إلى الألبوم، ويلزم اختيار البقية من جديد.',

@@ -24,7 +24,7 @@ export const en = {
       longText: 'Long text',
       number: 'Number',
       single: 'One choice',
-      multi: 'Many choices',
+      multi: 'Several choices',
       yesNo: 'Yes or no',
     },
     required: 'Required',
@@ -60,7 +60,7 @@ export const en = {
       'Each applicant is told right away, in the app and by email.',
     export: 'Export',
     exportMessage:
-      'The file holds names, addresses and answers. Share it with care.',
+      'The file contains names, email addresses and answers. Share it with care.',
     exporting: 'Preparing the file…',
     workbook: 'Excel workbook',
     csv: 'CSV file',
@@ -134,7 +134,8 @@ export const ar = {
     },
     confirmMessage: 'يصل القرار إلى أصحاب الطلبات فورًا، في التطبيق وبالبريد.',
     export: 'تصدير',
-    exportMessage: 'في الملف أسماء وعناوين وإجابات، فيُرجى الحذر عند مشاركته.',
+    exportMessage:
+      'في الملف أسماء وعناوين بريد وإجابات، فيرجى الحذر عند مشاركته.',
     exporting: 'جارٍ تجهيز الملف…',
     workbook: 'ملف Excel',
     csv: 'ملف CSV',

@@ -1,7 +1,7 @@
 export const en = {
   moderation: {
     title: 'Moderation',
-    rule: 'Reject a story that holds a name, a phone number or another identifying detail.',
+    rule: 'Reject a story that contains a name, a phone number or another identifying detail.',
     queues: {
       pending: 'Pending',
       reported: 'Reported',
@@ -40,7 +40,7 @@ export const en = {
     approveAnywayTitle: 'A detail is still highlighted',
     approveAnyway: 'Approve anyway',
     reject: 'Reject',
-    rejectTitle: "Why isn't it published?",
+    rejectTitle: 'Why reject it?',
     reasonMessage: 'The author sees the words under the reason.',
     reasons: {
       identifying: 'Identifying details',
@@ -106,7 +106,7 @@ export const ar = {
     approveAnywayTitle: 'ما زالت في القصة معلومة مظلَّلة',
     approveAnyway: 'الموافقة رغم ذلك',
     reject: 'رفض',
-    rejectTitle: 'ما سبب عدم النشر؟',
+    rejectTitle: 'ما سبب رفضها؟',
     reasonMessage: 'تظهر لمن كتب القصة العبارة التي تحت السبب.',
     reasons: {
       identifying: 'تفاصيل تكشف الهوية',

@@ -67,7 +67,7 @@ export const en = {
       rejected: 'Not published',
     },
     reasons: {
-      identifying: 'It holds details that could identify someone.',
+      identifying: 'It contains details that could identify someone.',
       harmful: 'Parts of it could hurt some readers.',
       spam: 'It reads more like an advert than a personal story.',
       support:

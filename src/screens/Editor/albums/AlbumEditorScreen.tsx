@@ -86,7 +86,7 @@ function AlbumForm(item: LoadedItem<AlbumValues>) {
   });
   return (
     <EditorFormScreen
-      title={t('albumEditor.album')}
+      title={t(editor.isNew ? 'albumEditor.new' : 'albumEditor.album')}
       editor={editor}
       deleteMessage={t('albumEditor.deleteMessage')}>
       <EventField />

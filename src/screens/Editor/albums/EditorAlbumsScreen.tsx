@@ -19,6 +19,7 @@ export function EditorAlbumsScreen({navigation}: ScreenProps<'EditorAlbums'>) {
       title={t('albumEditor.listTitle')}
       icon={ImagesIcon}
       newLabel={t('albumEditor.new')}
+      emptyMessage={t('editor.emptyMessages.albums')}
       editorScreen="AlbumEditor"
       draftPrefix={albumKind.draftPrefix}
       list={useList('listEditorAlbums', {query: {q: query.q}})}

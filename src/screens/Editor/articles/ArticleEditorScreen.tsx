@@ -47,7 +47,7 @@ function ArticleForm(item: LoadedItem<ArticleValues>) {
           ? t('articleEditor.scheduledToast', {
               time: formatDate(values.scheduledAt, 'dateAndTime'),
             })
-          : t('articleEditor.publishedToast'),
+          : t('editor.publishedToast'),
       );
     }
     navigation.goBack();

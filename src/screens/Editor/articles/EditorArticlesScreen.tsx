@@ -58,6 +58,7 @@ export function EditorArticlesScreen({
       title={t('articleEditor.listTitle')}
       icon={NewspaperIcon}
       newLabel={t('articleEditor.newPost')}
+      emptyMessage={t('editor.emptyMessages.articles')}
       editorScreen="ArticleEditor"
       draftPrefix={articleKind.draftPrefix}
       list={useList('listEditorArticles', {query: {...query, kind, language}})}

@@ -140,7 +140,7 @@ export function DeskScreen({navigation}: ScreenProps<'Desk'>) {
             label={t('tabs.EventsTab')}
             detail={
               overview &&
-              t('desk.upcoming', {total: overview.upcomingEventCount})
+              t('desk.upcoming', {count: overview.upcomingEventCount})
             }
             onPress={() => navigation.navigate('EditorEvents')}
           />
@@ -149,7 +149,7 @@ export function DeskScreen({navigation}: ScreenProps<'Desk'>) {
             label={t('tabs.QuizzesTab')}
             detail={
               overview &&
-              t('desk.published', {total: overview.publishedQuizCount})
+              t('desk.published', {count: overview.publishedQuizCount})
             }
             onPress={() => navigation.navigate('EditorQuizzes')}
           />

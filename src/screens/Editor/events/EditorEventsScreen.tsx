@@ -20,6 +20,7 @@ export function EditorEventsScreen({navigation}: ScreenProps<'EditorEvents'>) {
       title={t('tabs.EventsTab')}
       icon={CalendarDaysIcon}
       newLabel={t('eventEditor.new')}
+      emptyMessage={t('editor.emptyMessages.events')}
       editorScreen="EventEditor"
       draftPrefix={eventKind.draftPrefix}
       list={useList('listEditorEvents', {query})}

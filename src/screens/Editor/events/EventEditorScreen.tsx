@@ -52,7 +52,7 @@ function EventForm(item: LoadedItem<EventValues>) {
 
   return (
     <EditorFormScreen
-      title={t('events.event')}
+      title={t(editor.isNew ? 'eventEditor.new' : 'events.event')}
       editor={editor}
       deleteMessage={t('eventEditor.deleteMessage')}
       menuOptions={useEventMenu(item)}

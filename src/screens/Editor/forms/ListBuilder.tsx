@@ -1,7 +1,13 @@
 import {truncateText} from '@halqa/contract';
-import {useState, type ReactNode} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   Badge,
   Button,
@@ -27,6 +33,7 @@ import {
   PlusIcon,
   TrashIcon,
 } from '../../../components/icons';
+import {useViewport} from '../../../components/layout/ScrollBody';
 import {useOverlays} from '../../../context/overlays';
 import {replaceAt, swapWithNext} from '../../../utils/arrays';
 
@@ -71,6 +78,11 @@ export function ListBuilder<Item>({
   const [openIndex, setOpenIndex] = useState<number>();
   const isFull = items.length >= maxCount;
 
+  const {revealView} = useViewport();
+  const openItemRef = useRef<View>(null);
+  const revealOpenItem = useEffectEvent(() => revealView(openItemRef.current));
+  useEffect(() => revealOpenItem(), [openIndex]);
+
   function setItems(newItems: Item[], newOpenIndex: number | undefined) {
     setValue(newItems);
     setOpenIndex(newOpenIndex);
@@ -92,7 +104,7 @@ export function ListBuilder<Item>({
     const {title, description} = describeItem(item);
     const isOpen = index === openIndex;
     return (
-      <Card key={index} padding={0} gap={0}>
+      <Card padding={0} gap={0}>
         <ListRow
           label={`${index + 1}. ${truncateText(title, SUMMARY_LENGTH) || t('editor.untitled')}`}
           description={description}
@@ -160,7 +172,14 @@ export function ListBuilder<Item>({
       {...frame}
       label={label}
       hint={isFull ? t('fieldErrors.tooMany', {limit: maxCount}) : hint}>
-      {items.map(renderItem)}
+      {items.map((item, index) => (
+        <View
+          key={index}
+          ref={index === openIndex ? openItemRef : undefined}
+          collapsable={false}>
+          {renderItem(item, index)}
+        </View>
+      ))}
       <Button
         isOutlined
         icon={PlusIcon}

@@ -43,14 +43,19 @@ export function LocalizedBoxes({
   ...boxProps
 }: BoxesProps) {
   const {t} = useTranslation();
+  const chosenLanguages = useChosenLanguages();
   return (
     <Column gap={8}>
-      {useChosenLanguages().map(language => (
+      {chosenLanguages.map(language => (
         <TextBox
           key={language}
           {...boxProps}
           aria-label={`${label} (${t(`language.names.${language}`)})`}
-          placeholder={t(`language.ownNames.${language}`)}
+          placeholder={
+            chosenLanguages.length > 1
+              ? t(`language.ownNames.${language}`)
+              : undefined
+          }
           language={language}
           value={value[language] ?? ''}
           onChangeText={text => onChange({...value, [language]: text})}

@@ -23,6 +23,7 @@ export function PublishButtons({isPublished, publishLabel, save}: Props) {
         title: t('editor.unpublishTitle'),
         message: t('editor.unpublishMessage'),
         confirmLabel: t('editor.unpublish'),
+        cancelLabel: t('editor.keepPublished'),
       }))
     ) {
       save.run({status: 'draft'});

@@ -45,11 +45,11 @@ export function useEditorForm<Values extends EditorValues, Input>(
     }
   }
 
-  function finishEditing(outcome: Outcome) {
+  function finishEditing(outcome: Outcome, toastText: string) {
     discardDraft();
     queryClient.invalidateQueries();
     syncCache();
-    showToast(t(outcome === 'saved' ? 'common.saved' : 'editor.deleted'));
+    showToast(toastText);
     // On a slow connection, the editor may be on another screen by now.
     if (navigation.isFocused()) {
       (onFinished ?? navigation.goBack)(outcome);
@@ -57,13 +57,18 @@ export function useEditorForm<Values extends EditorValues, Input>(
   }
 
   async function sendInput(input: Input) {
-    const {version, wasCreateTried} = form.getValues();
+    const {version, status, wasCreateTried} = form.getValues();
     if (version === 0) {
       setValues({wasCreateTried: true});
     }
     Keyboard.dismiss();
     await sendItem(api, kind, {id, input, version, wasCreateTried});
-    finishEditing('saved');
+    const isNewlyPublished =
+      status === 'published' && savedValues.status !== 'published';
+    finishEditing(
+      'saved',
+      t(isNewlyPublished ? 'editor.publishedToast' : 'common.saved'),
+    );
   }
 
   function showConflictOrThrow(error: unknown) {
@@ -128,7 +133,7 @@ export function useEditorForm<Values extends EditorValues, Input>(
         throw error;
       }
     }
-    finishEditing('deleted');
+    finishEditing('deleted', t('editor.deleted'));
   }
 
   return {

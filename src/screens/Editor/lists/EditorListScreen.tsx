@@ -13,6 +13,7 @@ type Props<Item> = UnsavedDraftsProps & {
   title: string;
   icon: IconSource;
   newLabel: string;
+  emptyMessage?: string;
   list: ListSource & {items: Item[]};
   renderItem: (item: Item) => ReactNode;
   filters?: ReactNode;
@@ -24,6 +25,7 @@ export function EditorListScreen<Item extends {id: string}>({
   title,
   icon,
   newLabel,
+  emptyMessage,
   editorScreen,
   draftPrefix,
   list,
@@ -63,7 +65,12 @@ export function EditorListScreen<Item extends {id: string}>({
                 title: t('search.noResults'),
                 message: t('editor.noMatchesMessage'),
               }
-            : {icon, title: t('editor.emptyList'), action: newAction}
+            : {
+                icon,
+                title: t('editor.emptyList'),
+                message: emptyMessage,
+                action: newAction,
+              }
         }
       />
     </StackScreen>

@@ -23,6 +23,7 @@ export function EditorQuizzesScreen({
       title={t('tabs.QuizzesTab')}
       icon={LightbulbIcon}
       newLabel={t('quizEditor.new')}
+      emptyMessage={t('editor.emptyMessages.quizzes')}
       editorScreen="QuizEditor"
       draftPrefix={quizKind.draftPrefix}
       list={useList('listEditorQuizzes', {query})}

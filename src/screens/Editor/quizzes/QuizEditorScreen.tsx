@@ -56,7 +56,7 @@ function QuizForm(item: LoadedItem<QuizValues>) {
 
   return (
     <EditorFormScreen
-      title={t('quizzes.quiz')}
+      title={t(editor.isNew ? 'quizEditor.new' : 'quizzes.quiz')}
       editor={editor}
       deleteMessage={t('quizEditor.deleteMessage')}
       onPreview={previewReadyQuestions}

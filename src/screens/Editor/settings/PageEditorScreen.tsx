@@ -56,6 +56,7 @@ function PageForm({title, ...item}: LoadedItem<PageValues> & {title: string}) {
           key={language}
           name={`body.${language}`}
           label={`${t('articleEditor.body')} (${t(`language.names.${language}`)})`}
+          hint={t('settings.pageTextHint')}
           language={language}
         />
       ))}

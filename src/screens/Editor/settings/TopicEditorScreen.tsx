@@ -8,10 +8,11 @@ import {topicKind, type TopicValues} from './topicKind';
 
 function TopicForm(item: LoadedItem<TopicValues>) {
   const {t} = useTranslation();
+  const editor = useEditorForm(topicKind, item);
   return (
     <EditorFormScreen
-      title={t('common.topic')}
-      editor={useEditorForm(topicKind, item)}
+      title={t(editor.isNew ? 'settings.newTopic' : 'common.topic')}
+      editor={editor}
       deleteMessage={t('settings.deleteTopicMessage')}>
       <LocalizedField
         name="name"
