@@ -11,6 +11,7 @@ export async function startMailCatcher() {
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onConnect: (_session, callback) =>
       callback(isAvailable ? null : new Error('Unavailable')),

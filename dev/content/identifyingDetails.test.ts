@@ -1,5 +1,5 @@
 import {findIdentifyingDetails} from '@halqa/contract';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {sampleArticles} from './articles';
 import {samplePosts} from './posts';
 import {sampleStories} from './stories';
@@ -11,14 +11,14 @@ function findMatchedText({title = '', body}) {
 }
 
 describe('findIdentifyingDetails on the sample content', () => {
-  it('finds nothing in posts and articles', () => {
+  test('finds nothing in posts and articles', () => {
     const translations = [...samplePosts, ...sampleArticles].flatMap(
       ({en, ar}) => [en, ar],
     );
     expect(translations.flatMap(findMatchedText)).toEqual([]);
   });
 
-  it('finds only the details that two stories hold to demonstrate moderation', () => {
+  test('finds only the details that two stories hold to demonstrate moderation', () => {
     expect(sampleStories.flatMap(findMatchedText)).toEqual([
       'My name is Sample',
       '@sample_handle',

@@ -1,13 +1,9 @@
-import {afterAll, beforeAll, expect, test} from 'vitest';
-import {runProgram} from '../../test/support/databaseInspection';
+import {expect, test} from 'vitest';
+import {runProgram, runQuery} from '../../test/support/databaseInspection';
 import {createEmptyDatabase} from '../../test/support/emptyDatabase';
-import {startTestBackend} from '../../test/support/testBackend';
+import {setUpBackend} from '../../test/support/setUpBackend';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
 
 async function runEditorCommand(
   commandArguments,
@@ -18,8 +14,8 @@ async function runEditorCommand(
     stdout,
     stderr,
   } = await runProgram(
-    'npm',
-    ['run', '--silent', 'editor', '--', ...commandArguments],
+    process.execPath,
+    ['--import', 'tsx', 'server/src/editorCommand.ts', ...commandArguments],
     {
       env: {...process.env, DATABASE_URL: databaseUrl},
     },
@@ -32,10 +28,18 @@ test('add gives an empty database its first editor', async () => {
   expect(
     await runEditorCommand(['add', 'Lina@Example.org'], databaseUrl),
   ).toEqual([0, 'lina@example.org is an editor.']);
-  expect(await runEditorCommand(['list'], databaseUrl)).toEqual([
-    0,
-    'lina@example.org',
+  expect(await runQuery(databaseUrl, 'select email, role from users')).toEqual([
+    {email: 'lina@example.org', role: 'editor'},
   ]);
+});
+
+test('npm run editor -- list prints the editors', async () => {
+  const {stdout} = await runProgram(
+    'npm',
+    ['run', '--silent', 'editor', '--', 'list'],
+    {env: {...process.env, DATABASE_URL: backend.databaseUrl}},
+  );
+  expect(stdout.trim()).toBe(backend.editor.user.email);
 });
 
 test('remove makes an editor a member', async () => {

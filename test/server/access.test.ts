@@ -1,9 +1,9 @@
 import {routes} from '@halqa/contract';
-import {afterAll, beforeAll, expect, test} from 'vitest';
+import {beforeAll, expect, test} from 'vitest';
 import {createApiClient} from '../../dev/apiClient';
 import {createHttpApp} from '../../server/src/http/createHttpApp';
 import {getOutcome} from '../support/outcomes';
-import {startTestBackend} from '../support/testBackend';
+import {setUpBackend} from '../support/setUpBackend';
 import {
   createValidRequest,
   SESSION_ENDING_ROUTES,
@@ -18,7 +18,7 @@ const SIGN_IN_ROUTES = [
   'revokeSession',
 ];
 
-let backend;
+const backend = await setUpBackend();
 let sharedAccounts;
 
 async function createAccounts() {
@@ -30,10 +30,8 @@ async function createAccounts() {
 }
 
 beforeAll(async () => {
-  backend = await startTestBackend();
   sharedAccounts = await createAccounts();
 });
-afterAll(() => backend.close());
 
 /** From the method and path, so that a wrongly declared access fails the test. */
 function getExpectedOutcomes(name) {

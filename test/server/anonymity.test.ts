@@ -1,6 +1,6 @@
 import {createHash, createHmac, randomBytes, randomUUID} from 'node:crypto';
 import {routes} from '@halqa/contract';
-import {afterAll, afterEach, beforeAll, describe, expect, test} from 'vitest';
+import {afterEach, beforeAll, describe, expect, test} from 'vitest';
 import {sendDueNotifications} from '../../server/src/notifications/scheduled';
 import {
   dumpDatabase,
@@ -8,11 +8,11 @@ import {
   runQuery,
 } from '../support/databaseInspection';
 import {buildStory, createApprovedStory} from '../support/factories';
-import {startTestBackend} from '../support/testBackend';
+import {setUpBackend} from '../support/setUpBackend';
 
 const MARK = 'zqxmarked';
 
-let backend;
+const backend = await setUpBackend();
 let author;
 let reporters;
 let storyIds;
@@ -29,7 +29,7 @@ async function runStoryLifecycle(member) {
     expect(status, name).toBe(expectedStatus ?? status);
     responsesToOthers.push({headers: [...headers], body});
   };
-  const decide = (version, decision, expectedStatus) =>
+  const sendDecision = (version, decision, expectedStatus) =>
     sendAsOther(
       backend.editor,
       'decideStory',
@@ -42,7 +42,7 @@ async function runStoryLifecycle(member) {
   await sendAsOther(reporters[0], 'createStory', {body: story}, 409);
   await sendAsOther(reporters[0], 'updateStory', {body: story}, 404);
   await sendAsOther(backend.editor, 'deleteStory', {}, 404);
-  await decide(1, {status: 'rejected', reason: 'identifying'}, 200);
+  await sendDecision(1, {status: 'rejected', reason: 'identifying'}, 200);
   await sendAsOther(
     backend.editor,
     'listModeratedStories',
@@ -53,8 +53,8 @@ async function runStoryLifecycle(member) {
     params,
     body: {title: 'Edited', editId: randomUUID()},
   });
-  await decide(1, {status: 'approved'}, 409);
-  await decide(3, {status: 'approved'}, 200);
+  await sendDecision(1, {status: 'approved'}, 409);
+  await sendDecision(3, {status: 'approved'}, 200);
   for (const reporter of reporters) {
     await sendAsOther(
       reporter,
@@ -69,7 +69,7 @@ async function runStoryLifecycle(member) {
     {query: {queue: 'reported'}},
     200,
   );
-  await decide(4, {status: 'approved'}, 200);
+  await sendDecision(4, {status: 'approved'}, 200);
   for (const [name, {method}] of Object.entries(routes)) {
     if (method === 'GET') {
       await sendAsOther(backend.editor, name, {query: {q: 'help'}});
@@ -95,7 +95,6 @@ async function causeDatabaseError() {
 }
 
 beforeAll(async () => {
-  backend = await startTestBackend();
   const createMembers = count =>
     Promise.all(Array.from({length: count}, () => backend.createMember()));
   // Noon, so that every step falls on one day.
@@ -116,7 +115,6 @@ beforeAll(async () => {
   await causeDatabaseError();
   await sendDueNotifications(backend.context);
 });
-afterAll(() => backend.close());
 
 /** The author's identifiers in text, as they are or under an unkeyed hash. */
 function findIdentifiers(text) {

@@ -1,8 +1,8 @@
 import {apiErrors, errorBodySchema, routes} from '@halqa/contract';
 import fc from 'fast-check';
-import {afterAll, beforeAll, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {DAY_MS} from '../../server/src/runtime/clock';
-import {startTestBackend} from '../support/testBackend';
+import {setUpBackend} from '../support/setUpBackend';
 import {
   createValidRequest,
   SESSION_ENDING_ROUTES,
@@ -129,11 +129,7 @@ function replaceValue(target, [key, ...rest], value) {
   return copy;
 }
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
 
 async function prepareRequest(name) {
   const client = SESSION_ENDING_ROUTES.includes(name)

@@ -1,14 +1,10 @@
 import {routes} from '@halqa/contract';
-import {afterAll, beforeAll, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {countOutcomes, getOutcome} from '../support/outcomes';
 import {startServerProcess} from '../support/serverProcess';
-import {startTestBackend} from '../support/testBackend';
+import {setUpBackend} from '../support/setUpBackend';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
 
 async function sendRequest(url, options = {}) {
   const response = await fetch(new URL(url, backend.url), options);

@@ -1,23 +1,21 @@
 import fc from 'fast-check';
-import {afterAll, beforeAll, expect, test} from 'vitest';
+import {beforeAll, expect, test} from 'vitest';
 import {DAY_MS} from '../../server/src/runtime/clock';
 import {buildStory, STORY_BODY} from '../support/factories';
-import {startTestBackend} from '../support/testBackend';
+import {setUpBackend} from '../support/setUpBackend';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const SEARCH_WORD = 'lantern';
 
-let backend;
+const backend = await setUpBackend();
 let author;
 let reporters;
 
 beforeAll(async () => {
-  backend = await startTestBackend();
   [author, ...reporters] = await Promise.all(
     Array.from({length: 9}, () => backend.createMember()),
   );
 });
-afterAll(() => backend.close());
 
 const operationNames = fc.oneof(
   ...Object.entries({
@@ -54,15 +52,15 @@ async function createScenario() {
   let editCount = 0;
   let reportCount = 0;
 
-  async function send(client, name, input) {
+  async function sendRequest(client, name, input) {
     const {status, body} = await client.send(name, {params, ...input});
     expect(status, name).toBeLessThan(500);
     return body;
   }
 
-  async function decide(decision) {
+  async function sendDecision(decision) {
     const decidedCopy = editorCopy;
-    const result = await send(backend.editor, 'decideStory', {
+    const result = await sendRequest(backend.editor, 'decideStory', {
       body: {version: decidedCopy.version, ...decision},
     });
     if (result.status === 'approved') {
@@ -78,32 +76,40 @@ async function createScenario() {
         {body: `${STORY_BODY} ${editCount}`},
         {topic: backend.topics[editCount % backend.topics.length].id},
       ];
-      return send(author, 'updateStory', {
+      return sendRequest(author, 'updateStory', {
         body: edits[editCount % edits.length],
       });
     },
     async open() {
       for (const queue of ['pending', 'reported', 'rejected']) {
-        const {items} = await send(backend.editor, 'listModeratedStories', {
-          query: {queue},
-        });
+        const {items} = await sendRequest(
+          backend.editor,
+          'listModeratedStories',
+          {
+            query: {queue},
+          },
+        );
         editorCopy = items.find(isTarget) ?? editorCopy;
       }
     },
-    approve: () => decide({status: 'approved'}),
-    reject: () => decide({status: 'rejected', reason: 'other'}),
+    approve: () => sendDecision({status: 'approved'}),
+    reject: () => sendDecision({status: 'rejected', reason: 'other'}),
     report() {
       reportCount += 1;
-      return send(reporters[reportCount % reporters.length], 'reportStory', {
-        body: {reason: 'harmful'},
-      });
+      return sendRequest(
+        reporters[reportCount % reporters.length],
+        'reportStory',
+        {
+          body: {reason: 'harmful'},
+        },
+      );
     },
-    delete: () => send(author, 'deleteStory'),
+    delete: () => sendRequest(author, 'deleteStory'),
     async read() {
       const [story, feed, results] = await Promise.all([
-        send(backend.guest, 'getStory'),
-        send(backend.guest, 'listStories'),
-        send(backend.guest, 'search', {query: {q: SEARCH_WORD}}),
+        sendRequest(backend.guest, 'getStory'),
+        sendRequest(backend.guest, 'listStories'),
+        sendRequest(backend.guest, 'search', {query: {q: SEARCH_WORD}}),
       ]);
       const copies = [
         story,

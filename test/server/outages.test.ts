@@ -1,28 +1,14 @@
 import {once} from 'node:events';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  describe,
-  expect,
-  test,
-  vi,
-} from 'vitest';
-import WebSocket from 'ws';
+import {afterEach, describe, expect, test, vi} from 'vitest';
 import {getSiblingUrl} from '../../dev/databaseAdmin';
 import {runQuery} from '../support/databaseInspection';
 import {buildStory, createQuiz} from '../support/factories';
+import {openLiveSocket} from '../support/liveSocket';
 import {countOutcomes, getOutcome} from '../support/outcomes';
-import {startTestBackend} from '../support/testBackend';
+import {setUpBackend} from '../support/setUpBackend';
 import {createValidRequest} from '../support/validRequests';
 
-const POLL_OPTIONS = {timeout: 30_000};
-
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
 
 async function checkHealth() {
   const response = await fetch(`${backend.url}/health`);
@@ -38,7 +24,7 @@ async function setDatabaseAvailable(isAvailable) {
     `alter database ${name} allow_connections ${isAvailable}`,
   );
   if (isAvailable) {
-    await expect.poll(checkHealth, POLL_OPTIONS).toBe('200');
+    await expect.poll(checkHealth).toBe('200');
   } else {
     await runQuery(
       administrationUrl,
@@ -60,9 +46,7 @@ const countMails = member =>
   backend.mail.messages.filter(mail => mail.to === member.user.email).length;
 
 async function waitForLogMessage(message) {
-  await expect
-    .poll(() => backend.logLines.join(), POLL_OPTIONS)
-    .toContain(message);
+  await expect.poll(() => backend.logLines.join()).toContain(message);
 }
 
 afterEach(async () => {
@@ -111,19 +95,15 @@ describe('with the database connections cut', () => {
   test('an open socket gets notifications again afterwards', async ({
     onTestFinished,
   }) => {
-    const socket = new WebSocket(`${backend.url}/v1/live`, [
-      'bearer',
-      backend.editor.token,
-    ]);
-    onTestFinished(() => socket.terminate());
-    const receivedIds = [];
-    socket.on('message', message => receivedIds.push(JSON.parse(message).id));
-    await once(socket, 'open');
+    const socket = await openLiveSocket(backend.url, backend.editor.token);
+    onTestFinished(socket.close);
     await setDatabaseAvailable(false);
     await waitForLogMessage('Signal connection failed');
     await setDatabaseAvailable(true);
     const quiz = await createQuiz(backend);
-    await expect.poll(() => receivedIds, POLL_OPTIONS).toContain(quiz.id);
+    await expect
+      .poll(() => socket.messages.map(({id}) => id))
+      .toContain(quiz.id);
   });
 
   test('a job that fails meanwhile runs again afterwards', async () => {
@@ -138,9 +118,7 @@ describe('with the database connections cut', () => {
     await queueMailJob(member);
     await waitForLogMessage('Restarting the job runner failed');
     await setDatabaseAvailable(true);
-    await expect
-      .poll(() => countMails(member), POLL_OPTIONS)
-      .toBe(expectedCount);
+    await expect.poll(() => countMails(member)).toBe(expectedCount);
   });
 });
 
@@ -163,13 +141,11 @@ describe('with SMTP down', () => {
     );
     await queueMailJob(member);
     await expect
-      .poll(
-        () =>
-          runQuery(
-            backend.databaseUrl,
-            "select last_error from graphile_worker.jobs where task_identifier = 'mailApplicant'",
-          ),
-        POLL_OPTIONS,
+      .poll(() =>
+        runQuery(
+          backend.databaseUrl,
+          "select last_error from graphile_worker.jobs where task_identifier = 'mailApplicant'",
+        ),
       )
       .toEqual([{last_error: 'Sending mail failed'}]);
   });
@@ -181,8 +157,6 @@ describe('with SMTP down', () => {
     await queueMailJob(member);
     await waitForLogMessage('Job mailApplicant failed');
     backend.mail.setAvailable(true);
-    await expect
-      .poll(() => countMails(member), POLL_OPTIONS)
-      .toBe(expectedCount);
+    await expect.poll(() => countMails(member)).toBe(expectedCount);
   });
 });

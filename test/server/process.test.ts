@@ -1,16 +1,12 @@
 import {once} from 'node:events';
 import {connect} from 'node:net';
 import {text as readText} from 'node:stream/consumers';
-import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import WebSocket from 'ws';
 import {startServerProcess} from '../support/serverProcess';
-import {startTestBackend} from '../support/testBackend';
+import {setUpBackend} from '../support/setUpBackend';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
 
 const isListening = server =>
   fetch(`${server.url}/health`).then(
@@ -71,7 +67,7 @@ test('SIGTERM finishes the request in progress and exits cleanly despite open so
   await once(connection, 'readable');
 
   const exitCode = server.stop('SIGTERM');
-  await expect.poll(() => isListening(server), {timeout: 20_000}).toBe(false);
+  await expect.poll(() => isListening(server)).toBe(false);
   connection.write('{}');
 
   expect(await readText(connection)).toContain('HTTP/1.1 200 OK');

@@ -3,6 +3,8 @@ import {createApiClient} from '../../dev/apiClient';
 import {selectQueue} from '../../src/store/selectors';
 import {buildStory, createQuiz, STORY_BODY} from '../support/factories';
 import {insertMember} from '../support/insertMember';
+import {waitUntil} from '../support/polling';
+import {setUpBackend} from '../support/setUpBackend';
 import {
   getCachedData,
   getDrafts,
@@ -13,10 +15,11 @@ import {
   submitStory,
   typeDraft,
 } from './support/actions';
-import {setUpBackend, waitUntil} from './support/fixtures';
+import {createPhoneFactories} from './support/fixtures';
 import {failWrites} from './support/storageFaults';
 
-const {backend, createSignedInPhone} = await setUpBackend();
+const backend = await setUpBackend();
+const {createSignedInPhone} = createPhoneFactories(backend);
 const input = {topic: backend.topics[0].id, body: STORY_BODY};
 
 const getToken = phone => phone.services.credentials.getToken();
@@ -209,6 +212,7 @@ describe('signing out', () => {
     const editorQuiz = await queryClient.fetchQuery(
       queries.getOptions('getEditorQuiz', {params: {id: quiz.id}}),
     );
+    await refreshList(phone, ['listEditorQuizzes', {}]);
     typeDraft(phone, editorQuiz, `editor-quiz:${quiz.id}`);
     await phone.flushStorage();
     expect(phone.dumpStorage()).toContain('correctIndex');

@@ -1,11 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
+import {DAY_MS} from '../../server/src/runtime/clock';
 import {insertMember} from '../support/insertMember';
 import {
   createApprovedStory,
   createArticle,
   STORY_BODY,
 } from '../support/factories';
+import {setUpBackend} from '../support/setUpBackend';
 import {
   getCachedData,
   getDrafts,
@@ -19,13 +21,13 @@ import {
   submitStory,
   typeDraft,
 } from './support/actions';
-import {setUpBackend, shiftPhoneClock} from './support/fixtures';
+import {createPhoneFactories, shiftPhoneClock} from './support/fixtures';
 import {limitStorage, measureStorage} from './support/storageFaults';
 
-const DAY_MS = 86_400_000;
 const MEGABYTE = 1024 * 1024;
 
-const {backend, createPhone, createSignedInPhone} = await setUpBackend();
+const backend = await setUpBackend();
+const {createPhone, createSignedInPhone} = createPhoneFactories(backend);
 
 function createPosts(count) {
   return Promise.all(Array.from({length: count}, () => createArticle(backend)));

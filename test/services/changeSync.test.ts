@@ -1,14 +1,17 @@
 import {QueryObserver} from '@tanstack/react-query';
 import {randomUUID} from 'node:crypto';
 import {afterEach, describe, expect, onTestFinished, test} from 'vitest';
+import {DAY_MS} from '../../server/src/runtime/clock';
 import {
   createApprovedStory,
   createArticle,
   createEvent,
   STORY_BODY,
+  updateArticle,
   updateEvent,
 } from '../support/factories';
 import {insertMember} from '../support/insertMember';
+import {setUpBackend} from '../support/setUpBackend';
 import {createValidRequest} from '../support/validRequests';
 import {
   getCachedData,
@@ -19,12 +22,11 @@ import {
   saveItem,
   STORIES,
 } from './support/actions';
-import {setUpBackend, shiftPhoneClock} from './support/fixtures';
+import {createPhoneFactories, shiftPhoneClock} from './support/fixtures';
 import {failWrites} from './support/storageFaults';
 
-const DAY_MS = 86_400_000;
-
-const {backend, createPhone} = await setUpBackend();
+const backend = await setUpBackend();
+const {createPhone} = createPhoneFactories(backend);
 const {editor, guest} = backend;
 afterEach(() => backend.clock.reset());
 
@@ -46,13 +48,6 @@ async function createMarkedStory(overrides = {}) {
     ...overrides,
   });
   return {marker, author, story: await guest.call('getStory', {params: {id}})};
-}
-
-function editPost(post, overrides) {
-  return editor.call('updateArticle', {
-    params: {id: post.id},
-    body: {...post, ...overrides},
-  });
 }
 
 const deleteStory = ({id}) =>
@@ -128,7 +123,7 @@ describe('a post on the third page, cached before a restart,', async () => {
 
   test('leaves the disk once unpublished', async () => {
     const {phone, post, marker} = await cacheOldPost();
-    await editPost(post, {status: 'draft'});
+    await updateArticle(backend, post, {status: 'draft'});
     await phone.services.syncCache();
     expect(await listCachedIds(phone, POSTS)).not.toContain(post.id);
     expect(phone.dumpStorage()).not.toContain(marker);
@@ -136,7 +131,7 @@ describe('a post on the third page, cached before a restart,', async () => {
 
   test('changes at its index once edited', async () => {
     const {phone, post, marker, index} = await cacheOldPost();
-    await editPost(post, {title: 'Corrected'});
+    await updateArticle(backend, post, {title: 'Corrected'});
     await phone.services.syncCache();
     expect((await getCachedData(phone, POSTS)).items[index].title).toBe(
       'Corrected',
@@ -153,7 +148,7 @@ test('an edit reaches the feed, Saved and search results with one download', asy
   await savePost(phone, post);
   const getResults = await showSearchResults(phone, marker);
 
-  await editPost(post, {title: 'Corrected'});
+  await updateArticle(backend, post, {title: 'Corrected'});
   await phone.services.syncCache();
   await phone.services.syncCache();
 
@@ -307,7 +302,7 @@ test.each(Object.keys(syncFaults))(
     const phone = await createStartedPhone();
     await savePost(phone, post);
     await phone.services.syncCache();
-    await editPost(post, {title: 'Corrected'});
+    await updateArticle(backend, post, {title: 'Corrected'});
     backend.clock.advanceBy(3 * DAY_MS);
 
     const clearFault = syncFaults[name](phone);

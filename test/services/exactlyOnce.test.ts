@@ -5,13 +5,14 @@ import {queueStoryDeletion} from '../../src/services/queue/storyQueue';
 import {createEvent, createQuiz, STORY_BODY} from '../support/factories';
 import {insertMember} from '../support/insertMember';
 import {startServerProcess} from '../support/serverProcess';
+import {setUpBackend} from '../support/setUpBackend';
 import {
   getDrafts,
   submitApplication,
   submitAttempt,
   submitStory,
 } from './support/actions';
-import {setUpBackend} from './support/fixtures';
+import {createPhoneFactories} from './support/fixtures';
 
 const SEED = 2027;
 const MEMBER_COUNT = 5;
@@ -22,7 +23,8 @@ const EVENT_COUNT = 10;
 const ATTEMPT_COUNT = 50;
 const SERVER_KILL_REQUEST_INDEX = 300;
 
-const {backend, createPhone} = await setUpBackend();
+const backend = await setUpBackend();
+const {createPhone} = createPhoneFactories(backend);
 const topic = backend.topics[0].id;
 
 const outcomes = fc.sample(

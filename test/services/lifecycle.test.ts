@@ -1,17 +1,19 @@
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
+import {HOUR_MS} from '../../server/src/runtime/clock';
 import {prefetchTabs} from '../../src/services/cache/prefetch';
 import * as asyncUtils from '../../src/utils/async';
 import {createArticle, STORY_BODY} from '../support/factories';
-import {createValidRequest} from '../support/validRequests';
+import {waitUntil} from '../support/polling';
+import {setUpBackend} from '../support/setUpBackend';
+import {uploadImage} from '../support/uploads';
 import {
   getCachedData,
   listCachedIds,
   POSTS,
   submitStory,
 } from './support/actions';
-import {setUpBackend, shiftPhoneClock, waitUntil} from './support/fixtures';
+import {createPhoneFactories, shiftPhoneClock} from './support/fixtures';
 
-const HOUR_MS = 3_600_000;
 const TAB_ROUTES = [
   'listArticles',
   'listStories',
@@ -20,13 +22,10 @@ const TAB_ROUTES = [
   'listAlbums',
 ];
 
-const {backend, createPhone, createSignedInPhone} = await setUpBackend();
-const {editor} = backend;
+const backend = await setUpBackend();
+const {createPhone, createSignedInPhone} = createPhoneFactories(backend);
 const input = {topic: backend.topics[0].id, body: STORY_BODY};
-const cover = await editor.call(
-  'uploadImage',
-  await createValidRequest(backend, editor, 'uploadImage'),
-);
+const cover = await uploadImage(backend);
 const post = await createArticle(backend, {coverUrl: cover.url});
 
 const isOffline = phone => phone.getState().runtime.isOffline;

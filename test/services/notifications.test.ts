@@ -1,5 +1,5 @@
 import {limits} from '@halqa/contract';
-import {afterEach, describe, expect, it, vi} from 'vitest';
+import {afterEach, describe, expect, test, vi} from 'vitest';
 import {sendDueNotifications} from '../../server/src/notifications/scheduled';
 import {HOUR_MS} from '../../server/src/runtime/clock';
 import {selectActivity} from '../../src/store/selectors';
@@ -12,9 +12,12 @@ import {
   updateEvent,
 } from '../support/factories';
 import {insertMember} from '../support/insertMember';
-import {setUpBackend, waitUntil} from './support/fixtures';
+import {waitUntil} from '../support/polling';
+import {setUpBackend} from '../support/setUpBackend';
+import {createPhoneFactories} from './support/fixtures';
 
-const {backend, createPhone} = await setUpBackend();
+const backend = await setUpBackend();
+const {createPhone} = createPhoneFactories(backend);
 const getRealTime = Date.now;
 
 afterEach(() => {
@@ -70,7 +73,7 @@ async function openMemberPhone(profile = {}) {
 }
 
 describe('catching up', () => {
-  it('replays nothing at the first sign-in', async () => {
+  test('replays nothing at the first sign-in', async () => {
     await createQuiz(backend);
     const {phone} = await openMemberPhone();
     const newQuiz = await createQuiz(backend);
@@ -82,7 +85,7 @@ describe('catching up', () => {
     );
   });
 
-  it('shows what was published while the socket was down', async () => {
+  test('shows what was published while the socket was down', async () => {
     const {phone} = await openMemberPhone();
     phone.goOffline();
     const quiz = await createQuiz(backend);
@@ -93,7 +96,7 @@ describe('catching up', () => {
     );
   });
 
-  it('keeps delivering on a network that blocks WebSockets', async () => {
+  test('keeps delivering on a network that blocks WebSockets', async () => {
     const {phone} = await openMemberPhone();
     phone.proxy.setFault('dropRequest', 'openLiveSocket');
     phone.proxy.dropConnections();
@@ -104,7 +107,7 @@ describe('catching up', () => {
     );
   });
 
-  it('repeats a catch-up that the server answered with 503', async () => {
+  test('repeats a catch-up that the server answered with 503', async () => {
     const {phone} = await openMemberPhone();
     phone.killApp();
     const quiz = await createQuiz(backend);
@@ -120,7 +123,7 @@ describe('catching up', () => {
     );
   });
 
-  it('does not skip an alert that failed to show', async () => {
+  test('does not skip an alert that failed to show', async () => {
     const {phone} = await openMemberPhone();
     vi.spyOn(phone.platform.push, 'showAlert').mockRejectedValueOnce(
       new Error('Display failed'),
@@ -134,7 +137,7 @@ describe('catching up', () => {
     );
   });
 
-  it('shows a decision from behind a full page, and only the newest announcements', async () => {
+  test('shows a decision from behind a full page, and only the newest announcements', async () => {
     const event = await createEvent(backend);
     const {phone, member} = await openMemberPhone();
     phone.killApp();
@@ -154,7 +157,7 @@ describe('catching up', () => {
 });
 
 describe('the background check', () => {
-  it('shows a notification once across checks and the next start', async () => {
+  test('shows a notification once across checks and the next start', async () => {
     const {phone} = await openMemberPhone();
     phone.killApp();
     const quiz = await createQuiz(backend);
@@ -167,7 +170,7 @@ describe('the background check', () => {
     expect(listAlertTypes(phone, quiz)).toEqual(['quiz']);
   });
 
-  it("schedules a new event's reminder", async () => {
+  test("schedules a new event's reminder", async () => {
     const {phone} = await openMemberPhone();
     phone.killApp();
     const event = await createEvent(backend);
@@ -179,7 +182,7 @@ describe('the background check', () => {
 
 // createEvent starts in 72 hours, so its reminder is due in 48.
 describe('reminders', () => {
-  it("skips the server's copy after the phone's has fired", async () => {
+  test("skips the server's copy after the phone's has fired", async () => {
     const event = await createEvent(backend);
     const {phone} = await openMemberPhone();
     phone.killApp();
@@ -193,7 +196,7 @@ describe('reminders', () => {
     expect(listAlertTypes(phone, event)).toEqual(['reminder']);
   });
 
-  it("cancels the phone's copy when the server's arrives first", async () => {
+  test("cancels the phone's copy when the server's arrives first", async () => {
     const event = await createEvent(backend);
     const {phone} = await openMemberPhone();
     expect(listReminders(phone, event)).toHaveLength(1);
@@ -206,7 +209,7 @@ describe('reminders', () => {
     expect(listReminders(phone, event)).toEqual([]);
   });
 
-  it('follows a moved, a cancelled and a retitled event for a member who has not applied', async () => {
+  test('follows a moved, a cancelled and a retitled event for a member who has not applied', async () => {
     const events = [
       await createEvent(backend),
       await createEvent(backend),
@@ -236,7 +239,7 @@ describe('reminders', () => {
 });
 
 describe('toggles', () => {
-  it('clears the scheduled reminders when events are turned off', async () => {
+  test('clears the scheduled reminders when events are turned off', async () => {
     const event = await createEvent(backend);
     const {phone} = await openMemberPhone();
     expect(listReminders(phone, event)).toHaveLength(1);
@@ -245,7 +248,7 @@ describe('toggles', () => {
     await waitUntil(() => expect(listReminders(phone, event)).toEqual([]));
   });
 
-  it('does not replay what was published while a toggle was off', async () => {
+  test('does not replay what was published while a toggle was off', async () => {
     const {phone} = await openMemberPhone({notifyQuizzes: false});
     const quiz = await createQuiz(backend);
     await phone.services.notifications.setToggle('notifyQuizzes', true);
@@ -254,7 +257,7 @@ describe('toggles', () => {
     expect(listAlertTypes(phone, quiz)).toEqual([]);
   });
 
-  it('still shows a missed decision when a toggle is turned on', async () => {
+  test('still shows a missed decision when a toggle is turned on', async () => {
     const event = await createEvent(backend);
     const {phone, member} = await openMemberPhone({notifyQuizzes: false});
     await phone.startServices();
@@ -279,7 +282,7 @@ describe('without permission', () => {
     return {phone, grantPermission};
   }
 
-  it('does not save up alerts until it is granted', async () => {
+  test('does not save up alerts until it is granted', async () => {
     const {phone, grantPermission} = await openPhoneWithoutPermission();
     const quiz = await createQuiz(backend);
     await synchronize(phone);
@@ -289,7 +292,7 @@ describe('without permission', () => {
     expect(listAlertTypes(phone, quiz)).toEqual([]);
   });
 
-  it('schedules reminders once it is granted', async () => {
+  test('schedules reminders once it is granted', async () => {
     const {phone, grantPermission} = await openPhoneWithoutPermission();
     const event = await createEvent(backend);
     await synchronize(phone);
@@ -307,7 +310,7 @@ describe('ending the session', () => {
     reminders: new Map(),
   };
 
-  it.each([
+  test.each([
     ['signing out', account => account.signOut()],
     ['deleting the account', account => account.deleteAccount('keep')],
   ])(
@@ -324,7 +327,7 @@ describe('ending the session', () => {
     },
   );
 
-  it('neither waits for nor uses a response that is in flight', async () => {
+  test('neither waits for nor uses a response that is in flight', async () => {
     const {phone, member} = await openMemberPhone();
     await phone.startServices();
     await createEvent(backend);
@@ -342,7 +345,7 @@ describe('ending the session', () => {
     expect(phone.getState().activity).not.toHaveProperty(member.user.id);
   });
 
-  it('stores nothing for a member who signs out while an alert is being shown', async () => {
+  test('stores nothing for a member who signs out while an alert is being shown', async () => {
     const {phone, member} = await openMemberPhone();
     await phone.startServices();
     await createQuiz(backend);
@@ -356,7 +359,7 @@ describe('ending the session', () => {
     expect(phone.dumpStorage()).not.toContain(member.user.id);
   });
 
-  it('shows no cancellation at a background check after signing out', async () => {
+  test('shows no cancellation at a background check after signing out', async () => {
     const event = await createEvent(backend);
     const {phone, member} = await openMemberPhone();
     await sendApplication(member, event);

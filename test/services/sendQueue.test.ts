@@ -1,6 +1,7 @@
 import {limits} from '@halqa/contract';
 import {randomUUID} from 'node:crypto';
 import {afterEach, describe, expect, test} from 'vitest';
+import {DAY_MS} from '../../server/src/runtime/clock';
 import {queueStoryDeletion} from '../../src/services/queue/storyQueue';
 import {
   buildStory,
@@ -9,6 +10,8 @@ import {
   STORY_BODY,
 } from '../support/factories';
 import {insertMember} from '../support/insertMember';
+import {waitUntil} from '../support/polling';
+import {setUpBackend} from '../support/setUpBackend';
 import {
   getDrafts,
   NEW_STORY_KEY,
@@ -17,14 +20,14 @@ import {
   submitStory,
   typeDraft,
 } from './support/actions';
-import {setUpBackend, waitUntil} from './support/fixtures';
+import {createPhoneFactories} from './support/fixtures';
 import {failWrites} from './support/storageFaults';
 
-const DAY_MS = 86_400_000;
 const EDITED_BODY =
   'I rewrote this story so that nobody could tell who I am from it.';
 
-const {backend, createPhone, createSignedInPhone} = await setUpBackend();
+const backend = await setUpBackend();
+const {createPhone, createSignedInPhone} = createPhoneFactories(backend);
 const input = {topic: backend.topics[0].id, body: STORY_BODY};
 afterEach(() => backend.clock.reset());
 
@@ -85,7 +88,7 @@ test.each(['dropRequest', 'unavailable', 'captivePortal', 'blockPage'])(
 );
 
 describe('after the answer to a stored story is lost,', () => {
-  async function loseAnswer() {
+  async function submitWithDroppedResponse() {
     const {phone, member} = await createSignedInPhone();
     phone.proxy.setFault('dropResponse');
     const storyId = await submitStory(phone, input);
@@ -96,27 +99,27 @@ describe('after the answer to a stored story is lost,', () => {
   }
 
   test('two repeats at once both succeed and store nothing more', async () => {
-    const {phone, member, storyId} = await loseAnswer();
-    const repeat = () =>
+    const {phone, member, storyId} = await submitWithDroppedResponse();
+    const resendStory = () =>
       phone.services.api.request('createStory', {
         body: {...input, id: storyId},
       });
-    const answers = await Promise.all([repeat(), repeat()]);
+    const responses = await Promise.all([resendStory(), resendStory()]);
     await sendAll(phone);
-    expect(answers).toMatchObject([{id: storyId}, {id: storyId}]);
+    expect(responses).toMatchObject([{id: storyId}, {id: storyId}]);
     expect(phone.getState().queue).toEqual([]);
     expect(await listStoredBodies(member)).toEqual([STORY_BODY]);
   });
 
   test('an edit reaches the server', async () => {
-    const {phone, member, storyId} = await loseAnswer();
+    const {phone, member, storyId} = await submitWithDroppedResponse();
     await submitStory(phone, {...input, storyId, body: EDITED_BODY});
     await sendAll(phone);
     expect(await listStoredBodies(member)).toEqual([EDITED_BODY]);
   });
 
   test('a deletion after a restart leaves nothing on the server or the phone', async () => {
-    const {phone, member, storyId} = await loseAnswer();
+    const {phone, member, storyId} = await submitWithDroppedResponse();
     await phone.startServices();
     await queueStoryDeletion(phone.services, storyId);
     await sendAll(phone);

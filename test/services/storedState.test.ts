@@ -1,9 +1,12 @@
 import {routes} from '@halqa/contract';
 import {readdir, readFile} from 'node:fs/promises';
 import {afterEach, describe, expect, onTestFinished, test, vi} from 'vitest';
+import {DAY_MS} from '../../server/src/runtime/clock';
 import {applyLanguage} from '../../src/services/language';
 import {STATE_VERSION, stateMigrations} from '../../src/store/migrations';
 import {createArticle} from '../support/factories';
+import {waitUntil} from '../support/polling';
+import {setUpBackend} from '../support/setUpBackend';
 import {
   getCachedData,
   getDrafts,
@@ -14,7 +17,7 @@ import {
   saveItem,
   typeDraft,
 } from './support/actions';
-import {setUpBackend, shiftPhoneClock, waitUntil} from './support/fixtures';
+import {createPhoneFactories, shiftPhoneClock} from './support/fixtures';
 import {
   failWrites,
   getStoredByteCount,
@@ -23,9 +26,10 @@ import {
 } from './support/storageFaults';
 
 const DRAFT = {body: 'Half a story'};
-const YEAR_MS = 365 * 86_400_000;
+const YEAR_MS = 365 * DAY_MS;
 
-const {backend, createPhone, createSignedInPhone} = await setUpBackend();
+const backend = await setUpBackend();
+const {createPhone, createSignedInPhone} = createPhoneFactories(backend);
 const post = await createArticle(backend, {
   body: 'A long post. '.repeat(1_000),
 });

@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {limits} from '@halqa/contract';
-import {beforeEach, describe, expect, it, onTestFinished, vi} from 'vitest';
+import {beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {
   canRetryUpload,
   findSizeError,
@@ -8,12 +8,15 @@ import {
 } from '../../src/services/queue/uploadQueue';
 import {createAlbum} from '../support/factories';
 import {createPhoto} from '../support/mediaFiles';
-import {setUpBackend, waitUntil} from './support/fixtures';
+import {waitUntil} from '../support/polling';
+import {setUpBackend} from '../support/setUpBackend';
+import {createPhoneFactories} from './support/fixtures';
 
-const {backend, createPhone} = await setUpBackend();
+const backend = await setUpBackend();
+const {createPhone} = createPhoneFactories(backend);
 
 describe('findSizeError', () => {
-  it.each([
+  test.each([
     [{mimeType: 'image/jpg', byteSize: limits.photoBytes}, null],
     [{mimeType: 'image/jpg', byteSize: limits.photoBytes + 1}, 'photoTooLarge'],
     [{name: 'ورشة (1).HEIC', byteSize: limits.photoBytes + 1}, 'photoTooLarge'],
@@ -64,7 +67,7 @@ describe('the upload queue', () => {
     return items.map(item => item.width);
   }
 
-  it('keeps failed files across a restart, and retries them in order', async () => {
+  test('keeps failed files across a restart, and retries them in order', async () => {
     phone.goOffline();
     addFiles(await createPhoto({width: 101}), await createPhoto({width: 102}));
     await waitUntil(() =>
@@ -80,7 +83,7 @@ describe('the upload queue', () => {
     expect(await listStoredWidths()).toEqual([101, 102]);
   });
 
-  it('offers no retry for a file of an unsupported kind', async () => {
+  test('offers no retry for a file of an unsupported kind', async () => {
     addFiles(Buffer.from('Not a photo'));
     await waitUntil(() =>
       expect(listErrorCodes()).toEqual(['unsupportedFile']),
@@ -88,7 +91,7 @@ describe('the upload queue', () => {
     expect(canRetryUpload(getUploads()[0])).toBe(false);
   });
 
-  it('deletes a cancelled file that the server had already stored', async () => {
+  test('deletes a cancelled file that the server had already stored', async () => {
     const {arrival} = phone.proxy.holdResponse('uploadAlbumMedia');
     addFiles(await createPhoto());
     await arrival;
@@ -99,7 +102,7 @@ describe('the upload queue', () => {
     await waitUntil(async () => expect(await listStoredWidths()).toEqual([]));
   });
 
-  it('fails an upload that makes no progress before the idle timeout', async () => {
+  test('fails an upload that makes no progress before the idle timeout', async () => {
     const photo = await createPhoto();
     const uploadFile = vi
       .spyOn(phone.services.api, 'uploadFile')

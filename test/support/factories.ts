@@ -25,6 +25,13 @@ export function createArticle(backend: TestBackend, overrides = {}) {
   });
 }
 
+export function updateArticle(backend: TestBackend, article, overrides = {}) {
+  return backend.editor.call('updateArticle', {
+    params: {id: article.id},
+    body: {...article, ...overrides},
+  });
+}
+
 export function buildStory(backend: TestBackend, overrides = {}) {
   return {
     id: randomUUID(),

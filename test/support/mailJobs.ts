@@ -1,14 +1,13 @@
-import {vi} from 'vitest';
 import {enqueueJobs} from '../../server/src/jobs/queue';
+import {waitForValue} from './polling';
 import type {TestBackend} from './testBackend';
 
 const MAIL_JOBS =
   "graphile_worker.jobs where task_identifier = 'mailApplicant'";
 
 function waitUntilEmpty(backend: TestBackend, query: string) {
-  return vi.waitUntil(
+  return waitForValue(
     async () => (await backend.context.database.execute(query)).rowCount === 0,
-    {timeout: 30_000},
   );
 }
 

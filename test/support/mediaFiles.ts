@@ -7,7 +7,9 @@ import sharp from 'sharp';
 import {wrapInHeic} from './heicContainer';
 
 export const DEVICE_NAME = 'TestPhone';
-export const LOCATION_TAG = '+31.9500+035.9100/';
+/** Enough bytes to be detected as MP4, but not to be decoded. */
+export const MP4_HEADER = Buffer.from('\0\0\0\x10ftypisom\0\0\0\0');
+const LOCATION_TAG = '+31.9500+035.9100/';
 
 /** Top left, top right, bottom left and bottom right of every generated picture. */
 export const UPRIGHT_COLORS = ['red', 'green', 'blue', 'yellow'];

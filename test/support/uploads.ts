@@ -3,9 +3,10 @@ import {request as createRequest} from 'node:http';
 import {json} from 'node:stream/consumers';
 import {setTimeout} from 'node:timers/promises';
 import {buildRoutePath} from '@halqa/contract';
+import {createPhoto} from './mediaFiles';
 import type {TestBackend} from './testBackend';
 
-const POLL_INTERVAL_MS = 25;
+const POLL_INTERVAL_MS = 100;
 const BOUNDARY = 'halqa-test-boundary-0123456789abcdef';
 
 /** Resolves with the response, whatever its status. */
@@ -21,6 +22,13 @@ export function uploadMedia(backend: TestBackend, album, content: Buffer) {
   return backend.editor.call('uploadAlbumMedia', {
     params: {id: album.id},
     file: new Blob([content]),
+  });
+}
+
+/** Resolves to the media item of a new cover or article image. */
+export async function uploadImage(backend: TestBackend) {
+  return backend.editor.call('uploadImage', {
+    file: new Blob([await createPhoto()]),
   });
 }
 

@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {routes} from '@halqa/contract';
-import sharp from 'sharp';
+import {fieldTypes, hasOptions, routes} from '@halqa/contract';
 import {
   buildArticle,
   buildEvent,
@@ -11,25 +10,17 @@ import {
   createEvent,
   createQuiz,
 } from './factories';
+import {createPhoto} from './mediaFiles';
 
 export const SESSION_ENDING_ROUTES = ['signOut', 'deleteMe'];
 
 const TEXT = {en: 'A label', ar: 'عنوان'};
-const FORM_FIELDS = [
-  'text',
-  'longText',
-  'number',
-  'single',
-  'multi',
-  'yesNo',
-].map(type => ({
+const FORM_FIELDS = fieldTypes.map(type => ({
   id: type,
   type,
   label: TEXT,
   required: true,
-  options: ['single', 'multi'].includes(type)
-    ? [{id: 'first', label: TEXT}]
-    : [],
+  options: hasOptions(type) ? [{id: 'first', label: TEXT}] : [],
 }));
 const ANSWERS = {
   text: 'نص',
@@ -40,17 +31,14 @@ const ANSWERS = {
   yesNo: false,
 };
 
-async function createPhoto() {
-  const create = {width: 16, height: 12, channels: 3, background: '#0963B5'};
-  return new Blob([await sharp({create}).jpeg().toBuffer()]);
-}
+const PHOTO = new Blob([await createPhoto({width: 16, height: 12})]);
 
 /**
  * Creates what the route acts on, and returns the input of a request that
  * succeeds when member sends it with the required role.
  */
 export async function createValidRequest(backend, member, name) {
-  const callAs = async (client, routeName) =>
+  const callRoute = async (client, routeName) =>
     client.call(
       routeName,
       await createValidRequest(backend, member, routeName),
@@ -61,20 +49,20 @@ export async function createValidRequest(backend, member, name) {
     stories: () => createApprovedStory(backend, {author: member}),
     events: () => createEvent(backend, {fields: FORM_FIELDS}),
     quizzes: () => createQuiz(backend),
-    applications: () => callAs(member, 'createApplication'),
-    topics: () => callAs(backend.editor, 'createTopic'),
+    applications: () => callRoute(member, 'createApplication'),
+    topics: () => callRoute(backend.editor, 'createTopic'),
     albums: () =>
-      callAs(backend.editor, 'uploadAlbumMedia').then(({albumId}) =>
+      callRoute(backend.editor, 'uploadAlbumMedia').then(({albumId}) =>
         backend.editor.call('getEditorAlbum', {params: {id: albumId}}),
       ),
-    media: () => callAs(backend.editor, 'uploadAlbumMedia'),
-    editors: () => callAs(backend.editor, 'addEditor'),
+    media: () => callRoute(backend.editor, 'uploadAlbumMedia'),
+    editors: () => callRoute(backend.editor, 'addEditor'),
     pages: () => backend.editor.call('getEditorPage', {params: {name: 'help'}}),
   };
   const [, collection, parameter] =
     routes[name].path.match(/(\w+)\/:(\w+)/) ?? [];
   const item = await (name === 'uploadAlbumMedia'
-    ? callAs(backend.editor, 'createAlbum')
+    ? callRoute(backend.editor, 'createAlbum')
     : itemFactories[collection]?.());
   const params = item && {[parameter]: item[parameter]};
   const id = randomUUID();
@@ -153,6 +141,6 @@ export async function createValidRequest(backend, member, name) {
       ...(await createBody()),
       ...(item?.version && {version: item.version}),
     },
-    file: routes[name].transport === 'upload' ? await createPhoto() : undefined,
+    file: routes[name].transport === 'upload' ? PHOTO : undefined,
   };
 }

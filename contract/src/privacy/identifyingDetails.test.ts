@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {
   findIdentifyingDetails,
   removeIdentifyingDetail,
@@ -51,7 +51,7 @@ function assertProperty(checkDetails) {
 }
 
 describe('findIdentifyingDetails', () => {
-  it('returns several details in text order', () => {
+  test('returns several details in text order', () => {
     expect(
       findIdentifyingDetails('اسمي فلان، 0790000000 @sample_handle'),
     ).toEqual([
@@ -61,13 +61,13 @@ describe('findIdentifyingDetails', () => {
     ]);
   });
 
-  it('reports a display name inside an introduction once', () => {
+  test('reports a display name inside an introduction once', () => {
     expect(findIdentifyingDetails('My name is Sara', 'Sara')).toEqual([
       {kind: 'introduction', start: 0, end: 15},
     ]);
   });
 
-  it.each(['', '  ', '.*', '😀'])(
+  test.each(['', '  ', '.*', '😀'])(
     'ignores the letterless display name "%s"',
     displayName => {
       expect(findIdentifyingDetails('A quiet day 😀.', displayName)).toEqual(
@@ -76,7 +76,7 @@ describe('findIdentifyingDetails', () => {
     },
   );
 
-  it('returns non-empty ranges inside the text', () => {
+  test('returns non-empty ranges inside the text', () => {
     assertProperty((details, text) => {
       for (const {start, end} of details) {
         expect(start).toBeGreaterThanOrEqual(0);
@@ -86,7 +86,7 @@ describe('findIdentifyingDetails', () => {
     });
   });
 
-  it('returns sorted ranges that do not overlap', () => {
+  test('returns sorted ranges that do not overlap', () => {
     assertProperty(details => {
       const offsets = details.flatMap(({start, end}) => [start, end]);
       expect(offsets).toEqual(
@@ -95,7 +95,7 @@ describe('findIdentifyingDetails', () => {
     });
   });
 
-  it('never splits a surrogate pair', () => {
+  test('never splits a surrogate pair', () => {
     assertProperty((details, text) => {
       for (const {start, end} of details) {
         expect(text.slice(start, end).isWellFormed()).toBe(true);
@@ -103,13 +103,13 @@ describe('findIdentifyingDetails', () => {
     });
   });
 
-  it('finds a phone number on the last line after any text', () => {
+  test('finds a phone number on the last line after any text', () => {
     assertProperty((details, text) => {
       expect(details.at(-1).end).toBe(text.length);
     });
   });
 
-  it('returns details whose removal keeps all other letters and digits', () => {
+  test('returns details whose removal keeps all other letters and digits', () => {
     const extractAlphanumerics = text => text.replace(/[^\p{L}\p{N}]/gu, '');
     assertProperty((details, text) => {
       for (const detail of details) {

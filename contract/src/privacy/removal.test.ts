@@ -1,11 +1,11 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {
   findIdentifyingDetails,
   removeIdentifyingDetail,
 } from './identifyingDetails';
 
 describe('removeIdentifyingDetail', () => {
-  it.each([
+  test.each([
     ['leaves one space between words', 'Call 0790000000  today', 'Call today'],
     ['leaves no leading space', '0790000000 is mine', 'is mine'],
     ['leaves no trailing space', 'رقمي ٠٧٩٠٠٠٠٠٠٠', 'رقمي'],

@@ -1,4 +1,4 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {findIdentifyingDetails} from './identifyingDetails';
 
 // Both tables are model-labelled. Every number, address and account is fictional.
@@ -425,7 +425,7 @@ function findMatchedText(sentence, displayName) {
 }
 
 describe('model-labelled sentences', () => {
-  it.for(identifyingSentences)(
+  test.for(identifyingSentences)(
     'flags %s',
     ([sentence, expectedKind, expectedText, displayName]) => {
       expect(findMatchedText(sentence, displayName)).toEqual([
@@ -434,7 +434,7 @@ describe('model-labelled sentences', () => {
     },
   );
 
-  it.for(innocentSentences)(
+  test.for(innocentSentences)(
     'finds nothing in %s',
     ([sentence, displayName]) => {
       expect(findMatchedText(sentence, displayName)).toEqual([]);

@@ -1,4 +1,4 @@
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {
   detectLanguage,
   getDirection,
@@ -9,7 +9,7 @@ import {
 
 const ZOOM_SENTENCE = 'Zoom هو مكان ورشة اليوم (الساعة 5).';
 
-it.each([
+test.each([
   [ZOOM_SENTENCE, 'en', 'ar'],
   [ZOOM_SENTENCE, 'ar', 'ar'],
   ['حلقة is where I found friends', 'ar', 'en'],
@@ -22,7 +22,7 @@ it.each([
   expect(detectLanguage(text, tieLanguage)).toBe(expected);
 });
 
-it.each([
+test.each([
   [ZOOM_SENTENCE, 'ar', 'rtl'],
   ['Microsoft Teams أو Google Meet', 'ar', 'rtl'],
   ['حلقة means circle.', 'en', 'ltr'],
@@ -38,7 +38,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   [{ar: 'حلقة', en: 'Circle'}, 'حلقة'],
   [{en: 'Circle'}, 'Circle'],
   [{ar: '', en: 'Circle'}, 'Circle'],
@@ -47,7 +47,7 @@ it.each([
   expect(selectText(text, 'ar')).toBe(expected);
 });
 
-it.each([
+test.each([
   [{en: 'Age'}, {en: 'Age', ar: 'العمر'}, true],
   [{en: 'Age', ar: 'السن'}, {en: 'Age', ar: 'العمر'}, false],
   [{en: 'Age'}, {ar: 'العمر'}, false],

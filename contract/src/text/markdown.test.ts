@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {extractPlainText, parseMarkdown, summarizeMarkdown} from './markdown';
 
 const IMAGE_URL = '/media/0b9c8f0e-52a1-4c1e-9d55-3f1f6f6a7b10/800x400.webp';
@@ -22,7 +22,7 @@ function measureDepth(blocks) {
 }
 
 describe('formatting', () => {
-  it('reads each kind of block', () => {
+  test('reads each kind of block', () => {
     expect(getTypes('## Title\n\nText\n\n> Quote\n\n- Item\n\n---')).toEqual([
       'heading',
       'paragraph',
@@ -32,29 +32,29 @@ describe('formatting', () => {
     ]);
   });
 
-  it('combines nested styles', () => {
+  test('combines nested styles', () => {
     expect(getSpans('**[*help*](tel:110)**')).toEqual([
       {text: 'help', isBold: true, isEmphasized: true, url: 'tel:110'},
     ]);
   });
 
-  it('reads bold text after an attached Arabic conjunction', () => {
+  test('reads bold text after an attached Arabic conjunction', () => {
     expect(getSpans('و**الحضور**')).toEqual([
       {text: 'و'},
       {text: 'الحضور', isBold: true},
     ]);
   });
 
-  it('does not make a heading of the line above a divider', () => {
+  test('does not make a heading of the line above a divider', () => {
     expect(getTypes('See you there\n---')).toEqual(['paragraph', 'divider']);
   });
 
-  it('formats an indented paragraph like any other', () => {
+  test('formats an indented paragraph like any other', () => {
     expect(getPlainText('    An **indented** line')).toBe('An indented line');
   });
 });
 
-it.each([
+test.each([
   '<script>alert(1)</script>',
   '<div>\n<img src="https://example.org/a.png">\n</div>',
   'Text with <b>tags</b> <!-- and a comment -->',
@@ -79,7 +79,7 @@ describe('lists', () => {
   const describeLists = source =>
     parseMarkdown(source).map(list => [list.firstNumber, list.items.length]);
 
-  it.each([
+  test.each([
     ['Arabic-Indic numbers', '١. نم\n٢. اشرب', [[1, 2]]],
     ['Persian numbers', '۴) نم\n۵) اشرب', [[4, 2]]],
     [
@@ -100,13 +100,13 @@ describe('lists', () => {
     expect(describeLists(source)).toEqual(expected);
   });
 
-  it('keeps a checkbox on the line of its item', () => {
+  test('keeps a checkbox on the line of its item', () => {
     expect(getPlainText('- [x] Sleep\n- [ ] Walk')).toBe('[x] Sleep\n[ ] Walk');
   });
 });
 
 describe('links', () => {
-  it.each([
+  test.each([
     'https://example.org/?a=1&b=2',
     'HTTP://example.org',
     'mailto:help@example.org',
@@ -115,7 +115,7 @@ describe('links', () => {
     expect(getUrls(`[label](${url})`)).toEqual([url]);
   });
 
-  it.each([
+  test.each([
     // eslint-disable-next-line no-script-url
     'javascript:alert(1)',
     'data:text/html,a',
@@ -127,20 +127,20 @@ describe('links', () => {
     expect(getSpans(`[label](${url})`)).toEqual([{text: 'label'}]);
   });
 
-  it('ends a bare address at Arabic punctuation', () => {
+  test('ends a bare address at Arabic punctuation', () => {
     expect(getSpans('www.example.org/join،')).toEqual([
       {text: 'www.example.org/join', url: 'http://www.example.org/join'},
       {text: '،'},
     ]);
   });
 
-  it('shows the address of a link without a label', () => {
+  test('shows the address of a link without a label', () => {
     expect(getPlainText('[](https://example.org)')).toBe('https://example.org');
   });
 });
 
 describe('images', () => {
-  it('splits a paragraph around an uploaded image', () => {
+  test('splits a paragraph around an uploaded image', () => {
     expect(parseMarkdown(`Before\n![A circle](${IMAGE_URL})\nAfter`)).toEqual([
       {type: 'paragraph', spans: [{text: 'Before'}]},
       {type: 'image', url: IMAGE_URL, description: 'A circle', aspectRatio: 2},
@@ -148,7 +148,7 @@ describe('images', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     `https://example.org${IMAGE_URL}`,
     `/${IMAGE_URL}`,
     `${IMAGE_URL}?a`,
@@ -161,24 +161,24 @@ describe('images', () => {
 });
 
 describe('summarizeMarkdown', () => {
-  it('leaves markup and headings out of the excerpt', () => {
+  test('leaves markup and headings out of the excerpt', () => {
     const source = `## Sleep\n\n**Rest** [well](https://example.org).\n\n![Bed](${IMAGE_URL})\n\n> - *Every* \`night\`\n\n\`\`\`\nat ten\n\`\`\``;
     expect(summarizeMarkdown(source).excerpt).toBe(
       'Rest well. Every night at ten',
     );
   });
 
-  it('uses the heading when there is no other text', () => {
+  test('uses the heading when there is no other text', () => {
     expect(summarizeMarkdown('# Welcome').excerpt).toBe('Welcome');
   });
 
-  it('lists images inside quotes and lists', () => {
+  test('lists images inside quotes and lists', () => {
     expect(summarizeMarkdown(`> - ![](${IMAGE_URL})`).imageUrls).toEqual([
       IMAGE_URL,
     ]);
   });
 
-  it.each([
+  test.each([
     [1, 1],
     [180, 1],
     [181, 2],
@@ -205,7 +205,7 @@ describe('hostile input', () => {
     '>a\n>>a\na\n',
   ];
 
-  it.each([
+  test.each([
     ...repeatedUnits.map(unit => [
       JSON.stringify(unit),
       `${unit.repeat(50_000 / unit.length)}x`,
@@ -228,7 +228,7 @@ describe('hostile input', () => {
     },
   );
 
-  it('loses no letter among random block and emphasis markers', () => {
+  test('loses no letter among random block and emphasis markers', () => {
     const unit = fc.constantFrom(
       'ح',
       '\n',

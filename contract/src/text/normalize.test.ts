@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {
   cleanLine,
   cleanText,
@@ -9,7 +9,7 @@ import {
 } from './normalize';
 
 describe('cleanText', () => {
-  it.each([
+  test.each([
     [
       'surrounding spaces and direction marks',
       '\u200F\u00A0 مرحبا \u202C\n',
@@ -23,14 +23,14 @@ describe('cleanText', () => {
     expect(cleanText(input)).toBe(expected);
   });
 
-  it.each(['👩\u200D🎓', 'Zoom\u200F (5)', 'الإِسْعَافَات', 'a\n\n\tb'])(
+  test.each(['👩\u200D🎓', 'Zoom\u200F (5)', 'الإِسْعَافَات', 'a\n\n\tb'])(
     'keeps %j',
     text => {
       expect(cleanText(text)).toBe(text);
     },
   );
 
-  it('is idempotent', () => {
+  test('is idempotent', () => {
     const unit = fc.constantFrom(
       ...'a \r\n\u0000\u200F\u0085',
       '\uD83D',
@@ -45,11 +45,11 @@ describe('cleanText', () => {
   });
 });
 
-it('cleanLine joins lines with one space', () => {
+test('cleanLine joins lines with one space', () => {
   expect(cleanLine(' first\r\n\r\nsecond\tthird\n')).toBe('first second third');
 });
 
-it.each([
+test.each([
   [' \u200F\n', 0],
   ['  حلقة  ', 4],
   ['😀😀', 2],
@@ -59,13 +59,13 @@ it.each([
   expect(countCharacters(text)).toBe(expected);
 });
 
-it('normalizeDigits maps Arabic-Indic and Persian digits', () => {
+test('normalizeDigits maps Arabic-Indic and Persian digits', () => {
   expect(normalizeDigits('٠١٢٣٤٥٦٧٨٩ ۰۱۲۳۴۵۶۷۸۹')).toBe(
     '0123456789 0123456789',
   );
 });
 
-it.each([
+test.each([
   ['keeps a text at the limit', 'one\n\ntwo', 7, 'one two'],
   ['cuts at a word boundary', 'first second third', 15, 'first second…'],
   [

@@ -1,7 +1,7 @@
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {parseNumber} from './number';
 
-it.each([
+test.each([
   ['0', 0],
   ['١٩', 19],
   ['۱۹', 19],
@@ -25,7 +25,7 @@ it.each([
   expect(parseNumber(input)).toEqual({value});
 });
 
-it.each([
+test.each([
   '',
   ' ',
   '-',
@@ -46,10 +46,10 @@ it.each([
   expect(parseNumber(input)).toEqual({error: 'notANumber'});
 });
 
-it.each(['1,500', '١،٥٠٠', '-12,000'])('reports %j as ambiguous', input => {
+test.each(['1,500', '١،٥٠٠', '-12,000'])('reports %j as ambiguous', input => {
   expect(parseNumber(input)).toEqual({error: 'ambiguousNumber'});
 });
 
-it('refuses a number that would be rounded', () => {
+test('refuses a number that would be rounded', () => {
   expect(parseNumber('9007199254740993')).toEqual({error: 'numberTooLong'});
 });

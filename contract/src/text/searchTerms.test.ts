@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {extractSearchTerms, foldText} from './searchTerms';
 
-it.each([
+test.each([
   ['الاسعافات الاولية فى الحى', 'الإِسْعَافَات الأولية في الحي'],
   ['مسئول', 'المسؤولين'],
   ['التزام', 'بالالتزام'],
@@ -13,11 +13,11 @@ it.each([
   expect(extractSearchTerms(first)).toEqual(extractSearchTerms(second));
 });
 
-it('finds no term in punctuation and emoji', () => {
+test('finds no term in punctuation and emoji', () => {
   expect(extractSearchTerms('"؟!" & 😀')).toEqual([]);
 });
 
-it('returns only substrings of the folded text', () => {
+test('returns only substrings of the folded text', () => {
   const unit = fc.constantFrom(..."اأآلوبكفتةىيئؤءهنمَـ a's");
   fc.assert(
     fc.property(fc.string({unit}), text => {

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, afterEach, beforeAll, describe, expect, test} from 'vitest';
+import {afterEach, describe, expect, test} from 'vitest';
 import {dumpDatabase, runQuery} from '../../../test/support/databaseInspection';
 import {
   buildStory,
@@ -9,17 +9,13 @@ import {
   createQuiz,
 } from '../../../test/support/factories';
 import {countOutcomes, getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {enqueueJobs} from '../jobs/queue';
 import {DAY_MS} from '../runtime/clock';
 import {createStory} from '../stories/authoring';
 import {addEditor} from './editors';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
 afterEach(() => backend.clock.reset());
 
 describe('sessions', () => {
@@ -69,7 +65,7 @@ describe('sessions', () => {
 
     await enqueueJobs(backend.context.database, 'deleteExpiredData', [{}]);
 
-    await expect.poll(countRows, {timeout: 20_000}).toEqual([0, 0, 0]);
+    await expect.poll(countRows).toEqual([0, 0, 0]);
     const body = {email, code: backend.mail.findLatestCode(email)};
     expect(await getOutcome(backend.guest.send('verifyCode', {body}))).toBe(
       '200',

@@ -1,28 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {verify} from '@node-rs/argon2';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-  vi,
-} from 'vitest';
+import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 import {dumpDatabase, runQuery} from '../../../test/support/databaseInspection';
 import {countOutcomes, getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {HOUR_MS, MINUTE_MS} from '../runtime/clock';
 
 const PASSWORD = 'a long password 123';
-let backend;
+const backend = await setUpBackend();
 let email;
 
-beforeAll(async () => {
-  backend = await startTestBackend();
-});
-afterAll(() => backend.close());
 beforeEach(() => {
   email = `${randomUUID()}@example.org`;
 });
@@ -213,14 +200,12 @@ describe('sign-in by password', () => {
     const outcome = getOutcome(signIn(PASSWORD));
     try {
       await expect
-        .poll(
-          () =>
-            runQuery(
-              backend.databaseUrl,
-              'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))',
-              [reset.processID],
-            ),
-          {timeout: 20_000},
+        .poll(() =>
+          runQuery(
+            backend.databaseUrl,
+            'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))',
+            [reset.processID],
+          ),
         )
         .toHaveLength(1);
     } finally {
@@ -253,7 +238,7 @@ describe('sign-in by password', () => {
 });
 
 test('no answer tells whether an address has an account', async () => {
-  async function collectAnswers(address) {
+  async function collectResponses(address) {
     const responses = [
       await verifyCode('00000000', {email: address, displayName: undefined}),
       await signIn('wrong', {email: address}),
@@ -261,10 +246,10 @@ test('no answer tells whether an address has an account', async () => {
     ];
     return responses.map(({status, body}) => ({status, body}));
   }
-  const expected = await collectAnswers(email);
+  const expected = await collectResponses(email);
   for (const password of [undefined, PASSWORD]) {
     const {user} = await backend.createMember({password});
-    expect(await collectAnswers(user.email)).toEqual(expected);
+    expect(await collectResponses(user.email)).toEqual(expected);
   }
 });
 

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {beforeAll, beforeEach, describe, expect, it, vi} from 'vitest';
+import {beforeEach, describe, expect, test, vi} from 'vitest';
 import {createAlbum, createEvent} from '../../../test/support/factories';
 import {createPhoto} from '../../../test/support/mediaFiles';
 import {countOutcomes, getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {
   listMediaPaths,
   sendMedia,
@@ -11,11 +11,7 @@ import {
 } from '../../../test/support/uploads';
 import {albums, mediaItems} from './tables';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 const photo = await createPhoto();
 let album;
@@ -36,7 +32,7 @@ const sendUpdate = overrides =>
   });
 
 describe('albums', () => {
-  it('lists an album for readers once it has an item', async () => {
+  test('lists an album for readers once it has an item', async () => {
     expect((await listAlbums()).items).toEqual([]);
     const {thumbUrl} = await addPhoto();
     expect((await listAlbums({locale: 'ar'})).items).toMatchObject([
@@ -44,7 +40,7 @@ describe('albums', () => {
     ]);
   });
 
-  it('falls back when no album has the language', async () => {
+  test('falls back when no album has the language', async () => {
     await addPhoto();
     await sendUpdate({title: {ar: 'ورشة الصيف'}});
     expect(await listAlbums({locale: 'en'})).toMatchObject({
@@ -53,7 +49,7 @@ describe('albums', () => {
     });
   });
 
-  it('links an album and its event both ways', async () => {
+  test('links an album and its event both ways', async () => {
     const event = await createEvent(backend);
     await sendUpdate({eventId: event.id});
     await addPhoto();
@@ -65,32 +61,32 @@ describe('albums', () => {
     );
   });
 
-  it('does not reveal a draft event', async () => {
+  test('does not reveal a draft event', async () => {
     const {id} = await createEvent(backend, {status: 'draft'});
     expect((await sendUpdate({eventId: id})).body.eventId).toBe(id);
     expect((await getAlbum()).eventId).toBeNull();
   });
 
-  it('keeps an album when its event is deleted', async () => {
+  test('keeps an album when its event is deleted', async () => {
     const event = await createEvent(backend);
     await sendUpdate({eventId: event.id});
     await backend.editor.call('deleteEvent', {params: event});
     expect(await getAlbum()).toMatchObject({id: album.id, eventId: null});
   });
 
-  it('refuses an unknown event', async () => {
+  test('refuses an unknown event', async () => {
     const {body} = await sendUpdate({eventId: randomUUID()});
     expect(body.error.fields).toEqual({eventId: {code: 'unknownReference'}});
   });
 
-  it('refuses an edit of a stale version', async () => {
+  test('refuses an edit of a stale version', async () => {
     await sendUpdate();
     expect(await getOutcome(sendUpdate())).toBe('409 staleVersion');
   });
 });
 
 describe('arranging items', () => {
-  it.each([
+  test.each([
     [2, 0, [2, 0, 1]],
     [0, 1, [1, 0, 2]],
     [0, 99, [1, 2, 0]],
@@ -105,7 +101,7 @@ describe('arranging items', () => {
     );
   });
 
-  it('uses the chosen cover until it is deleted', async () => {
+  test('uses the chosen cover until it is deleted', async () => {
     const [firstItem, secondItem] = [await addPhoto(), await addPhoto()];
     await backend.editor.call('updateMedia', {
       params: secondItem,
@@ -118,7 +114,7 @@ describe('arranging items', () => {
 });
 
 describe('adding items', () => {
-  it('answers a retry with the first item and stores no more files', async () => {
+  test('answers a retry with the first item and stores no more files', async () => {
     const {body} = await sendMedia(backend.editor, album, photo, {
       mediaId: randomUUID(),
     });
@@ -129,7 +125,7 @@ describe('adding items', () => {
     expect(await listMediaPaths(backend)).toEqual(paths);
   });
 
-  it('stores one item and one set of files for concurrent tries', async () => {
+  test('stores one item and one set of files for concurrent tries', async () => {
     const paths = await listMediaPaths(backend);
     const mediaId = randomUUID();
     const outcomes = await countOutcomes(4, () =>
@@ -141,7 +137,7 @@ describe('adding items', () => {
     expect(await listMediaPaths(backend)).toEqual(paths);
   });
 
-  it("refuses the mediaId of another album's item", async () => {
+  test("refuses the mediaId of another album's item", async () => {
     const {id: mediaId} = await addPhoto();
     expect(
       await getOutcome(
@@ -152,13 +148,13 @@ describe('adding items', () => {
     ).toBe('409 idTaken');
   });
 
-  it('refuses an unknown album', async () => {
+  test('refuses an unknown album', async () => {
     expect(
       await getOutcome(sendMedia(backend.editor, {id: randomUUID()}, photo)),
     ).toBe('404 notFound');
   });
 
-  it('gives the last of 1,000 positions to one of two concurrent uploads', async () => {
+  test('gives the last of 1,000 positions to one of two concurrent uploads', async () => {
     const row = {
       albumId: album.id,
       fileId: randomUUID(),
@@ -184,7 +180,7 @@ describe.each([
   const sendDeletion = item =>
     backend.editor.send(route, {params: {id: getId(item)}});
 
-  it('removes the files', async () => {
+  test('removes the files', async () => {
     const paths = await listMediaPaths(backend);
     const item = await addPhoto();
     await sendDeletion(item);
@@ -192,7 +188,7 @@ describe.each([
     expect(await listMediaPaths(backend)).toEqual(paths);
   });
 
-  it('can be retried if the files could not be removed', async () => {
+  test('can be retried if the files could not be removed', async () => {
     const item = await addPhoto();
     vi.spyOn(backend.context.mediaStore, 'removeFiles').mockRejectedValueOnce(
       Object.assign(new Error('read-only file system'), {

@@ -8,44 +8,33 @@ import {
 } from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  it,
-  onTestFinished,
-  vi,
-} from 'vitest';
+import {beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {createAlbum} from '../../../test/support/factories';
 import {
   createClip,
   createPhoto,
   FFMPEG_SKIP_REASON,
+  MP4_HEADER,
   shouldSkipVideoTests,
 } from '../../../test/support/mediaFiles';
 import {getOutcome} from '../../../test/support/outcomes';
+import {waitForValue} from '../../../test/support/polling';
 import {startServerProcess} from '../../../test/support/serverProcess';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {
   listMediaPaths,
   sendMedia,
   uploadMedia,
   waitForConversion,
 } from '../../../test/support/uploads';
+import * as worker from '../jobs/worker';
 import {deleteUnusedMedia} from '../media/cleanup';
 import {convertQueuedVideos} from './videoConversion';
 
 // With no worker in this process, each test decides when a conversion runs.
-vi.mock('../jobs/worker', () => ({startWorker: async () => async () => {}}));
+vi.spyOn(worker, 'startWorker').mockResolvedValueOnce(async () => {});
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
-
-const WAIT_OPTIONS = {timeout: 30_000};
+const backend = await setUpBackend();
 
 let album;
 beforeEach(async () => {
@@ -61,16 +50,12 @@ describe('without ffmpeg on PATH', () => {
     vi.stubEnv('PATH', backend.mediaDirectory);
   });
 
-  it('refuses a video and says what is missing', async () => {
-    const response = await sendMedia(
-      backend.editor,
-      album,
-      Buffer.from('\0\0\0\x10ftypisom\0\0\0\0'),
-    );
+  test('refuses a video and says what is missing', async () => {
+    const response = await sendMedia(backend.editor, album, MP4_HEADER);
     expect(await getOutcome(response)).toBe('415 ffmpegMissing');
   });
 
-  it('accepts a photo', async () => {
+  test('accepts a photo', async () => {
     expect(
       await getOutcome(sendMedia(backend.editor, album, await createPhoto())),
     ).toBe('201');
@@ -78,10 +63,12 @@ describe('without ffmpeg on PATH', () => {
 });
 
 describe('a queued video', () => {
+  let clip;
   let item;
   beforeEach(async ({skip}) => {
     skip(shouldSkipVideoTests(), FFMPEG_SKIP_REASON);
-    item = await uploadMedia(backend, album, await createClip());
+    clip ??= await createClip();
+    item = await uploadMedia(backend, album, clip);
   });
 
   const runConversion = (signal = new AbortController().signal) =>
@@ -107,21 +94,21 @@ describe('a queued video', () => {
     return scriptPath;
   }
 
-  it('is hidden from readers', async () => {
+  test('is hidden from readers', async () => {
     await expectStillQueued();
     expect(
       (await backend.guest.call('listAlbumMedia', {params: album})).items,
     ).toEqual([]);
   });
 
-  it('is shown to readers, without its original, once converted', async () => {
+  test('is shown to readers, without its original, once converted', async () => {
     await runConversion();
     const {items} = await backend.guest.call('listAlbumMedia', {params: album});
     expect(items).toEqual([{...item, status: 'ready'}]);
     expect(await listOriginals()).toEqual([]);
   });
 
-  it('answers a range request once converted', async () => {
+  test('answers a range request once converted', async () => {
     await runConversion();
     const {status, headers} = await fetch(backend.url + item.url, {
       headers: {range: 'bytes=0-1'},
@@ -133,13 +120,12 @@ describe('a queued video', () => {
     });
   });
 
-  it('is converted by the next server after one is killed during its conversion', async () => {
+  test('is converted by the next server after one is killed during its conversion', async () => {
     const scriptPath = await stubFfmpeg('echo $$ > "$0.pid"; exec sleep 60');
     const firstServer = await startServerProcess(backend);
     onTestFinished(() => firstServer.stop());
-    const ffmpegPid = await vi.waitUntil(
-      () => readFile(`${scriptPath}.pid`, 'utf8').then(Number, () => null),
-      WAIT_OPTIONS,
+    const ffmpegPid = await waitForValue(() =>
+      readFile(`${scriptPath}.pid`, 'utf8').then(Number, () => null),
     );
     await firstServer.stop('SIGKILL');
     process.kill(ffmpegPid);
@@ -150,12 +136,12 @@ describe('a queued video', () => {
     expect((await waitForConversion(backend, item)).status).toBe('ready');
   });
 
-  it('stays queued when the server shuts down', async () => {
+  test('stays queued when the server shuts down', async () => {
     await expect(runConversion(AbortSignal.abort())).rejects.toThrow('aborted');
     await expectStillQueued();
   });
 
-  it.each([
+  test.each([
     ['the disk is full', 'echo "No space left on device" >&2; exit 1'],
     ['ffmpeg exits on a signal', 'exit 255'],
     ['ffmpeg is terminated', 'kill -TERM $$'],
@@ -165,20 +151,20 @@ describe('a queued video', () => {
     await expectStillQueued();
   });
 
-  it('keeps its original through the cleanup, however long it has waited', async () => {
+  test('keeps its original through the cleanup, however long it has waited', async () => {
     await utimes(backend.context.mediaStore.getQueuedVideoPath(item.id), 0, 0);
     await deleteUnusedMedia(backend.context);
     await expectStillQueued();
   });
 
-  it('is marked as failed, without its original, when ffmpeg cannot decode it', async () => {
+  test('is marked as failed, without its original, when ffmpeg cannot decode it', async () => {
     await stubFfmpeg('exit 1');
     await runConversion();
     expect((await waitForConversion(backend, item)).status).toBe('failed');
     expect(await listOriginals()).toEqual([]);
   });
 
-  it('leaves no file when it is deleted during its conversion', async () => {
+  test('leaves no file when it is deleted during its conversion', async () => {
     const {mediaStore} = backend.context;
     const {publishFiles} = mediaStore;
     vi.spyOn(mediaStore, 'publishFiles').mockImplementationOnce(

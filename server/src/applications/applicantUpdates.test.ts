@@ -1,4 +1,4 @@
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildEventTimes,
   createApplicant,
@@ -10,13 +10,9 @@ import {
   flushMailJobs,
   waitForMailAttempts,
 } from '../../../test/support/mailJobs';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 let event;
 let applicant;
@@ -77,7 +73,7 @@ describe.each([
   ],
   ['a cancellation', 'cancelled', CANCELLED, cancelEvent],
 ])('%s, with both toggles off', (_name, type, heading, causeUpdate) => {
-  it('is mailed with a subject that says only that there is an update', async () => {
+  test('is mailed with a subject that says only that there is an update', async () => {
     await causeUpdate();
     expect(await readMail(applicant)).toMatchObject([
       {
@@ -87,7 +83,7 @@ describe.each([
     ]);
   });
 
-  it('is notified with the event only in the detail', async () => {
+  test('is notified with the event only in the detail', async () => {
     await causeUpdate();
     expect(await listUpdates(applicant)).toMatchObject([
       {
@@ -102,7 +98,7 @@ describe.each([
 });
 
 describe('updates for applicants', () => {
-  it("mails the venue time and location in the applicant's language", async () => {
+  test("mails the venue time and location in the applicant's language", async () => {
     await applicant.call('updateMe', {body: {locale: 'ar'}});
     await decideApplication('accepted');
     const [{subject, text}] = await readMail(applicant);
@@ -112,7 +108,7 @@ describe('updates for applicants', () => {
     );
   });
 
-  it('sends none for a new title or a removed translation', async () => {
+  test('sends none for a new title or a removed translation', async () => {
     await updateEvent(backend, event, {
       title: {en: 'Renamed'},
       location: {en: event.location.en},
@@ -121,7 +117,7 @@ describe('updates for applicants', () => {
     expect(await listUpdates(applicant)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['decision', () => decideApplication('accepted')],
     ['cancellation', cancelEvent],
   ])('sends one for a repeated %s', async (_name, causeUpdate) => {
@@ -130,13 +126,13 @@ describe('updates for applicants', () => {
     expect(await listUpdates(applicant)).toHaveLength(1);
   });
 
-  it('does not send a decision to another applicant', async () => {
+  test('does not send a decision to another applicant', async () => {
     const otherApplicant = await createApplicant(backend, event);
     await decideApplication('accepted');
     expect(await listUpdates(otherApplicant)).toEqual([]);
   });
 
-  it('does not send a cancellation to a member who withdrew', async () => {
+  test('does not send a cancellation to a member who withdrew', async () => {
     await applicant.call('withdrawApplication', {
       params: applicant.application,
     });
@@ -145,7 +141,7 @@ describe('updates for applicants', () => {
     expect(await listUpdates(applicant)).toEqual([]);
   });
 
-  it('does not send an earlier change to a later applicant', async () => {
+  test('does not send an earlier change to a later applicant', async () => {
     await changeLocation();
     expect(await listUpdates(await createApplicant(backend, event))).toEqual(
       [],
@@ -156,14 +152,14 @@ describe('updates for applicants', () => {
 describe('while SMTP is down', () => {
   beforeEach(() => backend.mail.setAvailable(false));
 
-  it('retries until the mail is sent once', async () => {
+  test('retries until the mail is sent once', async () => {
     await decideApplication('accepted');
     await waitForMailAttempts(backend);
     expect(backend.mail.messages.at(-1).to).not.toBe(applicant.user.email);
     expect(await readMailHeadings(applicant)).toEqual([ACCEPTED]);
   });
 
-  it('drops the updates that a later decision replaced', async () => {
+  test('drops the updates that a later decision replaced', async () => {
     await decideApplication('accepted');
     await changeLocation();
     await decideApplication('declined');
@@ -171,7 +167,7 @@ describe('while SMTP is down', () => {
     expect(await readMailHeadings(applicant)).toEqual([DECLINED]);
   });
 
-  it('delivers the cancellation of an event that was then deleted', async () => {
+  test('delivers the cancellation of an event that was then deleted', async () => {
     await decideApplication('accepted');
     await cancelEvent();
     await backend.editor.call('deleteEvent', {params: event});
@@ -182,7 +178,7 @@ describe('while SMTP is down', () => {
     ]);
   });
 
-  it('drops the mail for an account that was then deleted', async () => {
+  test('drops the mail for an account that was then deleted', async () => {
     await cancelEvent();
     await waitForMailAttempts(backend);
     await applicant.call('deleteMe', {query: {stories: 'keep'}});

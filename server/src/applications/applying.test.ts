@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildField,
   createApplicant,
@@ -10,14 +10,10 @@ import {
 } from '../../../test/support/factories';
 import {insertMember} from '../../../test/support/insertMember';
 import {countOutcomes, getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {HOUR_MS} from '../runtime/clock';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 let event;
 let member;
@@ -37,7 +33,7 @@ async function setFields(...fields) {
 }
 
 describe('applying', () => {
-  it('lists the application as submitted, with its event', async () => {
+  test('lists the application as submitted, with its event', async () => {
     await submitForm();
     await createApplicant(backend, event);
     expect(await listOwnApplications()).toMatchObject([
@@ -45,27 +41,27 @@ describe('applying', () => {
     ]);
   });
 
-  it('refuses a guest', async () => {
+  test('refuses a guest', async () => {
     expect((await sendApplication(backend.guest, event)).status).toBe(401);
   });
 
-  it('refuses a draft event', async () => {
+  test('refuses a draft event', async () => {
     await updateEvent(backend, event, {status: 'draft'});
     expect(await getOutcome(submitForm())).toBe('404 notFound');
   });
 
-  it('refuses a cancelled event', async () => {
+  test('refuses a cancelled event', async () => {
     await backend.editor.call('cancelEvent', {params: event});
     expect(await getOutcome(submitForm())).toBe('409 eventCancelled');
   });
 
-  it("refuses from the deadline on, by the server's clock", async () => {
+  test("refuses from the deadline on, by the server's clock", async () => {
     const {applyDeadline} = await member.call('getEvent', {params: event});
     backend.clock.setTime(applyDeadline);
     expect(await getOutcome(submitForm())).toBe('409 deadlinePassed');
   });
 
-  it('accepts an application to a full event and says that it is full', async () => {
+  test('accepts an application to a full event and says that it is full', async () => {
     await updateEvent(backend, event, {capacity: 1});
     const {application} = await createApplicant(backend, event);
     await sendDecision(backend, application, 'accepted');
@@ -75,7 +71,7 @@ describe('applying', () => {
     });
   });
 
-  it('stores one of twenty concurrent applications from one member', async () => {
+  test('stores one of twenty concurrent applications from one member', async () => {
     const outcomes = await countOutcomes(20, () => submitForm());
     expect(outcomes).toEqual({
       201: 1,
@@ -84,27 +80,27 @@ describe('applying', () => {
     expect(await listOwnApplications()).toHaveLength(1);
   });
 
-  it('refuses a member who was declined', async () => {
+  test('refuses a member who was declined', async () => {
     await sendDecision(backend, (await submitForm()).body, 'declined');
     expect(await getOutcome(submitForm())).toBe('409 applicationDeclined');
   });
 });
 
 describe('a repeated id', () => {
-  it('succeeds twenty times at once and stores one application', async () => {
+  test('succeeds twenty times at once and stores one application', async () => {
     const id = randomUUID();
     const outcomes = await countOutcomes(20, () => submitForm({id}));
     expect(outcomes).toEqual({201: 20});
     expect(await listOwnApplications()).toHaveLength(1);
   });
 
-  it('gets the first success after the deadline', async () => {
+  test('gets the first success after the deadline', async () => {
     const {body} = await submitForm();
     backend.clock.advanceBy(25 * HOUR_MS);
     expect(await submitForm({id: body.id})).toMatchObject({status: 201, body});
   });
 
-  it('is refused for another member', async () => {
+  test('is refused for another member', async () => {
     const {application} = await createApplicant(backend, event);
     expect(await getOutcome(submitForm({id: application.id}))).toBe(
       '409 idTaken',
@@ -113,7 +109,7 @@ describe('a repeated id', () => {
 });
 
 describe('answers', () => {
-  it.each([
+  test.each([
     ['number', 0, 0],
     ['number', '0', 0],
     ['number', '١٩', 19],
@@ -129,7 +125,7 @@ describe('answers', () => {
     expect(body.answers).toEqual({answer: expected});
   });
 
-  it.each([
+  test.each([
     ['text', 'required', ' \u200F'],
     ['text', 'tooLong', 'ح'.repeat(201)],
     ['longText', 'tooLong', 'ح'.repeat(2_001)],
@@ -148,14 +144,14 @@ describe('answers', () => {
     });
   });
 
-  it('counts a long text in code points', async () => {
+  test('counts a long text in code points', async () => {
     await setFields(buildField('answer', {type: 'longText'}));
     expect(
       (await submitForm({answers: {answer: '🙂'.repeat(2_000)}})).status,
     ).toBe(201);
   });
 
-  it('does not store a blank optional number as 0', async () => {
+  test('does not store a blank optional number as 0', async () => {
     await setFields(buildField('age', {type: 'number', required: false}));
     expect((await submitForm({answers: {age: ''}})).body.answers).toEqual({});
   });
@@ -170,7 +166,7 @@ describe('an edited form', () => {
     queuedBody = {formId, answers: {day: 'b', city: 'Irbid'}};
   });
 
-  it('refuses a queued application that no longer fits, field by field', async () => {
+  test('refuses a queued application that no longer fits, field by field', async () => {
     await setFields(buildField('age'), {
       ...dayField,
       options: dayField.options.slice(0, 1),
@@ -182,12 +178,12 @@ describe('an edited form', () => {
     });
   });
 
-  it('stores a queued application that still fits with the labels that the member saw', async () => {
+  test('stores a queued application that still fits with the labels that the member saw', async () => {
     await setFields(dayField, buildField('city', {label: {en: 'Birthplace'}}));
     expect((await submitForm(queuedBody)).body.fields[1].label).toBe('city');
   });
 
-  it('leaves earlier answers and their labels unchanged', async () => {
+  test('leaves earlier answers and their labels unchanged', async () => {
     const {answers, fields} = (await submitForm(queuedBody)).body;
     await setFields(buildField('age'));
     const {items} = await backend.editor.call('listEventApplications', {
@@ -199,7 +195,7 @@ describe('an edited form', () => {
 });
 
 describe('withdrawing', () => {
-  it('lets the member apply again', async () => {
+  test('lets the member apply again', async () => {
     await sendWithdrawal((await submitForm()).body);
     await submitForm();
     expect(await listOwnApplications()).toMatchObject([
@@ -208,19 +204,19 @@ describe('withdrawing', () => {
     ]);
   });
 
-  it('succeeds when repeated', async () => {
+  test('succeeds when repeated', async () => {
     const {body} = await submitForm();
     await sendWithdrawal(body);
     expect((await sendWithdrawal(body)).body.status).toBe('withdrawn');
   });
 
-  it.each(['accepted', 'declined'])('is refused once %s', async status => {
+  test.each(['accepted', 'declined'])('is refused once %s', async status => {
     const {body} = await submitForm();
     await sendDecision(backend, body, status);
     expect(await getOutcome(sendWithdrawal(body))).toBe('409 notWithdrawable');
   });
 
-  it("is refused for another member's application", async () => {
+  test("is refused for another member's application", async () => {
     const {application} = await createApplicant(backend, event);
     expect(await getOutcome(sendWithdrawal(application))).toBe('404 notFound');
   });

@@ -1,4 +1,4 @@
-import {beforeAll, describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {
   createApplicant,
   createEvent,
@@ -6,13 +6,9 @@ import {
 } from '../../../test/support/factories';
 import {insertMember} from '../../../test/support/insertMember';
 import {countOutcomes, getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 async function createEventWithApplicants({capacity, applicantCount}) {
   const event = await createEvent(backend, {capacity});
@@ -39,7 +35,7 @@ function acceptAll(event, applications) {
 }
 
 describe('capacity', () => {
-  it('accepts ten of fifty concurrent acceptances on ten places', async () => {
+  test('accepts ten of fifty concurrent acceptances on ten places', async () => {
     const {event, applications} = await createEventWithApplicants({
       capacity: 10,
       applicantCount: 50,
@@ -51,7 +47,7 @@ describe('capacity', () => {
     expect(await getCounts(event)).toMatchObject({accepted: 10, submitted: 40});
   });
 
-  it('gives the last place to one of two editors', async () => {
+  test('gives the last place to one of two editors', async () => {
     const {applications} = await createEventWithApplicants({
       capacity: 1,
       applicantCount: 2,
@@ -66,7 +62,7 @@ describe('capacity', () => {
     expect(outcomes).toEqual({200: 1, '409 eventFull': 1});
   });
 
-  it.each([
+  test.each([
     [
       'is declined',
       ({application}) => sendDecision(backend, application, 'declined'),
@@ -92,7 +88,7 @@ describe('capacity', () => {
 });
 
 describe('a decision', () => {
-  it('is refused on a withdrawn application', async () => {
+  test('is refused on a withdrawn application', async () => {
     const applicant = await createApplicant(
       backend,
       await createEvent(backend),
@@ -107,7 +103,7 @@ describe('a decision', () => {
     ).toBe('409 applicationWithdrawn');
   });
 
-  it('is refused on a cancelled event', async () => {
+  test('is refused on a cancelled event', async () => {
     const event = await createEvent(backend);
     const {application} = await createApplicant(backend, event);
     await backend.editor.call('cancelEvent', {params: event});
@@ -116,7 +112,7 @@ describe('a decision', () => {
     ).toBe('409 eventCancelled');
   });
 
-  it('never succeeds together with a concurrent withdrawal', async () => {
+  test('never succeeds together with a concurrent withdrawal', async () => {
     const {applicants} = await createEventWithApplicants({applicantCount: 5});
     for (const {application, send} of applicants) {
       const responses = await Promise.all([
@@ -129,7 +125,7 @@ describe('a decision', () => {
 });
 
 describe('deciding many applications', () => {
-  it.each([
+  test.each([
     [3, '200', 3],
     [2, '409 eventFull', 0],
   ])(
@@ -144,7 +140,7 @@ describe('deciding many applications', () => {
     },
   );
 
-  it('refuses an application to another event', async () => {
+  test('refuses an application to another event', async () => {
     const {applications} = await createEventWithApplicants({applicantCount: 1});
     expect(
       await getOutcome(acceptAll(await createEvent(backend), applications)),
@@ -156,7 +152,7 @@ describe("an event's applications", () => {
   const listApplications = (params, query) =>
     backend.editor.call('listEventApplications', {params, query});
 
-  it('pages without gaps or repeats', async () => {
+  test('pages without gaps or repeats', async () => {
     const {event, applications} = await createEventWithApplicants({
       applicantCount: 5,
     });
@@ -170,7 +166,7 @@ describe("an event's applications", () => {
     );
   });
 
-  it('filters by status', async () => {
+  test('filters by status', async () => {
     const {event, applications} = await createEventWithApplicants({
       applicantCount: 2,
     });
@@ -180,7 +176,7 @@ describe("an event's applications", () => {
     ).toMatchObject([{id: applications[1].id}]);
   });
 
-  it('finds an applicant by another spelling of their name', async () => {
+  test('finds an applicant by another spelling of their name', async () => {
     const {event} = await createEventWithApplicants({applicantCount: 1});
     const {user} = await createApplicant(backend, event, {
       displayName: 'أسامة',

@@ -1,4 +1,4 @@
-import {beforeAll, describe, expect, it} from 'vitest';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {
   buildField,
   createApplicant,
@@ -6,14 +6,10 @@ import {
   updateEvent,
 } from '../../../test/support/factories';
 import {insertMember} from '../../../test/support/insertMember';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {readWorkbook} from '../../../test/support/workbook';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 const FIRST_ANSWER_COLUMN = 4;
 const ARABIC_ANSWER = 'أحب الرسم, و"المسرح"\nوالموسيقى';
@@ -28,16 +24,22 @@ async function exportAnswerColumns(event) {
   return rows.map(row => row.slice(FIRST_ANSWER_COLUMN));
 }
 
-async function createEventWithAnswer(answer, fieldOverrides = {}) {
-  const event = await createEvent(backend, {
-    fields: [buildField('answer', fieldOverrides)],
-  });
-  await createApplicant(backend, event, {answers: {answer}});
+/** An event with one optional field for each entry, and one application. */
+async function createEventWithAnswers(entries) {
+  const fields = [];
+  const answers = {};
+  for (const [index, {answer, ...overrides}] of entries.entries()) {
+    const id = `field${index}`;
+    fields.push(buildField(id, {required: false, ...overrides}));
+    answers[id] = answer;
+  }
+  const event = await createEvent(backend, {fields});
+  await createApplicant(backend, event, {answers});
   return event;
 }
 
-describe('the workbook', () => {
-  it.each([
+describe('text answers in a workbook', () => {
+  const answers = [
     ARABIC_ANSWER,
     '0000012345',
     '=1+1',
@@ -47,30 +49,47 @@ describe('the workbook', () => {
     '_x005F_x000a_',
     '<b>&amp;</b> $& 🙂',
     '__proto__',
-  ])('holds %j in one text cell, exactly as typed', async answer => {
-    const {rows, sheetXml} = await exportWorkbook(
-      await createEventWithAnswer(answer),
+  ];
+  let workbook;
+
+  // One export for all cases, because each export starts a process.
+  beforeAll(async () => {
+    workbook = await exportWorkbook(
+      await createEventWithAnswers(answers.map(answer => ({answer}))),
     );
-    expect(rows[1].slice(FIRST_ANSWER_COLUMN)).toEqual([answer]);
-    expect(sheetXml).not.toContain('<f>');
   });
 
-  it.each([
-    ['number', 0, '0'],
-    ['yesNo', false, 'No'],
-    ['single', 'b', 'Option b'],
-    ['multi', ['a', 'b'], 'Option a\nOption b'],
-    ['yesNo', null, ''],
-  ])('writes the %s answer %j as %j', async (type, answer, expected) => {
-    const event = await createEventWithAnswer(answer, {
-      type,
-      required: false,
-      options: ['a', 'b'],
-    });
-    expect(await exportAnswerColumns(event)).toEqual([['answer'], [expected]]);
+  test.each(answers)('%j is one text cell, exactly as typed', answer => {
+    expect(
+      workbook.rows[1][FIRST_ANSWER_COLUMN + answers.indexOf(answer)],
+    ).toBe(answer);
   });
 
-  it.each([
+  test('each has one column', () => {
+    expect(workbook.rows[1]).toHaveLength(FIRST_ANSWER_COLUMN + answers.length);
+  });
+
+  test('none is a formula', () => {
+    expect(workbook.sheetXml).not.toContain('<f>');
+  });
+});
+
+describe('the workbook', () => {
+  test('writes every other type of answer as text', async () => {
+    const options = ['a', 'b'];
+    const event = await createEventWithAnswers([
+      {type: 'number', answer: 0},
+      {type: 'yesNo', answer: false},
+      {type: 'single', options, answer: 'b'},
+      {type: 'multi', options, answer: ['a', 'b']},
+      {type: 'yesNo', answer: null},
+    ]);
+
+    const [, cells] = await exportAnswerColumns(event);
+    expect(cells).toEqual(['0', 'No', 'Option b', 'Option a\nOption b', '']);
+  });
+
+  test.each([
     ['ar', 'الاسم', true],
     ['en', 'Name', false],
   ])(
@@ -85,7 +104,7 @@ describe('the workbook', () => {
     },
   );
 
-  it('keeps earlier answers under their own headings after the form is edited', async () => {
+  test('keeps earlier answers under their own headings after the form is edited', async () => {
     const buildDayField = options =>
       buildField('day', {type: 'single', options});
     const event = await createEvent(backend, {
@@ -115,15 +134,15 @@ describe('the workbook', () => {
     ]);
   });
 
-  it('keeps one column for a question that was only translated', async () => {
-    const event = await createEventWithAnswer('Irbid');
+  test('keeps one column for a question that was only translated', async () => {
+    const event = await createEventWithAnswers([{answer: 'Irbid'}]);
     await updateEvent(backend, event, {
-      fields: [buildField('answer', {label: {en: 'answer', ar: 'الجواب'}})],
+      fields: [buildField('field0', {label: {en: 'field0', ar: 'الجواب'}})],
     });
-    expect(await exportAnswerColumns(event)).toEqual([['answer'], ['Irbid']]);
+    expect(await exportAnswerColumns(event)).toEqual([['field0'], ['Irbid']]);
   });
 
-  it('uses venue time in its rows and its file name', async ({
+  test('uses venue time in its rows and its file name', async ({
     onTestFinished,
   }) => {
     backend.clock.setTime('2026-01-10T22:30:00Z');
@@ -145,7 +164,7 @@ describe('the workbook', () => {
     ]);
   });
 
-  it('is refused to a member', async () => {
+  test('is refused to a member', async () => {
     const member = await insertMember(backend);
     const {status} = await member.send('exportApplications', {
       params: await createEvent(backend),
@@ -158,13 +177,13 @@ describe('the CSV file', () => {
   const exportCsv = async event =>
     (await sendExport(event, {format: 'csv'})).body.toString();
 
-  it('starts with a byte order mark', async () => {
+  test('starts with a byte order mark', async () => {
     expect(await exportCsv(await createEvent(backend))).toBe(
       '\uFEFF"Name","Email","Status","Applied (Amman time)"\r\n',
     );
   });
 
-  it.each([
+  test.each([
     [ARABIC_ANSWER, '"أحب الرسم, و""المسرح""\nوالموسيقى"'],
     ['0000012345', '"0000012345"'],
     ['=1+1', `"'=1+1"`],
@@ -173,9 +192,9 @@ describe('the CSV file', () => {
   ])(
     'writes %j as one cell that is no formula',
     async (answer, expectedCell) => {
-      expect(await exportCsv(await createEventWithAnswer(answer))).toContain(
-        `,${expectedCell}\r\n`,
-      );
+      expect(
+        await exportCsv(await createEventWithAnswers([{answer}])),
+      ).toContain(`,${expectedCell}\r\n`);
     },
   );
 });

@@ -1,16 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import sharp from 'sharp';
-import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {buildArticle, createArticle} from '../../../test/support/factories';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
+import {uploadImage} from '../../../test/support/uploads';
 import {searchDocuments} from '../search/tables';
 
 const PAST = '2020-01-01T00:00:00.000Z';
 const FUTURE = '2200-01-01T00:00:00.000Z';
 
-const backend = await startTestBackend();
+const backend = await setUpBackend();
 const {guest, editor} = backend;
-afterAll(() => backend.close());
 
 const sendCreate = overrides =>
   editor.send('createArticle', {body: buildArticle(backend, overrides)});
@@ -21,14 +20,14 @@ const sendUpdate = (article, overrides) =>
   });
 
 describe('creating', () => {
-  it('answers a repeated id with the first result', async () => {
+  test('answers a repeated id with the first result', async () => {
     const first = await createArticle(backend, {id: randomUUID()});
     expect(
       await createArticle(backend, {id: first.id, title: 'Other'}),
     ).toEqual(first);
   });
 
-  it('stores one article for concurrent repeats', async () => {
+  test('stores one article for concurrent repeats', async () => {
     const id = randomUUID();
     const [first, second] = await Promise.all(
       ['A', 'B'].map(title => createArticle(backend, {id, title})),
@@ -36,7 +35,7 @@ describe('creating', () => {
     expect(second).toEqual(first);
   });
 
-  it.each([
+  test.each([
     ['title', 'required', ' \u200F'],
     ['body', 'tooLong', 'ب'.repeat(50_001)],
     ['topic', 'unknownOption', randomUUID()],
@@ -52,7 +51,7 @@ describe('creating', () => {
 });
 
 describe('updating', () => {
-  it('accepts exactly one of two saves of the same version', async () => {
+  test('accepts exactly one of two saves of the same version', async () => {
     const article = await createArticle(backend);
     const responses = await Promise.all(
       ['A', 'B'].map(title => sendUpdate(article, {title})),
@@ -69,7 +68,7 @@ describe('updating', () => {
     );
   });
 
-  it.each([undefined, null])(
+  test.each([undefined, null])(
     'keeps the date of a public post when publishedAt is %s',
     async publishedAt => {
       const article = await createArticle(backend, {publishedAt: PAST});
@@ -79,7 +78,7 @@ describe('updating', () => {
     },
   );
 
-  it('publishes at once when a schedule is cleared', async () => {
+  test('publishes at once when a schedule is cleared', async () => {
     const article = await createArticle(backend, {publishedAt: FUTURE});
     await sendUpdate(article, {publishedAt: null});
     expect((await guest.send('getArticle', {params: article})).status).toBe(
@@ -87,7 +86,7 @@ describe('updating', () => {
     );
   });
 
-  it('does not restore a deleted article', async () => {
+  test('does not restore a deleted article', async () => {
     const article = await createArticle(backend);
     await editor.call('deleteArticle', {params: article});
     expect((await sendUpdate(article)).status).toBe(404);
@@ -106,21 +105,21 @@ describe('translations', () => {
   const getTranslationId = async article =>
     (await guest.call('getArticle', {params: article})).translationId;
 
-  it('link both ways, also after a save that predates the translation', async () => {
+  test('link both ways, also after a save that predates the translation', async () => {
     const {english, arabic} = await createPair();
     await sendUpdate(english, {title: 'Edited'});
     expect(await getTranslationId(english)).toBe(arabic.id);
     expect(await getTranslationId(arabic)).toBe(english.id);
   });
 
-  it('share their cover art', async () => {
+  test('share their cover art', async () => {
     const {english, arabic} = await createPair();
     const getCoverSeed = async article =>
       (await guest.call('getArticle', {params: article})).coverSeed;
     expect(await getCoverSeed(arabic)).toBe(await getCoverSeed(english));
   });
 
-  it('are limited to one for each language', async () => {
+  test('are limited to one for each language', async () => {
     const {english} = await createPair();
     const {body} = await sendCreate({
       language: 'ar',
@@ -129,7 +128,7 @@ describe('translations', () => {
     expect(body.error.code).toBe('translationExists');
   });
 
-  it('can be saved after the original was deleted', async () => {
+  test('can be saved after the original was deleted', async () => {
     const {english, arabic} = await createPair();
     await editor.call('deleteArticle', {params: english});
     expect(await sendUpdate(arabic)).toMatchObject({
@@ -140,35 +139,28 @@ describe('translations', () => {
 });
 
 describe('images', () => {
-  async function uploadImage() {
-    const png = await sharp({
-      create: {width: 32, height: 18, channels: 3, background: 'teal'},
-    })
-      .png()
-      .toBuffer();
-    return (await editor.call('uploadImage', {file: new Blob([png])})).url;
-  }
+  const createImageUrl = async () => (await uploadImage(backend)).url;
   const isServed = async url =>
     (await fetch(backend.url + url, {method: 'HEAD'})).ok;
 
-  it('deletes a replaced cover', async () => {
+  test('deletes a replaced cover', async () => {
     const article = await createArticle(backend, {
-      coverUrl: await uploadImage(),
+      coverUrl: await createImageUrl(),
     });
-    await sendUpdate(article, {coverUrl: await uploadImage()});
+    await sendUpdate(article, {coverUrl: await createImageUrl()});
     expect(await isServed(article.coverUrl)).toBe(false);
   });
 
-  it('keeps the cover through an edit of the text', async () => {
+  test('keeps the cover through an edit of the text', async () => {
     const article = await createArticle(backend, {
-      coverUrl: await uploadImage(),
+      coverUrl: await createImageUrl(),
     });
     await sendUpdate(article, {title: 'Edited'});
     expect(await isServed(article.coverUrl)).toBe(true);
   });
 
-  it('deletes a shared image with the last article that uses it', async () => {
-    const url = await uploadImage();
+  test('deletes a shared image with the last article that uses it', async () => {
+    const url = await createImageUrl();
     const first = await createArticle(backend, {coverUrl: url});
     const second = await createArticle(backend, {body: `![](${url})`});
     await editor.call('deleteArticle', {params: first});
@@ -177,8 +169,8 @@ describe('images', () => {
     expect(await isServed(url)).toBe(false);
   });
 
-  it('keeps an image that a page uses', async () => {
-    const url = await uploadImage();
+  test('keeps an image that a page uses', async () => {
+    const url = await createImageUrl();
     await editor.call('updatePage', {
       params: {name: 'about'},
       body: {body: {ar: `![](${url})`}, version: 1},
@@ -205,7 +197,7 @@ describe("the editor's list", () => {
     await sendUpdate(live);
   });
 
-  it.each([
+  test.each([
     [{}, ['live', 'guide', 'future', 'draft']],
     [{q: 'طائرة', status: 'draft'}, ['draft']],
     [{status: 'scheduled'}, ['future']],
@@ -221,7 +213,7 @@ describe("the editor's list", () => {
     expect(items.map(item => item.title)).toEqual(expectedTitles);
   });
 
-  it('finds an article among more matches than are listed by id', async () => {
+  test('finds an article among more matches than are listed by id', async () => {
     await backend.context.database.insert(searchDocuments).values(
       Array.from({length: 1_100}, () => ({
         id: randomUUID(),

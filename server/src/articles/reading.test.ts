@@ -1,14 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {createArticle} from '../../../test/support/factories';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {addMilliseconds, HOUR_MS} from '../runtime/clock';
 import {searchDocuments} from '../search/tables';
 import {articles} from './tables';
 
-const backend = await startTestBackend();
+const backend = await setUpBackend();
 const {guest, clock} = backend;
-afterAll(() => backend.close());
 beforeEach(async () => {
   await backend.context.database.delete(articles);
   await backend.context.database.delete(searchDocuments);
@@ -26,7 +25,7 @@ const createArticles = (count, overrides) =>
   );
 
 describe('the feed', () => {
-  it('is empty, without a fallback, on a new backend', async () => {
+  test('is empty, without a fallback, on a new backend', async () => {
     expect(await listArticles()).toEqual({
       items: [],
       nextCursor: null,
@@ -34,13 +33,13 @@ describe('the feed', () => {
     });
   });
 
-  it('is ordered by publication time', async () => {
+  test('is ordered by publication time', async () => {
     const newer = await createArticle(backend);
     const older = await createArticle(backend, {publishedAt: getTime(-1)});
     expect(getIds(await listArticles())).toEqual([newer.id, older.id]);
   });
 
-  it('carries whole items, without their author', async () => {
+  test('carries whole items, without their author', async () => {
     const {id, topic, publishedAt} = await createArticle(backend, {
       title: 'Sleep',
       body: '**Rest** well',
@@ -64,7 +63,7 @@ describe('the feed', () => {
     ]);
   });
 
-  it('filters by kind and topic', async () => {
+  test('filters by kind and topic', async () => {
     const topic = backend.topics[1].id;
     await createArticle(backend, {topic});
     await createArticle(backend, {kind: 'article'});
@@ -74,7 +73,7 @@ describe('the feed', () => {
     ]);
   });
 
-  it('pages through equal times without a repeat or a gap while posts arrive', async () => {
+  test('pages through equal times without a repeat or a gap while posts arrive', async () => {
     const posts = await createArticles(6, {publishedAt: getTime(-1)});
     const pages = [];
     let cursor;
@@ -88,7 +87,7 @@ describe('the feed', () => {
     expect(pages.flat().sort()).toEqual(posts.map(post => post.id).sort());
   });
 
-  it('continues from a cursor whose post was deleted', async () => {
+  test('continues from a cursor whose post was deleted', async () => {
     const older = await createArticle(backend, {publishedAt: getTime(-1)});
     const {id} = await createArticle(backend);
     const {nextCursor} = await listArticles({limit: 1});
@@ -98,7 +97,7 @@ describe('the feed', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     'text',
     'null',
     '{"sortValue":1,"id":"1"}',
@@ -113,7 +112,7 @@ describe('the feed', () => {
 });
 
 describe('language fallback', () => {
-  it('is not used while the locale has items', async () => {
+  test('is not used while the locale has items', async () => {
     await createArticle(backend);
     const {id} = await createArticle(backend, {language: 'ar'});
     expect(await listArticles({locale: 'ar'})).toMatchObject({
@@ -122,7 +121,7 @@ describe('language fallback', () => {
     });
   });
 
-  it('ignores drafts, scheduled posts and items outside the filter', async () => {
+  test('ignores drafts, scheduled posts and items outside the filter', async () => {
     await createArticle(backend, {language: 'ar', status: 'draft'});
     await createArticle(backend, {language: 'ar', publishedAt: getTime(1)});
     await createArticle(backend, {language: 'ar', kind: 'article'});
@@ -133,7 +132,7 @@ describe('language fallback', () => {
     });
   });
 
-  it('holds on later pages after the locale gains an item', async () => {
+  test('holds on later pages after the locale gains an item', async () => {
     await createArticles(2);
     const {nextCursor} = await listArticles({locale: 'ar', limit: 1});
     await createArticle(backend, {language: 'ar', publishedAt: getTime(-1)});
@@ -174,7 +173,7 @@ describe('visibility', () => {
     );
   }
 
-  it('hides a draft that has a past date', async () => {
+  test('hides a draft that has a past date', async () => {
     const draft = await createTranslation({
       status: 'draft',
       publishedAt: getTime(-1),
@@ -182,13 +181,13 @@ describe('visibility', () => {
     expect(await listRoutesThatMention(draft)).toEqual([]);
   });
 
-  it('hides a scheduled post until its time', async () => {
+  test('hides a scheduled post until its time', async () => {
     const post = await createTranslation({publishedAt: getTime(1)});
     clock.advanceBy(0.99 * HOUR_MS);
     expect(await listRoutesThatMention(post)).toEqual([]);
   });
 
-  it('shows a scheduled post at its time', async () => {
+  test('shows a scheduled post at its time', async () => {
     const post = await createTranslation({publishedAt: getTime(1)});
     clock.setTime(post.publishedAt);
     expect(await listRoutesThatMention(post)).toEqual([
@@ -201,12 +200,12 @@ describe('visibility', () => {
     ]);
   });
 
-  it('shows a scheduled post in a feed that was cached before its time', async () => {
+  test('shows a scheduled post in a feed that was cached before its time', async () => {
     const post = await createArticle(backend, {publishedAt: getTime(1)});
     await guest.call('listArticles');
     clock.setTime(post.publishedAt);
     await expect
-      .poll(() => guest.call('listArticles').then(getIds), {timeout: 20_000})
+      .poll(() => guest.call('listArticles').then(getIds))
       .toEqual([post.id]);
   });
 });

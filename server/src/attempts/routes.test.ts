@@ -1,15 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {createQuiz, updateQuiz} from '../../../test/support/factories';
 import {insertMember} from '../../../test/support/insertMember';
 import {countOutcomes, getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 let quiz;
 let member;
@@ -42,7 +38,7 @@ async function publishSecondVersion() {
 }
 
 describe('scoring', () => {
-  it('scores three of four as 75% and reveals the answers', async () => {
+  test('scores three of four as 75% and reveals the answers', async () => {
     const {body} = await sendAttempt(member, THREE_CORRECT);
     expect(body).toMatchObject({score: 3, total: 4, percentage: 75});
     expect(body.questions[3]).toEqual({
@@ -54,12 +50,12 @@ describe('scoring', () => {
     });
   });
 
-  it('rounds the percentage', async () => {
+  test('rounds the percentage', async () => {
     await publishSecondVersion();
     expect((await sendAttempt(member, [1, 1, 0])).body.percentage).toBe(67);
   });
 
-  it.each([
+  test.each([
     [[0, 0, 0], 'answers', {code: 'wrongAnswerCount', limit: 4}],
     [[0, 0, 0, 0, 0], 'answers', {code: 'wrongAnswerCount', limit: 4}],
     [[0, 0, 2, 0], 'answers.2', {code: 'unknownOption'}],
@@ -72,7 +68,7 @@ describe('scoring', () => {
     expect(body.error.fields).toEqual({[field]: expected});
   });
 
-  it('scores and lists a late attempt against the version taken', async () => {
+  test('scores and lists a late attempt against the version taken', async () => {
     await publishSecondVersion();
     const {body} = await sendAttempt(member, THREE_CORRECT, {version: 1});
     expect(body).toMatchObject({score: 3, total: 4});
@@ -80,7 +76,7 @@ describe('scoring', () => {
     expect(await listAttempts()).toEqual([body]);
   });
 
-  it('refuses a version that was never published', async () => {
+  test('refuses a version that was never published', async () => {
     const draft = await updateQuiz(backend, quiz, {status: 'draft'});
     await updateQuiz(backend, draft, {status: 'published'});
     const {body} = await sendAttempt(member, THREE_CORRECT, {
@@ -89,32 +85,32 @@ describe('scoring', () => {
     expect(body.error.fields).toEqual({version: {code: 'unknownReference'}});
   });
 
-  it('refuses an unpublished quiz', async () => {
+  test('refuses an unpublished quiz', async () => {
     await updateQuiz(backend, quiz, {status: 'draft'});
     expect((await sendAttempt(member, THREE_CORRECT)).status).toBe(404);
   });
 });
 
 describe('storing attempts', () => {
-  it('scores a guest and stores nothing', async () => {
+  test('scores a guest and stores nothing', async () => {
     expect((await sendAttempt(backend.guest, THREE_CORRECT)).body.score).toBe(
       3,
     );
     expect((await getStatistics()).attemptCount).toBe(0);
   });
 
-  it("stores a guest's attempt when it is resent after sign-in", async () => {
+  test("stores a guest's attempt when it is resent after sign-in", async () => {
     const {id} = (await sendAttempt(backend.guest, THREE_CORRECT)).body;
     await sendAttempt(member, THREE_CORRECT, {id});
     expect(await listAttempts()).toMatchObject([{id, score: 3}]);
   });
 
-  it('refuses an ended session instead of treating it as a guest', async () => {
+  test('refuses an ended session instead of treating it as a guest', async () => {
     await member.call('signOut');
     expect((await sendAttempt(member, THREE_CORRECT)).status).toBe(401);
   });
 
-  it('stores one attempt for concurrent repeats of an id', async () => {
+  test('stores one attempt for concurrent repeats of an id', async () => {
     const id = randomUUID();
     const outcomes = await countOutcomes(10, () =>
       sendAttempt(member, THREE_CORRECT, {id}),
@@ -123,14 +119,14 @@ describe('storing attempts', () => {
     expect(await listAttempts()).toHaveLength(1);
   });
 
-  it('answers a repeated id with the first result', async () => {
+  test('answers a repeated id with the first result', async () => {
     const {body} = await sendAttempt(member, THREE_CORRECT);
     expect(
       (await sendAttempt(member, [0, 0, 0, 0], {id: body.id})).body,
     ).toEqual(body);
   });
 
-  it('refuses a stored id to anyone else', async () => {
+  test('refuses a stored id to anyone else', async () => {
     const {id} = (await sendAttempt(member, THREE_CORRECT)).body;
     for (const client of [backend.guest, backend.editor]) {
       expect(await getOutcome(sendAttempt(client, THREE_CORRECT, {id}))).toBe(
@@ -139,13 +135,13 @@ describe('storing attempts', () => {
     }
   });
 
-  it('deletes the attempts with their quiz', async () => {
+  test('deletes the attempts with their quiz', async () => {
     await sendAttempt(member, THREE_CORRECT);
     await backend.editor.call('deleteQuiz', {params: quiz});
     expect(await listAttempts()).toEqual([]);
   });
 
-  it("takes the member's best percentage across versions as their best score", async () => {
+  test("takes the member's best percentage across versions as their best score", async () => {
     await sendAttempt(backend.editor, [0, 0, 0, 0]);
     await sendAttempt(member, THREE_CORRECT);
     quiz = await updateQuiz(backend, quiz, {
@@ -160,7 +156,7 @@ describe('storing attempts', () => {
 });
 
 describe('statistics', () => {
-  it("gives only totals, over each member's first attempt", async () => {
+  test("gives only totals, over each member's first attempt", async () => {
     await sendAttempt(member, [0, 1, 1, 1]);
     await sendAttempt(member, [0, 0, 0, 0]);
     await sendAttempt(await insertMember(backend), THREE_CORRECT);
@@ -178,7 +174,7 @@ describe('statistics', () => {
     });
   });
 
-  it('follows a question across versions', async () => {
+  test('follows a question across versions', async () => {
     await sendAttempt(member, THREE_CORRECT);
     await publishSecondVersion();
     await sendAttempt(await insertMember(backend), [1, 0, 0]);

@@ -1,22 +1,22 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildStory,
   createApprovedStory,
   createArticle,
   decideStory,
+  updateArticle,
 } from '../../../test/support/factories';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {DAY_MS} from '../runtime/clock';
 import {changes} from './tables';
 
 const TODAY = '2024-03-10';
 const TOMORROW = '2024-03-11';
 
-const backend = await startTestBackend();
+const backend = await setUpBackend();
 const {guest, editor, clock} = backend;
 const author = await backend.createMember();
-afterAll(() => backend.close());
 beforeEach(async () => {
   clock.setTime(`${TODAY}T12:00:00Z`);
   await backend.context.database.delete(changes);
@@ -27,21 +27,21 @@ const getPage = query =>
     query: {since: TODAY, nonce: randomUUID(), ...query},
   });
 const listChanges = async query => (await getPage(query)).items;
-const updateArticle = (article, overrides) =>
-  editor.call('updateArticle', {
-    params: article,
-    body: {...article, ...overrides},
-  });
 const deleteArticle = article =>
   editor.call('deleteArticle', {params: article});
 
-it.each([
-  ['edited', 2, updateArticle],
-  ['unpublished', null, article => updateArticle(article, {status: 'draft'})],
+test.each([
+  ['edited', 2, article => updateArticle(backend, article)],
+  [
+    'unpublished',
+    null,
+    article => updateArticle(backend, article, {status: 'draft'}),
+  ],
   [
     'rescheduled',
     null,
-    article => updateArticle(article, {publishedAt: `${TOMORROW}T08:00:00Z`}),
+    article =>
+      updateArticle(backend, article, {publishedAt: `${TOMORROW}T08:00:00Z`}),
   ],
   ['deleted', null, deleteArticle],
 ])(
@@ -55,27 +55,27 @@ it.each([
   },
 );
 
-it('gives the version of a rescheduled article once it is public again', async () => {
-  await updateArticle(await createArticle(backend), {
+test('gives the version of a rescheduled article once it is public again', async () => {
+  await updateArticle(backend, await createArticle(backend), {
     publishedAt: `${TOMORROW}T08:00:00Z`,
   });
   clock.advanceBy(DAY_MS);
   expect(await listChanges()).toMatchObject([{version: 2}]);
 });
 
-it('gives the version of a republished article', async () => {
-  const draft = await updateArticle(await createArticle(backend), {
+test('gives the version of a republished article', async () => {
+  const draft = await updateArticle(backend, await createArticle(backend), {
     status: 'draft',
   });
-  await updateArticle(draft, {status: 'published'});
+  await updateArticle(backend, draft, {status: 'published'});
   expect(await listChanges()).toMatchObject([{version: 3}]);
 });
 
-it.each([{status: 'draft'}, {publishedAt: `${TOMORROW}T08:00:00Z`}])(
+test.each([{status: 'draft'}, {publishedAt: `${TOMORROW}T08:00:00Z`}])(
   'has no trace of an article that was only ever %j',
   async overrides => {
     await deleteArticle(
-      await updateArticle(await createArticle(backend, overrides)),
+      await updateArticle(backend, await createArticle(backend, overrides)),
     );
     expect(await listChanges()).toEqual([]);
   },
@@ -92,7 +92,7 @@ describe('an article with a translation', () => {
     return {original, translation};
   }
 
-  it('is listed, at the same version, when the translation is published', async () => {
+  test('is listed, at the same version, when the translation is published', async () => {
     const {original, translation} = await createPair();
     expect(await listChanges()).toEqual([
       {
@@ -104,8 +104,11 @@ describe('an article with a translation', () => {
     ]);
   });
 
-  it.each([
-    ['unpublished', article => updateArticle(article, {status: 'draft'})],
+  test.each([
+    [
+      'unpublished',
+      article => updateArticle(backend, article, {status: 'draft'}),
+    ],
     ['deleted', deleteArticle],
   ])(
     'is listed without a translation that was %s',
@@ -121,18 +124,18 @@ describe('an article with a translation', () => {
     },
   );
 
-  it('does not name a scheduled translation before its time', async () => {
+  test('does not name a scheduled translation before its time', async () => {
     const {translation} = await createPair({
       publishedAt: `${TOMORROW}T08:00:00Z`,
     });
     expect(JSON.stringify(await listChanges())).not.toContain(translation.id);
   });
 
-  it('is listed on the day a scheduled translation appears, despite an edit before it', async () => {
+  test('is listed on the day a scheduled translation appears, despite an edit before it', async () => {
     const {original, translation} = await createPair({
       publishedAt: `${TOMORROW}T08:00:00Z`,
     });
-    await updateArticle(original);
+    await updateArticle(backend, original);
     clock.advanceBy(DAY_MS);
     expect(await listChanges({since: TOMORROW})).toMatchObject([
       {id: original.id, translationId: translation.id},
@@ -140,14 +143,14 @@ describe('an article with a translation', () => {
   });
 });
 
-it('has no trace of a story that was never approved', async () => {
+test('has no trace of a story that was never approved', async () => {
   const story = await author.call('createStory', {body: buildStory(backend)});
   await decideStory(backend, story, {status: 'rejected', reason: 'other'});
   await author.call('deleteStory', {params: story});
   expect(await listChanges()).toEqual([]);
 });
 
-it('does not reveal the day on which a hidden story was deleted', async () => {
+test('does not reveal the day on which a hidden story was deleted', async () => {
   const {id, body} = await createApprovedStory(backend, {author});
   await author.call('updateStory', {
     params: {id},
@@ -159,14 +162,14 @@ it('does not reveal the day on which a hidden story was deleted', async () => {
   expect(await listChanges({since: TOMORROW})).toEqual([]);
 });
 
-it('does not withdraw an article when a story with its id is deleted', async () => {
-  const {id} = await updateArticle(await createArticle(backend));
+test('does not withdraw an article when a story with its id is deleted', async () => {
+  const {id} = await updateArticle(backend, await createArticle(backend));
   await author.send('createStory', {body: buildStory(backend, {id})});
   await author.send('deleteStory', {params: {id}});
   expect(await listChanges()).toEqual([{id, type: 'article', version: 2}]);
 });
 
-it('is sorted by id, not by the order of the changes', async () => {
+test('is sorted by id, not by the order of the changes', async () => {
   const ids = ['c', 'a', 'd', 'b'].map(digit => digit + randomUUID().slice(1));
   for (const id of ids) {
     await author.call('deleteStory', {
@@ -178,7 +181,7 @@ it('is sorted by id, not by the order of the changes', async () => {
   );
 });
 
-it('pages without a gap between items that share an id', async () => {
+test('pages without a gap between items that share an id', async () => {
   const rows = Array.from({length: 334}, () => randomUUID()).flatMap(id =>
     ['story', 'article', 'quiz'].map(type => ({id, type, changedOn: TODAY})),
   );
@@ -189,7 +192,7 @@ it('pages without a gap between items that share an id', async () => {
   expect(listKeys(allItems)).toEqual(listKeys(rows));
 });
 
-it.each([
+test.each([
   ['00:01', TODAY],
   ['00:10', TOMORROW],
 ])(

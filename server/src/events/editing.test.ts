@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildEvent,
   buildField,
@@ -9,14 +9,10 @@ import {
   updateEvent,
 } from '../../../test/support/factories';
 import {countOutcomes, getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {DAY_MS} from '../runtime/clock';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 beforeEach(() => backend.clock.reset());
 
 const sendCreation = overrides =>
@@ -40,7 +36,7 @@ function buildTimes(timeZone, startsAt) {
 describe('venue time', () => {
   const ammanTimes = buildTimes('Asia/Amman', '2027-01-20T18:00');
 
-  it('gives readers the instant, the offset and the name of the zone', async () => {
+  test('gives readers the instant, the offset and the name of the zone', async () => {
     const event = await createEvent(backend, ammanTimes);
     expect(await getPublicEvent(event)).toMatchObject({
       startsAt: '2027-01-20T15:00:00.000Z',
@@ -49,11 +45,11 @@ describe('venue time', () => {
     });
   });
 
-  it('gives editors the times that they entered', async () => {
+  test('gives editors the times that they entered', async () => {
     expect(await createEvent(backend, ammanTimes)).toMatchObject(ammanTimes);
   });
 
-  it("follows Morocco's clock change for Ramadan", async () => {
+  test("follows Morocco's clock change for Ramadan", async () => {
     const event = await createEvent(
       backend,
       buildTimes('Africa/Casablanca', '2026-03-01T18:00'),
@@ -63,7 +59,7 @@ describe('venue time', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['startsAt', 'skippedTime', buildTimes('Asia/Beirut', '2026-03-29T00:30')],
     ['timeZone', 'unknownOption', {timeZone: 'Asia/Nowhere'}],
     ['endsAt', 'endNotAfterStart', {endsAt: '2027-01-20T18:00'}],
@@ -79,7 +75,7 @@ describe('venue time', () => {
     expect(body.error.fields).toEqual({[field]: {code}});
   });
 
-  it('lists time zones with Arabic names', async () => {
+  test('lists time zones with Arabic names', async () => {
     const {items} = await backend.editor.call('listTimeZones', {
       query: {locale: 'ar'},
     });
@@ -94,7 +90,7 @@ describe('venue time', () => {
 });
 
 describe('saving an event', () => {
-  it.each([
+  test.each([
     ['title', 'required', {title: {en: ' '}}],
     ['status', 'invalid', {status: 'cancelled'}],
     ['capacity', 'tooSmall', {capacity: 0}],
@@ -120,21 +116,21 @@ describe('saving an event', () => {
     expect(body.error.fields[field].code).toBe(code);
   });
 
-  it.each([
+  test.each([
     ['٢٥', 25],
     ['', null],
   ])('reads the capacity %j as %j', async (capacity, expected) => {
     expect((await createEvent(backend, {capacity})).capacity).toBe(expected);
   });
 
-  it('answers a repeated id with the first event', async () => {
+  test('answers a repeated id with the first event', async () => {
     const event = await createEvent(backend, {id: randomUUID()});
     expect(await createEvent(backend, {id: event.id, capacity: 5})).toEqual(
       event,
     );
   });
 
-  it('lets one of two concurrent edits of a version succeed', async () => {
+  test('lets one of two concurrent edits of a version succeed', async () => {
     const event = await createEvent(backend);
     const outcomes = await countOutcomes(2, index =>
       sendUpdate(event, {capacity: 5 + index}),
@@ -142,14 +138,14 @@ describe('saving an event', () => {
     expect(outcomes).toEqual({200: 1, '409 staleVersion': 1});
   });
 
-  it('keeps formId while the fields are unchanged', async () => {
+  test('keeps formId while the fields are unchanged', async () => {
     const event = await createEvent(backend, {fields: [buildField('name')]});
     const {formId} = await getPublicEvent(event);
     await updateEvent(backend, event, {capacity: 5});
     expect(await getPublicEvent(event)).toMatchObject({formId, capacity: 5});
   });
 
-  it('refuses a capacity below the number accepted', async () => {
+  test('refuses a capacity below the number accepted', async () => {
     const event = await createEvent(backend);
     for (const displayName of ['First', 'Second']) {
       const {application} = await createApplicant(backend, event, {
@@ -163,7 +159,7 @@ describe('saving an event', () => {
     expect(await getOutcome(sendUpdate(event, {capacity: 2}))).toBe('200');
   });
 
-  it('refuses to unpublish an event with applications', async () => {
+  test('refuses to unpublish an event with applications', async () => {
     const event = await createEvent(backend);
     await createApplicant(backend, event);
     expect(await getOutcome(sendUpdate(event, {status: 'draft'}))).toBe(
@@ -173,7 +169,7 @@ describe('saving an event', () => {
 });
 
 describe('cancelling an event', () => {
-  it('keeps it visible as cancelled, also after an edit', async () => {
+  test('keeps it visible as cancelled, also after an edit', async () => {
     const event = await backend.editor.call('cancelEvent', {
       params: await createEvent(backend),
     });
@@ -181,7 +177,7 @@ describe('cancelling an event', () => {
     expect((await getPublicEvent(event)).status).toBe('cancelled');
   });
 
-  it('refuses a draft', async () => {
+  test('refuses a draft', async () => {
     const params = await createEvent(backend, {status: 'draft'});
     expect(await getOutcome(backend.editor.send('cancelEvent', {params}))).toBe(
       '409 eventNotPublished',
@@ -199,17 +195,17 @@ describe('deleting an event with applications', () => {
     applicant = await createApplicant(backend, event);
   });
 
-  it('is refused while the event is upcoming', async () => {
+  test('is refused while the event is upcoming', async () => {
     expect(await getOutcome(sendDeletion())).toBe('409 eventHasApplications');
   });
 
-  it('deletes the applications once the event is cancelled', async () => {
+  test('deletes the applications once the event is cancelled', async () => {
     await backend.editor.call('cancelEvent', {params: event});
     expect(await getOutcome(sendDeletion())).toBe('200');
     expect((await applicant.call('listMyApplications')).items).toEqual([]);
   });
 
-  it('succeeds once the event is over', async () => {
+  test('succeeds once the event is over', async () => {
     backend.clock.advanceBy(4 * DAY_MS);
     expect(await getOutcome(sendDeletion())).toBe('200');
   });

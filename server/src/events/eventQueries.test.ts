@@ -1,17 +1,13 @@
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildEventTimes,
   buildField,
   createEvent,
 } from '../../../test/support/factories';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {events} from './tables';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 beforeEach(async () => {
   await backend.context.database.delete(events);
 });
@@ -20,7 +16,7 @@ const ARABIC_ONLY = {title: {ar: 'لقاء الشباب'}};
 const listEvents = query => backend.guest.call('listEvents', {query});
 
 describe('the event list', () => {
-  it.each([1, 2, 3, 20])(
+  test.each([1, 2, 3, 20])(
     'pages by %i through upcoming events, then past ones',
     async limit => {
       for (const hours of [-200, 100, -1, -100, 200]) {
@@ -40,13 +36,13 @@ describe('the event list', () => {
     },
   );
 
-  it('hides a draft', async () => {
+  test('hides a draft', async () => {
     const params = await createEvent(backend, {status: 'draft'});
     expect((await listEvents()).items).toEqual([]);
     expect((await backend.guest.send('getEvent', {params})).status).toBe(404);
   });
 
-  it('filters by status and search text for editors', async () => {
+  test('filters by status and search text for editors', async () => {
     const {id} = await createEvent(backend, {...ARABIC_ONLY, status: 'draft'});
     await createEvent(backend, ARABIC_ONLY);
     await createEvent(backend, {status: 'draft'});
@@ -58,7 +54,7 @@ describe('the event list', () => {
 });
 
 describe('the language of events', () => {
-  it.each([
+  test.each([
     ['ar', 'تدريب الأقران', 'العمر'],
     ['en', 'Peer training', 'Age'],
   ])(
@@ -73,7 +69,7 @@ describe('the language of events', () => {
     },
   );
 
-  it('falls back when no event has the language', async () => {
+  test('falls back when no event has the language', async () => {
     await createEvent(backend, ARABIC_ONLY);
     expect(await listEvents({locale: 'en'})).toMatchObject({
       items: [{language: 'ar'}],
@@ -82,7 +78,7 @@ describe('the language of events', () => {
     });
   });
 
-  it('counts the upcoming events that exist only in the other language', async () => {
+  test('counts the upcoming events that exist only in the other language', async () => {
     const {id} = await createEvent(backend);
     await createEvent(backend, ARABIC_ONLY);
     await createEvent(backend, {...ARABIC_ONLY, status: 'draft'});
@@ -97,7 +93,7 @@ describe('the language of events', () => {
     });
   });
 
-  it('opens an event by id in the language that it has', async () => {
+  test('opens an event by id in the language that it has', async () => {
     const params = await createEvent(backend, ARABIC_ONLY);
     const event = await backend.guest.call('getEvent', {
       params,

@@ -1,10 +1,10 @@
-import {expect, it, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {createPublicCache} from './publicCache';
 import {encodeResponse} from './responses';
 
 const createResponse = () => encodeResponse({}, {status: 200, isPublic: true});
 
-it('shares one load between concurrent requests', async () => {
+test('shares one load between concurrent requests', async () => {
   const cache = createPublicCache();
   const loadResponse = vi.fn(createResponse);
   await Promise.all([
@@ -14,7 +14,7 @@ it('shares one load between concurrent requests', async () => {
   expect(loadResponse).toHaveBeenCalledOnce();
 });
 
-it('does not store a load that started before a write', async () => {
+test('does not store a load that started before a write', async () => {
   const cache = createPublicCache();
   const staleLoad = cache.load('/a', createResponse);
   cache.clear();
@@ -22,7 +22,7 @@ it('does not store a load that started before a write', async () => {
   expect(cache.get('/a')).toBeUndefined();
 });
 
-it('loads again after a failure', async () => {
+test('loads again after a failure', async () => {
   const cache = createPublicCache();
   await expect(
     cache.load('/a', () => Promise.reject(new Error('unavailable'))),
@@ -30,7 +30,7 @@ it('loads again after a failure', async () => {
   expect(await cache.load('/a', createResponse)).toMatchObject({status: 200});
 });
 
-it('evicts the oldest response when it exceeds its size', async () => {
+test('evicts the oldest response when it exceeds its size', async () => {
   const cache = createPublicCache();
   const representation = {body: Buffer.alloc(5 * 1024 * 1024)};
   for (const url of ['/a', '/b']) {

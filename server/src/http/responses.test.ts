@@ -1,13 +1,12 @@
-import {afterAll, expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {
   createApprovedStory,
   createArticle,
 } from '../../../test/support/factories';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 
-const backend = await startTestBackend();
+const backend = await setUpBackend();
 await createArticle(backend, {body: 'نص طويل '.repeat(200)});
-afterAll(() => backend.close());
 
 async function fetchPath(path, headers) {
   const response = await fetch(`${backend.url}/v1${path}`, {headers});
@@ -18,7 +17,7 @@ async function fetchPath(path, headers) {
   };
 }
 
-it('answers 304 with the caching headers while the content is the same', async () => {
+test('answers 304 with the caching headers while the content is the same', async () => {
   const {etag} = (await fetchPath('/articles')).headers;
   await createArticle(backend, {status: 'draft'});
   expect(
@@ -30,7 +29,7 @@ it('answers 304 with the caching headers while the content is the same', async (
   });
 });
 
-it("serves new content straight after an editor's write", async () => {
+test("serves new content straight after an editor's write", async () => {
   const {etag} = (await fetchPath('/articles')).headers;
   const {id} = await createArticle(backend);
   expect(
@@ -38,7 +37,7 @@ it("serves new content straight after an editor's write", async () => {
   ).toContain(id);
 });
 
-it('stops serving a story straight after its author deletes it', async () => {
+test('stops serving a story straight after its author deletes it', async () => {
   const author = await backend.createMember();
   const {id} = await createApprovedStory(backend, {author});
   expect((await fetchPath(`/stories/${id}`)).status).toBe(200);
@@ -46,7 +45,7 @@ it('stops serving a story straight after its author deletes it', async () => {
   expect((await fetchPath(`/stories/${id}`)).status).toBe(404);
 });
 
-it.each([
+test.each([
   ['br, gzip', 'gzip'],
   ['gzip;q=0.5', 'gzip'],
   ['gzip;q=0', undefined],
@@ -62,7 +61,7 @@ it.each([
   },
 );
 
-it('serves an editor the same public bytes as a guest', async () => {
+test('serves an editor the same public bytes as a guest', async () => {
   await createArticle(backend, {status: 'draft'});
   const {text} = await fetchPath('/articles?limit=49', {
     authorization: `Bearer ${backend.editor.token}`,
@@ -70,7 +69,7 @@ it('serves an editor the same public bytes as a guest', async () => {
   expect(text).toBe((await fetchPath('/articles?limit=50')).text);
 });
 
-it.each(['/search?q=post', '/me', '/editor/articles'])(
+test.each(['/search?q=post', '/me', '/editor/articles'])(
   'forbids storing %s',
   async path => {
     const {headers} = await fetchPath(path, {
@@ -81,7 +80,7 @@ it.each(['/search?q=post', '/me', '/editor/articles'])(
   },
 );
 
-it("never serves an editor's response to the next guest", async () => {
+test("never serves an editor's response to the next guest", async () => {
   await backend.editor.call('listEditorArticles');
   expect((await fetchPath('/editor/articles')).status).toBe(401);
 });

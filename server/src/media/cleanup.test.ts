@@ -1,27 +1,20 @@
 import {readdir, utimes, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {createEvent, updateEvent} from '../../../test/support/factories';
-import {createPhoto} from '../../../test/support/mediaFiles';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
+import {uploadImage} from '../../../test/support/uploads';
 import {DAY_MS} from '../runtime/clock';
 import {deleteUnusedMedia} from './cleanup';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 describe('a cover', () => {
   let coverUrl;
   const isServed = async () => (await fetch(backend.url + coverUrl)).ok;
   beforeEach(async () => {
     backend.clock.reset();
-    const image = await backend.editor.call('uploadImage', {
-      file: new Blob([await createPhoto()]),
-    });
-    coverUrl = image.url;
+    coverUrl = (await uploadImage(backend)).url;
   });
 
   async function runCleanupAfter(dayCount) {
@@ -29,13 +22,13 @@ describe('a cover', () => {
     await deleteUnusedMedia(backend.context);
   }
 
-  it('is kept while an item uses it', async () => {
+  test('is kept while an item uses it', async () => {
     await updateEvent(backend, await createEvent(backend, {coverUrl}));
     await runCleanupAfter(91);
     expect(await isServed()).toBe(true);
   });
 
-  it('is deleted when its last item stops using it', async () => {
+  test('is deleted when its last item stops using it', async () => {
     const event = await createEvent(backend, {coverUrl});
     await backend.editor.call('deleteEvent', {
       params: await createEvent(backend, {coverUrl}),
@@ -45,7 +38,7 @@ describe('a cover', () => {
     expect(await isServed()).toBe(false);
   });
 
-  it('is refused once it has been deleted', async () => {
+  test('is refused once it has been deleted', async () => {
     await backend.editor.call('deleteEvent', {
       params: await createEvent(backend, {coverUrl}),
     });
@@ -54,7 +47,7 @@ describe('a cover', () => {
     );
   });
 
-  it('is deleted after 90 days if it was never used', async () => {
+  test('is deleted after 90 days if it was never used', async () => {
     await runCleanupAfter(89);
     expect(await isServed()).toBe(true);
     await runCleanupAfter(2);
@@ -63,7 +56,7 @@ describe('a cover', () => {
 });
 
 describe('files of a killed process', () => {
-  it.each(['workRootDirectory', 'queueDirectory'])(
+  test.each(['workRootDirectory', 'queueDirectory'])(
     'are deleted from %s once stale',
     async name => {
       const directory = backend.context.mediaStore[name];

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {assignIccProfile} from './iccProfile';
 
-it('restores the color of Display P3 pixels that have lost their profile', async () => {
+test('restores the color of Display P3 pixels that have lost their profile', async () => {
   const background = {r: 220, g: 60, b: 60};
   const p3Image = await sharp({
     create: {width: 1, height: 1, channels: 3, background},

@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import sharp from 'sharp';
-import {beforeAll, describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createAlbum} from '../../../test/support/factories';
 import {
   createHeicPhoto,
@@ -12,18 +12,14 @@ import {
   UPRIGHT_COLORS,
 } from '../../../test/support/mediaFiles';
 import {getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {
   downloadMedia,
   sendMedia,
   uploadMedia,
 } from '../../../test/support/uploads';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 const uploadPhoto = async content =>
   uploadMedia(backend, await createAlbum(backend), content);
@@ -46,7 +42,7 @@ async function expectUprightPhoto(item, size) {
 }
 
 describe('an uploaded photo', () => {
-  it.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     'is upright from EXIF orientation %i',
     async orientation => {
       const item = await uploadPhoto(await createPhoto({orientation}));
@@ -54,7 +50,7 @@ describe('an uploaded photo', () => {
     },
   );
 
-  it('is upright from HEIC bytes named photo.jpg', async ({skip}) => {
+  test('is upright from HEIC bytes named photo.jpg', async ({skip}) => {
     skip(shouldSkipVideoTests(), FFMPEG_SKIP_REASON);
     const item = await backend.editor.call('uploadAlbumMedia', {
       params: await createAlbum(backend),
@@ -65,7 +61,7 @@ describe('an uploaded photo', () => {
     await expectUprightPhoto(item, {width: 96, height: 128});
   });
 
-  it.each(['jpeg', 'png', 'webp'])(
+  test.each(['jpeg', 'png', 'webp'])(
     'loses the location and device tags of a %s file',
     async format => {
       const photo = await createPhoto({format});
@@ -79,7 +75,7 @@ describe('an uploaded photo', () => {
     },
   );
 
-  it.each([
+  test.each([
     [
       {width: 3000, height: 1500},
       {width: 2048, height: 1024},
@@ -98,7 +94,7 @@ describe('an uploaded photo', () => {
     );
   });
 
-  it('has a thumbnail of at most 40 kB even if it is noise', async () => {
+  test('has a thumbnail of at most 40 kB even if it is noise', async () => {
     const raw = {width: 540, height: 540, channels: 3};
     const noise = createHash('shake256', {
       outputLength: 540 * 540 * 3,
@@ -111,7 +107,7 @@ describe('an uploaded photo', () => {
     );
   });
 
-  it('is at most 1280 pixels as a cover, with a 720x360 card', async () => {
+  test('is at most 1280 pixels as a cover, with a 720x360 card', async () => {
     const file = new Blob([await createPhoto({width: 1600, height: 1200})]);
     const files = await downloadFiles(
       await backend.editor.call('uploadImage', {file}),
@@ -124,7 +120,7 @@ describe('an uploaded photo', () => {
     ]);
   });
 
-  it('is refused above 120 megapixels', async () => {
+  test('is refused above 120 megapixels', async () => {
     const photo = await createPhoto();
     const startOfFrame = photo.indexOf('ffc00011', 0, 'hex');
     photo.writeUInt16BE(11_000, startOfFrame + 5);
@@ -132,7 +128,7 @@ describe('an uploaded photo', () => {
     expect(await getOutcome(sendPhoto(photo))).toBe('413 photoTooManyPixels');
   });
 
-  it.each(['jpeg', 'png', 'webp'])(
+  test.each(['jpeg', 'png', 'webp'])(
     'is refused as a truncated %s file',
     async format => {
       const photo = await createPhoto({format, width: 1200, height: 800});

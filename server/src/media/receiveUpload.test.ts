@@ -1,21 +1,15 @@
 import {subscribe, unsubscribe} from 'node:diagnostics_channel';
-import {createWriteStream} from 'node:fs';
+import fs from 'node:fs';
 import {rename, rm, writeFile} from 'node:fs/promises';
+import {syncBuiltinESMExports} from 'node:module';
 import {Writable} from 'node:stream';
 import {limits} from '@halqa/contract';
-import {
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  it,
-  onTestFinished,
-  vi,
-} from 'vitest';
+import {beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {createAlbum} from '../../../test/support/factories';
-import {createPhoto} from '../../../test/support/mediaFiles';
+import {createPhoto, MP4_HEADER} from '../../../test/support/mediaFiles';
 import {getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {waitForValue} from '../../../test/support/polling';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {
   listMediaPaths,
   sendMedia,
@@ -23,19 +17,8 @@ import {
 } from '../../../test/support/uploads';
 import {UPLOAD_IDLE_TIMEOUT_MS} from './receiveUpload';
 
-vi.mock('node:fs', async importOriginal => {
-  const fs = await importOriginal();
-  return {...fs, createWriteStream: vi.fn(fs.createWriteStream)};
-});
+const backend = await setUpBackend();
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
-
-const WAIT_OPTIONS = {timeout: 20_000};
-const MP4_HEADER = Buffer.from('\0\0\0\x10ftypisom\0\0\0\0');
 const photo = await createPhoto();
 
 let album;
@@ -50,9 +33,7 @@ const getUploadOutcome = content =>
 const padFile = (content, byteCount) => Buffer.concat([content], byteCount);
 
 async function expectNothingStored() {
-  await expect
-    .poll(() => listMediaPaths(backend), WAIT_OPTIONS)
-    .toEqual(initialPaths);
+  await expect.poll(() => listMediaPaths(backend)).toEqual(initialPaths);
   const {items} = await backend.editor.call('listEditorAlbumMedia', {
     params: album,
   });
@@ -66,7 +47,7 @@ function uploadChunked(content) {
 }
 
 describe('the kind of a file', () => {
-  it.each([
+  test.each([
     ['ورشة الصيف (1).jpg', 'image/jpg'],
     ['../../photo', ''],
     ['clip.mp4', 'video/mp4'],
@@ -78,7 +59,7 @@ describe('the kind of a file', () => {
     expect(item.url).toMatch(/^\/media\/[\da-f-]{36}\/120x80\.webp$/);
   });
 
-  it.each([
+  test.each([
     ['an empty file', ''],
     ['text', 'Not a photo'],
     ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
@@ -94,7 +75,7 @@ describe('the kind of a file', () => {
     await expectNothingStored();
   });
 
-  it.each(['89504e470d0a1a0a', '1a45dfa3', '1a45dfa39f4286', 'ffd8ff'])(
+  test.each(['89504e470d0a1a0a', '1a45dfa3', '1a45dfa39f4286', 'ffd8ff'])(
     'refuses a file that ends after the signature %s',
     async signature => {
       expect(await getUploadOutcome(Buffer.from(signature, 'hex'))).toMatch(
@@ -103,14 +84,14 @@ describe('the kind of a file', () => {
     },
   );
 
-  it('refuses a video as a cover', async () => {
+  test('refuses a video as a cover', async () => {
     const response = await backend.editor.send('uploadImage', {
       file: new Blob([MP4_HEADER]),
     });
     expect(await getOutcome(response)).toBe('415 unsupportedImage');
   });
 
-  it('refuses a body that is not multipart', async () => {
+  test('refuses a body that is not multipart', async () => {
     expect(
       await getOutcome(backend.editor.send('uploadImage', {body: {}})),
     ).toBe('415 unsupportedContentType');
@@ -118,21 +99,21 @@ describe('the kind of a file', () => {
 });
 
 describe('the size of a file', () => {
-  it('accepts a photo of exactly 20 MB', async () => {
+  test('accepts a photo of exactly 20 MB', async () => {
     const file = new Blob([padFile(photo, limits.photoBytes)]);
     expect(await getOutcome(backend.editor.send('uploadImage', {file}))).toBe(
       '201',
     );
   });
 
-  it('refuses a cover by its declared size', async () => {
+  test('refuses a cover by its declared size', async () => {
     const file = new Blob([padFile(photo, limits.photoBytes * 1.5)]);
     expect(await getOutcome(backend.editor.send('uploadImage', {file}))).toBe(
       '413 photoTooLarge',
     );
   });
 
-  it.each([
+  test.each([
     ['photoTooLarge', photo, limits.photoBytes],
     ['videoTooLarge', MP4_HEADER, limits.videoBytes],
   ])(
@@ -160,35 +141,32 @@ describe('an interrupted upload', () => {
   }
 
   function waitForPartialFile() {
-    return vi.waitUntil(
-      async () =>
-        (await listMediaPaths(backend)).some(name => name.endsWith('upload')),
-      WAIT_OPTIONS,
+    return waitForValue(async () =>
+      (await listMediaPaths(backend)).some(name => name.endsWith('upload')),
     );
   }
 
-  it('leaves nothing when the connection closes', async () => {
+  test('leaves nothing when the connection closes', async () => {
     const {request} = await startPartialUpload();
     await waitForPartialFile();
     request.destroy();
     await expectNothingStored();
   });
 
-  it('leaves nothing when the connection closes before the body is read', async () => {
+  test('leaves nothing when the connection closes before the body is read', async () => {
     const runInWorkDirectory = vi.spyOn(
       backend.context.mediaStore,
       'runInWorkDirectory',
     );
     const {serverSocket} = await startPartialUpload();
     serverSocket.destroy();
-    await vi.waitUntil(
+    await waitForValue(
       () => runInWorkDirectory.mock.settledResults[0]?.type === 'rejected',
-      WAIT_OPTIONS,
     );
     await expectNothingStored();
   });
 
-  it('leaves nothing when the connection closes during encoding', async () => {
+  test('leaves nothing when the connection closes during encoding', async () => {
     const {mediaStore} = backend.context;
     const {finish, serverSocket} = await startPartialUpload();
     const publishFiles = vi
@@ -198,14 +176,13 @@ describe('an interrupted upload', () => {
         return mediaStore.publishFiles(...parameters);
       });
     await finish();
-    await vi.waitUntil(
+    await waitForValue(
       () => publishFiles.mock.settledResults[0]?.type === 'fulfilled',
-      WAIT_OPTIONS,
     );
     await expectNothingStored();
   });
 
-  it('leaves nothing when the body ends without its closing boundary', async () => {
+  test('leaves nothing when the body ends without its closing boundary', async () => {
     const {request, result} = await startPartialUpload();
     await waitForPartialFile();
     request.end();
@@ -213,7 +190,7 @@ describe('an interrupted upload', () => {
     await expectNothingStored();
   });
 
-  it('is disconnected and leaves nothing when it stalls', async () => {
+  test('is disconnected and leaves nothing when it stalls', async () => {
     const {serverSocket, result} = await startPartialUpload();
     await waitForPartialFile();
     expect(serverSocket.timeout).toBe(UPLOAD_IDLE_TIMEOUT_MS);
@@ -224,14 +201,25 @@ describe('an interrupted upload', () => {
 });
 
 describe('MEDIA_DIR', () => {
-  it('answers 507 while it is full, then recovers', async () => {
+  function failNextWriteStream(error) {
+    const spy = vi
+      .spyOn(fs, 'createWriteStream')
+      .mockReturnValueOnce(
+        new Writable({write: (_chunk, _encoding, callback) => callback(error)}),
+      );
+    syncBuiltinESMExports();
+    onTestFinished(() => {
+      spy.mockRestore();
+      syncBuiltinESMExports();
+    });
+  }
+
+  test('answers 507 while it is full, then recovers', async () => {
     const error = Object.assign(new Error('no space left on device'), {
       code: 'ENOSPC',
       syscall: 'write',
     });
-    createWriteStream.mockReturnValueOnce(
-      new Writable({write: (_chunk, _encoding, callback) => callback(error)}),
-    );
+    failNextWriteStream(error);
     expect(
       await getOutcome(uploadChunked(padFile(photo, limits.photoBytes))),
     ).toBe('507 mediaStorageUnavailable');
@@ -239,7 +227,7 @@ describe('MEDIA_DIR', () => {
     expect(await getUploadOutcome(photo)).toBe('201');
   });
 
-  it('answers 507 while it is unwritable, then recovers', async () => {
+  test('answers 507 while it is unwritable, then recovers', async () => {
     // File modes do not stop root, so a plain file replaces the directory.
     const {mediaDirectory} = backend;
     await rename(mediaDirectory, `${mediaDirectory}-moved`);
@@ -251,7 +239,7 @@ describe('MEDIA_DIR', () => {
     expect(await getUploadOutcome(photo)).toBe('201');
   });
 
-  it('accepts an upload after its work directory was removed', async () => {
+  test('accepts an upload after its work directory was removed', async () => {
     await rm(backend.context.mediaStore.workRootDirectory, {recursive: true});
     expect(await getUploadOutcome(photo)).toBe('201');
   });

@@ -1,15 +1,11 @@
 import {writeFile} from 'node:fs/promises';
-import {beforeAll, describe, expect, it} from 'vitest';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {createAlbum} from '../../../test/support/factories';
 import {createPhoto} from '../../../test/support/mediaFiles';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {downloadMedia, uploadMedia} from '../../../test/support/uploads';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 describe('serving media', () => {
   let item;
@@ -24,7 +20,7 @@ describe('serving media', () => {
     byteCount = (await downloadMedia(backend, item.url)).length;
   });
 
-  it('answers a range with 206 and those bytes', async () => {
+  test('answers a range with 206 and those bytes', async () => {
     const response = await fetchRange('bytes=0-1');
     expect(response.status).toBe(206);
     expect(response.headers.get('content-range')).toBe(
@@ -33,18 +29,18 @@ describe('serving media', () => {
     expect(await response.text()).toBe('RI');
   });
 
-  it('answers a range past the end with 416 and the size', async () => {
+  test('answers a range past the end with 416 and the size', async () => {
     const response = await fetchRange(`bytes=${byteCount}-`);
     expect(response.status).toBe(416);
     expect(response.headers.get('content-range')).toBe(`bytes */${byteCount}`);
   });
 
-  it('marks a file as immutable', async () => {
+  test('marks a file as immutable', async () => {
     const {headers} = await fetch(backend.url + item.thumbUrl);
     expect(headers.get('cache-control')).toContain('immutable');
   });
 
-  it.each(['queued/original', '..%2Fqueued%2Foriginal'])(
+  test.each(['queued/original', '..%2Fqueued%2Foriginal'])(
     'does not serve a queued original as %s',
     async name => {
       await writeFile(

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {createAlbum} from '../../../test/support/factories';
 import {
   createClip,
@@ -11,7 +11,7 @@ import {
   shouldSkipVideoTests,
   UPRIGHT_COLORS,
 } from '../../../test/support/mediaFiles';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {
   downloadMedia,
   listMediaPaths,
@@ -19,11 +19,7 @@ import {
   waitForConversion,
 } from '../../../test/support/uploads';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 beforeEach(({skip}) => skip(shouldSkipVideoTests(), FFMPEG_SKIP_REASON));
 
 const uploadClip = async clip =>
@@ -43,7 +39,7 @@ async function convertClip(clip) {
 }
 
 describe('a converted video', () => {
-  it.each([
+  test.each([
     [
       'WebM without a duration',
       {format: 'webm', codec: 'vp8', outputOptions: '-live 1'},
@@ -70,7 +66,7 @@ describe('a converted video', () => {
     },
   );
 
-  it.each(['arib-std-b67', 'smpte2084'])(
+  test.each(['arib-std-b67', 'smpte2084'])(
     'is tone-mapped from the HDR transfer %s',
     async transfer => {
       const outputOptions = `-color_trc ${transfer} -color_primaries bt2020 -colorspace bt2020nc`;
@@ -86,7 +82,7 @@ describe('a converted video', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['MP4', {}],
     ['MOV', {format: 'mov', outputOptions: '-movflags use_metadata_tags'}],
   ])('loses the location and device tags of %s', async (_name, options) => {
@@ -97,12 +93,12 @@ describe('a converted video', () => {
     expect(video.includes(DEVICE_NAME)).toBe(false);
   });
 
-  it('has its index before its data, so playback starts at once', async () => {
+  test('has its index before its data, so playback starts at once', async () => {
     const {video} = await convertClip(await createClip());
     expect(video.toString('latin1').match(/moov|mdat/)[0]).toBe('moov');
   });
 
-  it.each([
+  test.each([
     ['4:3 1080p', {width: 1440, height: 1080}, {width: 960, height: 720}],
     [
       'portrait 1080p',
@@ -139,7 +135,7 @@ describe('a converted video', () => {
 });
 
 describe('a damaged video', () => {
-  it.each([
+  test.each([
     ['has lost its index', async () => (await createClip()).subarray(0, 5_000)],
     ['has no picture', () => createClip({outputOptions: '-vn'})],
   ])('is refused and leaves no file if it %s', async (_name, createFile) => {
@@ -150,7 +146,7 @@ describe('a damaged video', () => {
     );
   });
 
-  it('is marked as failed if its data is truncated', async () => {
+  test('is marked as failed if its data is truncated', async () => {
     const clip = await createClip({
       durationSec: 4,
       outputOptions: '-movflags faststart',

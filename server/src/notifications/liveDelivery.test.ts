@@ -3,8 +3,8 @@ import {
   beforeEach,
   describe,
   expect,
-  it,
   onTestFinished,
+  test,
 } from 'vitest';
 import {createApiClient} from '../../../dev/apiClient';
 import {
@@ -19,14 +19,10 @@ import {
 import {insertMember} from '../../../test/support/insertMember';
 import {openLiveSocket} from '../../../test/support/liveSocket';
 import {startServerProcess} from '../../../test/support/serverProcess';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {sendDueNotifications} from './scheduled';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 let member;
 beforeEach(async () => {
@@ -49,7 +45,7 @@ async function collectMessages(...sockets) {
 }
 
 describe('live delivery', () => {
-  it('sends the same notification that the list holds', async () => {
+  test('sends the same notification that the list holds', async () => {
     const socket = await connectClient(member);
     const message = await socket.waitForMessage(
       'quiz',
@@ -60,7 +56,7 @@ describe('live delivery', () => {
     );
   });
 
-  it("prefers the device's language to the account's", async () => {
+  test("prefers the device's language to the account's", async () => {
     await member.call('registerDevice', {
       body: {pushToken: 'token', platform: 'ios', locale: 'ar'},
     });
@@ -72,14 +68,14 @@ describe('live delivery', () => {
     expect(message.title).toBe('فعالية جديدة');
   });
 
-  it('respects a toggle that is turned off while connected', async () => {
+  test('respects a toggle that is turned off while connected', async () => {
     const socket = await connectClient(member);
     await member.call('updateMe', {body: {notifyEvents: false}});
     await createEvent(backend);
     expect(await collectMessages(socket)).toEqual([[]]);
   });
 
-  it('sends a decision to its applicant only', async () => {
+  test('sends a decision to its applicant only', async () => {
     const applicant = await createApplicant(
       backend,
       await createEvent(backend),
@@ -97,7 +93,7 @@ describe('live delivery', () => {
     ]);
   });
 
-  it('sends an urgent report to editors only', async () => {
+  test('sends an urgent report to editors only', async () => {
     const params = await createApprovedStory(backend, {author: member});
     const sockets = [
       await connectClient(backend.editor),
@@ -110,7 +106,7 @@ describe('live delivery', () => {
     expect(authorMessages).toEqual([]);
   });
 
-  it('delivers what was published while its LISTEN connection was down', async () => {
+  test('delivers what was published while its LISTEN connection was down', async () => {
     const socket = await connectClient(member);
     const {rowCount} = await backend.context.database.execute(
       "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen session_ended'",
@@ -123,11 +119,11 @@ describe('live delivery', () => {
 });
 
 describe('the session of a socket', () => {
-  it('must be valid', async () => {
+  test('must be valid', async () => {
     await expect(connectClient({token: 'unknown'})).rejects.toThrow('401');
   });
 
-  it.each([
+  test.each([
     ['signOut', {}],
     ['signOut', {scope: 'account'}],
     ['deleteMe', {stories: 'keep'}],
@@ -139,7 +135,7 @@ describe('the session of a socket', () => {
     expect(await collectMessages(otherSocket)).toEqual([[]]);
   });
 
-  it('receives nothing of a cancellation after sign-out', async () => {
+  test('receives nothing of a cancellation after sign-out', async () => {
     const event = await createEvent(backend);
     const applicant = await createApplicant(backend, event, {
       notifyEvents: false,
@@ -163,7 +159,7 @@ describe('with two servers', () => {
     await connectClient(member, secondServer),
   ];
 
-  it('delivers concurrent publications from both once to each', async () => {
+  test('delivers concurrent publications from both once to each', async () => {
     const sockets = await connectToBoth();
     const publishers = [
       backend,
@@ -179,7 +175,7 @@ describe('with two servers', () => {
     expect(secondMessages).toEqual(firstMessages);
   });
 
-  it('lists an event from the other server as soon as it announces it', async () => {
+  test('lists an event from the other server as soon as it announces it', async () => {
     const socket = await connectClient(member, secondServer);
     const listEvents = () =>
       createApiClient(secondServer.url).call('listEvents');
@@ -189,7 +185,7 @@ describe('with two servers', () => {
     expect((await listEvents()).items.map(event => event.id)).toContain(id);
   });
 
-  it('sends one reminder for each start time, and none after a cancellation', async () => {
+  test('sends one reminder for each start time, and none after a cancellation', async () => {
     const sockets = await connectToBoth();
     const movedEvent = await createEvent(backend);
     const retitledEvent = await createEvent(
@@ -214,7 +210,7 @@ describe('with two servers', () => {
     }
   });
 
-  it('neither loses nor repeats a notification when one is killed and restarted', async () => {
+  test('neither loses nor repeats a notification when one is killed and restarted', async () => {
     const firstSocket = await connectClient(member, secondServer);
     const {sequence} = await firstSocket.waitForMessage(
       'quiz',

@@ -1,23 +1,17 @@
 import {once} from 'node:events';
-import {afterAll, beforeAll, describe, expect, it, vi} from 'vitest';
+import {afterAll, describe, expect, test, vi} from 'vitest';
 import {WebSocket} from 'ws';
 import {insertMember} from '../../../test/support/insertMember';
 import {openLiveSocket} from '../../../test/support/liveSocket';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {DAY_MS, MINUTE_MS} from '../runtime/clock';
 
-let backend;
-beforeAll(async () => {
-  vi.useFakeTimers({toFake: ['setInterval', 'clearInterval']});
-  backend = await startTestBackend();
-});
-afterAll(async () => {
-  await backend.close();
-  vi.useRealTimers();
-});
+vi.useFakeTimers({toFake: ['setInterval', 'clearInterval']});
+afterAll(() => vi.useRealTimers());
+const backend = await setUpBackend();
 
 describe('the heartbeat', () => {
-  it('closes the socket of a session that has expired', async () => {
+  test('closes the socket of a session that has expired', async () => {
     const socket = await openLiveSocket(
       backend.url,
       (await insertMember(backend)).token,
@@ -27,7 +21,7 @@ describe('the heartbeat', () => {
     expect(await socket.closeCode).toBe(4401);
   });
 
-  it('drops a socket that does not answer a ping', async () => {
+  test('drops a socket that does not answer a ping', async () => {
     const {token} = await insertMember(backend);
     const socket = new WebSocket(`${backend.url}/v1/live`, ['bearer', token], {
       autoPong: false,

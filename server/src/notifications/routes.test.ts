@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildEventTimes,
   createApplicant,
@@ -10,17 +10,13 @@ import {
   updateQuiz,
 } from '../../../test/support/factories';
 import {insertMember} from '../../../test/support/insertMember';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {DAY_MS} from '../runtime/clock';
 import {deleteOldNotifications} from './cleanup';
 import {publishNotifications} from './publishing';
 import {devices, notifications} from './tables';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 let member;
 beforeEach(async () => {
@@ -49,7 +45,7 @@ describe.each([
     deletionRoute: 'deleteEvent',
   },
 ])('a new $type', ({type, title, createItem, updateItem, deletionRoute}) => {
-  it('is announced when its draft is published', async () => {
+  test('is announced when its draft is published', async () => {
     const draft = await createItem(backend, {status: 'draft'});
     expect(await listNotifications()).toEqual([]);
     await updateItem(backend, draft, {status: 'published'});
@@ -58,7 +54,7 @@ describe.each([
     ]);
   });
 
-  it('is not announced again after an edit or a second publication', async () => {
+  test('is not announced again after an edit or a second publication', async () => {
     let item = await createItem(backend);
     const [announcement] = await listNotifications();
     for (const status of ['published', 'draft', 'published']) {
@@ -67,12 +63,12 @@ describe.each([
     expect(await listNotifications()).toEqual([announcement]);
   });
 
-  it('leaves the list when it is unpublished', async () => {
+  test('leaves the list when it is unpublished', async () => {
     await updateItem(backend, await createItem(backend), {status: 'draft'});
     expect(await listNotifications()).toEqual([]);
   });
 
-  it('leaves the list when it is deleted', async () => {
+  test('leaves the list when it is deleted', async () => {
     await backend.editor.call(deletionRoute, {
       params: await createItem(backend),
     });
@@ -81,7 +77,7 @@ describe.each([
 });
 
 describe('announcements', () => {
-  it("announces a quiz and its translation once, in the member's language", async () => {
+  test("announces a quiz and its translation once, in the member's language", async () => {
     const quiz = await createQuiz(backend);
     const {id} = await createQuiz(backend, {
       language: 'ar',
@@ -94,7 +90,7 @@ describe('announcements', () => {
     ]);
   });
 
-  it('does not announce a translation that was linked after publication', async () => {
+  test('does not announce a translation that was linked after publication', async () => {
     const draft = await createQuiz(backend, {language: 'ar', status: 'draft'});
     const quiz = await createQuiz(backend);
     const [{sequence}] = await listNotifications();
@@ -103,7 +99,7 @@ describe('announcements', () => {
     expect(await listNotifications({after: sequence})).toEqual([]);
   });
 
-  it('states the time at the venue', async () => {
+  test('states the time at the venue', async () => {
     backend.clock.setTime('2026-01-10T12:00:00Z');
     await createEvent(backend, {
       startsAt: '2027-01-20T18:00',
@@ -115,12 +111,12 @@ describe('announcements', () => {
     );
   });
 
-  it('does not announce an event that is already over', async () => {
+  test('does not announce an event that is already over', async () => {
     await createEvent(backend, buildEventTimes(backend, -48));
     expect(await listNotifications()).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [{}, ['event', 'quiz']],
     [{notifyEvents: false}, ['quiz']],
     [{notifyQuizzes: false}, ['event']],
@@ -136,7 +132,7 @@ describe('announcements', () => {
 });
 
 describe('stored notifications', () => {
-  it('lets a cursor see each of many concurrent publications once', async () => {
+  test('lets a cursor see each of many concurrent publications once', async () => {
     const receivedIds = [];
     let after = 0;
     async function fetchNewItems() {
@@ -159,7 +155,7 @@ describe('stored notifications', () => {
     );
   });
 
-  it('publishes more rows than one statement can hold', async () => {
+  test('publishes more rows than one statement can hold', async () => {
     const rows = Array.from({length: 11_000}, (_, index) => ({
       type: 'changed',
       key: `changed:${index}`,
@@ -175,7 +171,7 @@ describe('stored notifications', () => {
     ]);
   });
 
-  it("deletes an applicant's updates after 60 days, and keeps broadcasts", async () => {
+  test("deletes an applicant's updates after 60 days, and keeps broadcasts", async () => {
     const {application} = await createApplicant(
       backend,
       await createEvent(backend),
@@ -197,7 +193,7 @@ describe('devices', () => {
     await member.call('registerDevice', {body: device});
   });
 
-  it('keeps one registration for a session', async () => {
+  test('keeps one registration for a session', async () => {
     await member.call('registerDevice', {
       body: {...device, pushToken: 'second'},
     });
@@ -206,7 +202,7 @@ describe('devices', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['unregisterDevice', {}],
     ['signOut', {}],
     ['deleteMe', {stories: 'keep'}],

@@ -1,4 +1,4 @@
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildEventTimes,
   buildStory,
@@ -8,18 +8,14 @@ import {
   updateEvent,
 } from '../../../test/support/factories';
 import {insertMember} from '../../../test/support/insertMember';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {events} from '../events/tables';
 import {DAY_MS, formatDay, HOUR_MS, MINUTE_MS} from '../runtime/clock';
 import {stories, storyReports} from '../stories/tables';
 import {sendDueNotifications} from './scheduled';
 import {notifications} from './tables';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 
 let member;
 beforeEach(async () => {
@@ -50,12 +46,12 @@ describe('the reminder of an event that starts in 72 hours', () => {
     event = await createEvent(backend);
   });
 
-  it('is not sent more than 24 hours before the start', async () => {
+  test('is not sent more than 24 hours before the start', async () => {
     await runSweepAfter(48 * HOUR_MS - 2 * MINUTE_MS);
     expect(await listReminders()).toEqual([]);
   });
 
-  it('is sent once from 24 hours before the start', async () => {
+  test('is sent once from 24 hours before the start', async () => {
     await runSweepAfter(48 * HOUR_MS);
     const reminders = await listReminders();
     await runSweepAfter(HOUR_MS);
@@ -63,18 +59,18 @@ describe('the reminder of an event that starts in 72 hours', () => {
     expect(await listReminders()).toEqual(reminders);
   });
 
-  it('is not listed after the start', async () => {
+  test('is not listed after the start', async () => {
     await runSweepAfter(48 * HOUR_MS);
     await runSweepAfter(24 * HOUR_MS);
     expect(await listReminders()).toEqual([]);
   });
 
-  it('is sent on saving a start that is less than 24 hours away', async () => {
+  test('is sent on saving a start that is less than 24 hours away', async () => {
     await updateEvent(backend, event, buildEventTimes(backend, 5));
-    await expect.poll(listReminders, {timeout: 20_000}).toHaveLength(1);
+    await expect.poll(listReminders).toHaveLength(1);
   });
 
-  it('moves with the event', async () => {
+  test('moves with the event', async () => {
     await runSweepAfter(48 * HOUR_MS);
     const [{key}] = await listReminders();
     await updateEvent(backend, event, buildEventTimes(backend, 48));
@@ -85,7 +81,7 @@ describe('the reminder of an event that starts in 72 hours', () => {
     ]);
   });
 
-  it('is planned for the phone with the key and text that the server later sends', async () => {
+  test('is planned for the phone with the key and text that the server later sends', async () => {
     const [{showAt, ...alert}] = await listPlannedReminders();
     backend.clock.setTime(showAt);
     await sendDueNotifications(backend.context);
@@ -103,12 +99,12 @@ describe('the reminder of an event that starts in 72 hours', () => {
       () => member.call('updateMe', {body: {notifyEvents: false}}),
     ],
   ])('once %s', (_name, disableReminder) => {
-    it('is not planned', async () => {
+    test('is not planned', async () => {
       await disableReminder();
       expect(await listPlannedReminders()).toEqual([]);
     });
 
-    it('is no longer listed', async () => {
+    test('is no longer listed', async () => {
       await runSweepAfter(48 * HOUR_MS);
       await disableReminder();
       expect(await listReminders()).toEqual([]);
@@ -121,7 +117,7 @@ describe('notifications for editors', () => {
   const submitStory = () =>
     member.call('createStory', {body: buildStory(backend)});
 
-  it('counts the waiting stories once a day', async () => {
+  test('counts the waiting stories once a day', async () => {
     await submitStory();
     await runSweepAfter(HOUR_MS);
     await submitStory();
@@ -133,20 +129,20 @@ describe('notifications for editors', () => {
     ]);
   });
 
-  it('does not react to a story that arrives after an empty count', async () => {
+  test('does not react to a story that arrives after an empty count', async () => {
     await runSweepAfter(HOUR_MS);
     await submitStory();
     await runSweepAfter(MINUTE_MS);
     expect(await listModerationAlerts()).toEqual([]);
   });
 
-  it('does not send the count to members', async () => {
+  test('does not send the count to members', async () => {
     await submitStory();
     await runSweepAfter(HOUR_MS);
     expect(await listByType(member, 'moderation')).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['harmful', 1],
     ['identifying', 1],
     ['spam', 0],
@@ -170,7 +166,7 @@ describe('notifications for editors', () => {
     },
   );
 
-  it('uses no sequence number for an idle sweep, which would date a report', async () => {
+  test('uses no sequence number for an idle sweep, which would date a report', async () => {
     await runSweepAfter(HOUR_MS);
     await createQuiz(backend);
     await runSweepAfter(MINUTE_MS);

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {
   buildStory,
   createApprovedStory,
@@ -7,12 +7,11 @@ import {
   createEvent,
   createQuiz,
 } from '../../../test/support/factories';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 
-const backend = await startTestBackend();
+const backend = await setUpBackend();
 const {editor} = backend;
 backend.clock.setTime('2024-03-10T12:00:00Z');
-afterAll(() => backend.close());
 
 describe('the week', () => {
   const getWeek = async utcOffset =>
@@ -30,7 +29,7 @@ describe('the week', () => {
     }
   });
 
-  it.each([
+  test.each([
     [0, '2024-03-10', ['late', '', '', '', '', '', 'last']],
     [180, '2024-03-10', ['early', 'late', '', '', '', '', '']],
     [780, '2024-03-11', ['late', '', '', '', '', '', 'last']],
@@ -45,7 +44,7 @@ describe('the week', () => {
     },
   );
 
-  it('marks the posts that are still to appear', async () => {
+  test('marks the posts that are still to appear', async () => {
     expect((await getWeek(180)).flatMap(({posts}) => posts)).toMatchObject([
       {title: 'early', isScheduled: false},
       {title: 'late', isScheduled: true},
@@ -76,7 +75,7 @@ describe('the counts', () => {
     });
   }
 
-  it.each([
+  test.each([
     [
       'pendingStoryCount',
       () => editor.call('createStory', {body: buildStory(backend)}),
@@ -94,7 +93,7 @@ describe('the counts', () => {
     expect(await getIncrease(countName, action)).toBe(1);
   });
 
-  it('leave out the applications of a cancelled event', async () => {
+  test('leave out the applications of a cancelled event', async () => {
     const applyAndCancel = async () =>
       editor.call('cancelEvent', {params: await applyToNewEvent()});
     expect(await getIncrease('submittedApplicationCount', applyAndCancel)).toBe(
@@ -103,7 +102,7 @@ describe('the counts', () => {
   });
 });
 
-it('tells whether Get help has contacts', async () => {
+test('tells whether Get help has contacts', async () => {
   expect((await editor.call('getOverview')).hasHelpContacts).toBe(false);
   await editor.call('updatePage', {
     params: {name: 'help'},

@@ -1,9 +1,8 @@
-import {afterAll, expect, it} from 'vitest';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {expect, test} from 'vitest';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 
-const backend = await startTestBackend();
+const backend = await setUpBackend();
 const {guest, editor} = backend;
-afterAll(() => backend.close());
 
 const params = {name: 'help'};
 
@@ -17,7 +16,7 @@ async function saveHelpPage(overrides) {
 const savePhone = phone =>
   saveHelpPage({contacts: [{name: {en: 'Helpline'}, details: {}, phone}]});
 
-it('serves an empty page before an editor has written it', async () => {
+test('serves an empty page before an editor has written it', async () => {
   expect(
     await guest.call('getPage', {
       params: {name: 'about'},
@@ -31,7 +30,7 @@ it('serves an empty page before an editor has written it', async () => {
   });
 });
 
-it('falls back to the other language for each text separately', async () => {
+test('falls back to the other language for each text separately', async () => {
   await saveHelpPage({
     body: {en: 'Call us'},
     contacts: [
@@ -51,7 +50,7 @@ it('falls back to the other language for each text separately', async () => {
   });
 });
 
-it.each([
+test.each([
   ['١١٠', '110'],
   ['\u202A+962 6 500\u20110000\u202C', '+962 6 500-0000'],
   ['*123#', '*123#'],
@@ -64,7 +63,7 @@ it.each([
   });
 });
 
-it.each(['', '1', 'call us', '110;ext=1', 'https://example.org'])(
+test.each(['', '1', 'call us', '110;ext=1', 'https://example.org'])(
   'refuses the phone number %j',
   async phone => {
     expect((await savePhone(phone)).body.error.fields).toEqual({
@@ -73,7 +72,7 @@ it.each(['', '1', 'call us', '110;ext=1', 'https://example.org'])(
   },
 );
 
-it('refuses a stale version and keeps the first save', async () => {
+test('refuses a stale version and keeps the first save', async () => {
   const {body: saved} = await saveHelpPage({body: {en: 'First'}});
   const {status} = await saveHelpPage({
     body: {en: 'Second'},

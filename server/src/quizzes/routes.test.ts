@@ -1,18 +1,14 @@
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildQuiz,
   createQuiz,
   updateQuiz,
 } from '../../../test/support/factories';
 import {getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {quizzes} from './tables';
 
-let backend;
-beforeAll(async () => {
-  backend = await startTestBackend();
-  return backend.close;
-});
+const backend = await setUpBackend();
 beforeEach(async () => {
   await backend.context.database.delete(quizzes);
 });
@@ -34,7 +30,7 @@ const sendCreation = overrides =>
 const listQuizzes = query => backend.guest.call('listQuizzes', {query});
 
 describe('building a quiz', () => {
-  it('saves an incomplete draft that readers cannot see', async () => {
+  test('saves an incomplete draft that readers cannot see', async () => {
     const draft = await createQuiz(backend, {
       status: 'draft',
       questions: INCOMPLETE_QUESTIONS,
@@ -46,7 +42,7 @@ describe('building a quiz', () => {
     );
   });
 
-  it('names each question that is not ready for publication', async () => {
+  test('names each question that is not ready for publication', async () => {
     const {body} = await sendCreation({questions: INCOMPLETE_QUESTIONS});
     expect(body.error.fields).toEqual({
       'questions.0.text': {code: 'required'},
@@ -58,7 +54,7 @@ describe('building a quiz', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['questions', {code: 'tooFew', limit: 1}, []],
     [
       'questions',
@@ -76,13 +72,13 @@ describe('building a quiz', () => {
     });
   });
 
-  it('refuses an edit of a stale version', async () => {
+  test('refuses an edit of a stale version', async () => {
     const quiz = await createQuiz(backend);
     await updateQuiz(backend, quiz);
     await expect(updateQuiz(backend, quiz)).rejects.toThrow('staleVersion');
   });
 
-  it('keeps the ids of reordered questions that are sent without ids', async () => {
+  test('keeps the ids of reordered questions that are sent without ids', async () => {
     const quiz = await createQuiz(backend);
     const {questions} = await updateQuiz(backend, quiz, {
       questions: buildQuiz().questions.toReversed(),
@@ -92,7 +88,7 @@ describe('building a quiz', () => {
 });
 
 describe('reading quizzes', () => {
-  it.each(['guest', 'editor'])(
+  test.each(['guest', 'editor'])(
     'withholds answers and explanations on public routes from the %s',
     async role => {
       const params = await createQuiz(backend);
@@ -104,14 +100,14 @@ describe('reading quizzes', () => {
     },
   );
 
-  it("forbids storing the editor's response", async () => {
+  test("forbids storing the editor's response", async () => {
     const {headers} = await backend.editor.send('getEditorQuiz', {
       params: await createQuiz(backend),
     });
     expect(headers.get('cache-control')).toBe('no-store');
   });
 
-  it('lists the quizzes of a language by first publication, newest first', async () => {
+  test('lists the quizzes of a language by first publication, newest first', async () => {
     const olderQuiz = await createQuiz(backend);
     const newerQuiz = await createQuiz(backend);
     await createQuiz(backend, {language: 'ar'});
@@ -122,7 +118,7 @@ describe('reading quizzes', () => {
     ]);
   });
 
-  it('falls back when no quiz has the language', async () => {
+  test('falls back when no quiz has the language', async () => {
     const {id} = await createQuiz(backend);
     expect(await listQuizzes({locale: 'ar'})).toMatchObject({
       items: [{id}],
@@ -132,7 +128,7 @@ describe('reading quizzes', () => {
 });
 
 describe('translations', () => {
-  it('links a translation for readers once it is published', async () => {
+  test('links a translation for readers once it is published', async () => {
     const quiz = await createQuiz(backend);
     const getTranslationId = async () =>
       (await backend.guest.call('getQuiz', {params: quiz})).translationId;
@@ -146,7 +142,7 @@ describe('translations', () => {
     expect(await getTranslationId()).toBe(draft.id);
   });
 
-  it('refuses a translation into the same language', async () => {
+  test('refuses a translation into the same language', async () => {
     const {id} = await createQuiz(backend);
     expect(await getOutcome(sendCreation({translationOf: id}))).toBe(
       '409 translationExists',

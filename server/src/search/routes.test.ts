@@ -1,24 +1,24 @@
-import {afterAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildStory,
   createApprovedStory,
   createArticle,
   decideStory,
   STORY_BODY,
+  updateArticle,
 } from '../../../test/support/factories';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {searchDocuments} from './tables';
 
-const backend = await startTestBackend();
-const {guest, editor} = backend;
+const backend = await setUpBackend();
+const {guest} = backend;
 const author = await backend.createMember();
-afterAll(() => backend.close());
 beforeEach(async () => {
   await backend.context.database.delete(searchDocuments);
 });
 
-const search = (q, query) => guest.call('search', {query: {q, ...query}});
-const findIds = async q => (await search(q)).items.map(item => item.id);
+const sendSearch = (q, query) => guest.call('search', {query: {q, ...query}});
+const findIds = async q => (await sendSearch(q)).items.map(item => item.id);
 
 describe('word forms (model-labelled)', () => {
   async function isFound(query, body) {
@@ -26,7 +26,7 @@ describe('word forms (model-labelled)', () => {
     return (await findIds(query)).includes(id);
   }
 
-  it.each([
+  test.each([
     ['الاسعافات الاولية فى الحى', 'الإِسْعَافَات الأولية في الحي'],
     ['مدرسه', 'المدرسة'],
     ['مستشفي', 'مستشفى'],
@@ -84,7 +84,7 @@ describe('word forms (model-labelled)', () => {
     expect(await isFound(query, body)).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['لقاء', 'بقاء'],
     ['والدي', 'لديك'],
     ['عمل', 'علم'],
@@ -101,7 +101,7 @@ describe('word forms (model-labelled)', () => {
   });
 });
 
-it.each(['', '؟!', 'the', 'في', "' & | ! ( :* \\", '\u0000', '#0'])(
+test.each(['', '؟!', 'the', 'في', "' & | ! ( :* \\", '\u0000', '#0'])(
   'finds nothing for %j',
   async q => {
     await createArticle(backend, {
@@ -112,7 +112,7 @@ it.each(['', '؟!', 'the', 'في', "' & | ! ( :* \\", '\u0000', '#0'])(
   },
 );
 
-it.each([
+test.each([
   ['one Latin word', 'a'.repeat(50_000)],
   ['one Arabic word', 'ب'.repeat(50_000)],
   ['ligatures', 'ﷺ'.repeat(50_000)],
@@ -124,7 +124,7 @@ it.each([
   },
 );
 
-it('pages newest first across years and equal times', async () => {
+test('pages newest first across years and equal times', async () => {
   const days = [
     '2024-06-02',
     '2024-06-01',
@@ -143,7 +143,7 @@ it('pages newest first across years and equal times', async () => {
   const results = [];
   let cursor;
   do {
-    const {items, nextCursor} = await search('kite', {limit: 2, cursor});
+    const {items, nextCursor} = await sendSearch('kite', {limit: 2, cursor});
     results.push(...items);
     cursor = nextCursor;
   } while (cursor);
@@ -153,25 +153,22 @@ it('pages newest first across years and equal times', async () => {
   expect(new Set(results.map(({id}) => id)).size).toBe(days.length);
 });
 
-it('does not let a scheduled post or a draft show through the cursor', async () => {
+test('does not let a scheduled post or a draft show through the cursor', async () => {
   await createArticle(backend, {
     title: 'Kite',
     publishedAt: new Date(Date.now() + 600_000).toISOString(),
   });
   await createArticle(backend, {title: 'Kite', status: 'draft'});
   const {id} = await createArticle(backend, {title: 'Kite'});
-  expect(await search('kite', {limit: 1})).toMatchObject({
+  expect(await sendSearch('kite', {limit: 1})).toMatchObject({
     items: [{id}],
     nextCursor: null,
   });
 });
 
-it('follows an edit of an article', async () => {
+test('follows an edit of an article', async () => {
   const article = await createArticle(backend, {title: 'Kite'});
-  await editor.call('updateArticle', {
-    params: article,
-    body: {...article, title: 'Boat'},
-  });
+  await updateArticle(backend, article, {title: 'Boat'});
   expect([await findIds('kite'), await findIds('boat')]).toEqual([
     [],
     [article.id],
@@ -182,13 +179,13 @@ describe('stories', () => {
   const createKiteStory = overrides =>
     createApprovedStory(backend, {author, title: 'Kite', ...overrides});
 
-  it('are found beside posts', async () => {
+  test('are found beside posts', async () => {
     await createArticle(backend, {
       title: 'Kite',
       publishedAt: '2024-01-01T00:00:00Z',
     });
     await createKiteStory();
-    expect((await search('kite')).items).toMatchObject([
+    expect((await sendSearch('kite')).items).toMatchObject([
       {
         type: 'story',
         title: 'Kite',
@@ -199,21 +196,21 @@ describe('stories', () => {
     ]);
   });
 
-  it('show no preview behind a content note', async () => {
+  test('show no preview behind a content note', async () => {
     await createKiteStory({contentNote: 'grief'});
-    expect((await search('kite')).items).toMatchObject([
+    expect((await sendSearch('kite')).items).toMatchObject([
       {title: null, excerpt: ''},
     ]);
   });
 
-  it('are not found while pending', async () => {
+  test('are not found while pending', async () => {
     await author.call('createStory', {
       body: buildStory(backend, {title: 'Kite'}),
     });
     expect(await findIds('kite')).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [
       'edited',
       story =>
@@ -237,7 +234,7 @@ describe('stories', () => {
     expect(await backend.context.database.$count(searchDocuments)).toBe(0);
   });
 
-  it('cannot remove an article from the index by taking its id', async () => {
+  test('cannot remove an article from the index by taking its id', async () => {
     const {id} = await createArticle(backend, {title: 'Kite'});
     await author.send('createStory', {body: buildStory(backend, {id})});
     await author.send('deleteStory', {params: {id}});

@@ -1,13 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from 'vitest';
+import {afterEach, beforeAll, beforeEach, describe, expect, test} from 'vitest';
 import {runQuery} from '../../../test/support/databaseInspection';
 import {
   buildStory,
@@ -16,7 +8,7 @@ import {
   STORY_BODY,
 } from '../../../test/support/factories';
 import {countOutcomes, getOutcome} from '../../../test/support/outcomes';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 import {DAY_MS} from '../runtime/clock';
 
 const EDITED_BODY = `${STORY_BODY} This sentence came later.`;
@@ -24,17 +16,15 @@ const ARABIC_BODY =
   'Zoom هو المكان الذي طلبت فيه المساعدة لأول مرة، وكان الأمر أسهل مما توقعت.';
 const REJECTION = {status: 'rejected', reason: 'support'};
 
-let backend;
+const backend = await setUpBackend();
 let author;
 let readers;
 
 beforeAll(async () => {
-  backend = await startTestBackend();
   [author, ...readers] = await Promise.all(
     Array.from({length: 7}, () => backend.createMember()),
   );
 });
-afterAll(() => backend.close());
 beforeEach(() =>
   runQuery(
     backend.databaseUrl,

@@ -1,17 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, expect, it, onTestFinished} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {buildStory, createArticle} from '../../../test/support/factories';
-import {startTestBackend} from '../../../test/support/testBackend';
+import {setUpBackend} from '../../../test/support/setUpBackend';
 
-const backend = await startTestBackend();
+const backend = await setUpBackend();
 const {guest, editor} = backend;
-afterAll(() => backend.close());
 
 const createTopic = overrides =>
   editor.call('createTopic', {body: {name: {en: 'Sport'}, ...overrides}});
 const sendDelete = topic => editor.send('deleteTopic', {params: topic});
 
-it('lists every topic in order of creation, in the locale where it has one', async () => {
+test('lists every topic in order of creation, in the locale where it has one', async () => {
   await createTopic({
     name: {en: 'Art', ar: 'الفن'},
     description: {ar: 'الرسم'},
@@ -24,19 +23,19 @@ it('lists every topic in order of creation, in the locale where it has one', asy
   ]);
 });
 
-it('requires a name in at least one language', async () => {
+test('requires a name in at least one language', async () => {
   const {body} = await editor.send('createTopic', {
     body: {name: {ar: ' ', en: ''}},
   });
   expect(body.error.fields).toEqual({name: {code: 'required'}});
 });
 
-it('answers a repeated id with the first topic', async () => {
+test('answers a repeated id with the first topic', async () => {
   const first = await createTopic({id: randomUUID()});
   expect(await createTopic({id: first.id, name: {en: 'Other'}})).toEqual(first);
 });
 
-it('refuses an update of a stale version', async () => {
+test('refuses an update of a stale version', async () => {
   const topic = await createTopic();
   const sendRename = en =>
     editor.send('updateTopic', {params: topic, body: {...topic, name: {en}}});
@@ -48,7 +47,7 @@ it('refuses an update of a stale version', async () => {
   });
 });
 
-it('keeps a topic that a draft uses', async () => {
+test('keeps a topic that a draft uses', async () => {
   const topic = await createTopic();
   const draft = await createArticle(backend, {
     topic: topic.id,
@@ -58,7 +57,7 @@ it('keeps a topic that a draft uses', async () => {
   expect((await sendDelete(topic)).body.error.code).toBe('topicInUse');
 });
 
-it('keeps a topic that a pending story uses', async () => {
+test('keeps a topic that a pending story uses', async () => {
   const topic = await createTopic();
   const story = await editor.call('createStory', {
     body: buildStory(backend, {topic: topic.id}),
@@ -67,7 +66,7 @@ it('keeps a topic that a pending story uses', async () => {
   expect((await sendDelete(topic)).body.error.code).toBe('topicInUse');
 });
 
-it('keeps one topic when all are deleted at once', async () => {
+test('keeps one topic when all are deleted at once', async () => {
   const {items} = await editor.call('listEditorTopics');
   const responses = await Promise.all(items.map(sendDelete));
   expect(responses.flatMap(({body}) => body.error?.code ?? [])).toEqual([

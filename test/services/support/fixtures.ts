@@ -1,13 +1,9 @@
-import {afterAll, onTestFinished, vi} from 'vitest';
+import {onTestFinished, vi} from 'vitest';
 import {insertMember} from '../../support/insertMember';
-import {startTestBackend} from '../../support/testBackend';
 import {createTestPhone} from './testPhone';
 
-/** One backend for a test file. Each phone closes with the test that created it. */
-export async function setUpBackend() {
-  const backend = await startTestBackend();
-  afterAll(backend.close);
-
+/** Each phone closes with the test that created it. */
+export function createPhoneFactories(backend) {
   async function createPhone() {
     const phone = await createTestPhone(backend);
     onTestFinished(phone.close);
@@ -25,11 +21,6 @@ export async function setUpBackend() {
   }
 
   return {backend, createPhone, createSignedInPhone};
-}
-
-/** Repeats assertion until it passes. */
-export function waitUntil(assertion) {
-  return vi.waitFor(assertion, {timeout: 30_000, interval: 20});
 }
 
 /** Shifts Date.now for the phone alone: the backend's clock is shifted back. */
