@@ -56,7 +56,7 @@ export function createApiClient(origin: string, token?: string) {
   ): Promise<RouteResponse<Name>> {
     const {status, body} = await send(name, input as RawInput);
     if (status >= 300) {
-      throw new Error(`${name} answered ${status}: ${JSON.stringify(body)}`);
+      throw new Error(`${name} returned ${status}: ${JSON.stringify(body)}`);
     }
     return body;
   }

@@ -19,7 +19,7 @@ type BackendOptions = {
   writeLogLine: (line: string) => void;
   startTime?: string;
 };
-export type Login = Omit<RouteInput<'verifyCode'>['body'], 'code'> & {
+type Login = Omit<RouteInput<'verifyCode'>['body'], 'code'> & {
   isEditor?: boolean;
 };
 

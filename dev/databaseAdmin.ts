@@ -5,8 +5,8 @@ import {createConnectionError} from '../server/src/database/prepareDatabase';
 export const databaseUrl =
   process.env.DATABASE_URL || 'postgres://localhost:5432/halqa_dev';
 
-/** The address of another database on the server in DATABASE_URL. */
-export function getSiblingUrl(databaseName: string): string {
+/** The URL of databaseName on the server in DATABASE_URL. */
+export function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return addDefaultUser(url.href);
@@ -17,7 +17,7 @@ async function runAsAdministrator(
   action: (client: pg.Client, databaseName: string) => Promise<unknown>,
 ) {
   const client = new pg.Client({
-    connectionString: getSiblingUrl('postgres'),
+    connectionString: buildDatabaseUrl('postgres'),
     connectionTimeoutMillis: 10_000,
   });
   await client.connect().catch(error => {

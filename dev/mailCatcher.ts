@@ -50,4 +50,3 @@ export async function startMailCatcher() {
     close: () => new Promise<void>(resolve => smtpServer.close(resolve)),
   };
 }
-export type MailCatcher = Awaited<ReturnType<typeof startMailCatcher>>;

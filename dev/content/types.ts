@@ -25,7 +25,7 @@ export type SampleStory = {
   isByTestMember?: boolean;
 };
 
-export type SampleQuestion = {
+type SampleQuestion = {
   text: string;
   options: string[];
   correctIndex: number;

@@ -93,4 +93,3 @@ export async function startServer({settings, ...dependencies}: Dependencies) {
     },
   };
 }
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;

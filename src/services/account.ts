@@ -41,7 +41,7 @@ export function createAccount(
     await persistence.flush();
   }
 
-  /** No step waits for another, so one that fails leaves nothing else behind. */
+  /** The steps are independent, so one that fails does not prevent the others. */
   async function eraseLocalData(userId: string) {
     const tokenRemoval = credentials.clearToken();
     store.dispatch(eraseAccount(userId));

@@ -1,7 +1,7 @@
 import {createStore, type Store} from '../store/createStore';
 import {updateSyncProgress} from '../store/offline';
 import {updateRuntime} from '../store/runtime';
-import {expireSession} from '../store/session';
+import {expireSession, setUser} from '../store/session';
 import {createApi} from './api/createApi';
 import {createItemCache} from './cache/items';
 import {createCachePersistence} from './cache/persistence';
@@ -33,6 +33,13 @@ export function createCoreServices(platform: Platform) {
     onUnauthenticated() {
       credentials.clearToken();
       store.dispatch(expireSession());
+    },
+    // Only editor routes return this error, so the editor role has been removed.
+    onForbidden() {
+      const {user} = store.getState().session;
+      if (user) {
+        store.dispatch(setUser({...user, role: 'member'}));
+      }
     },
     onReachability(isReachable) {
       store.dispatch(updateRuntime({isOffline: !isReachable}));

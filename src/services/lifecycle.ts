@@ -66,7 +66,7 @@ export function watchState<Value>(
   });
 }
 
-/** Keeps an open app in step with the server, until the result is called. */
+/** Keeps an open app synchronized with the server, until the result is called. */
 export function syncWhileOpen(
   services: Services,
   appState: Pick<typeof AppState, 'addEventListener'>,

@@ -8,7 +8,7 @@ import type {CoreServices} from './coreServices';
 declare const performance: {now(): number};
 
 export const PIN_LENGTH = 4;
-const FREE_TRY_COUNT = 3;
+const ATTEMPTS_BEFORE_DELAY = 3;
 const FIRST_DELAY_MS = 30_000;
 const MAX_DELAY_MS = 3_600_000;
 
@@ -19,16 +19,16 @@ export function getPinKey(userId: string): string {
 }
 
 function getRetryDelayMs(wrongTryCount: number): number {
-  return wrongTryCount < FREE_TRY_COUNT
+  return wrongTryCount < ATTEMPTS_BEFORE_DELAY
     ? 0
     : Math.min(
-        FIRST_DELAY_MS * 2 ** (wrongTryCount - FREE_TRY_COUNT),
+        FIRST_DELAY_MS * 2 ** (wrongTryCount - ATTEMPTS_BEFORE_DELAY),
         MAX_DELAY_MS,
       );
 }
 
 export function createPinLock({store, platform: {secrets}}: CoreServices) {
-  const enqueueTry = createTaskQueue();
+  const enqueueAttempt = createTaskQueue();
   // Monotonic, so that changing the phone's clock neither skips nor extends a delay.
   let delayStartedAt = performance.now();
   const getOwnerId = () => selectOwnerId(store.getState());
@@ -43,7 +43,7 @@ export function createPinLock({store, platform: {secrets}}: CoreServices) {
     await store.flush();
   }
 
-  /** The count of wrong tries is stored, so a restart begins its delay again. */
+  /** wrongTryCount is stored, so a restart begins its delay again. */
   async function checkPin(
     pin: string,
   ): Promise<{isUnlocked: boolean; retryAt: number}> {
@@ -82,6 +82,6 @@ export function createPinLock({store, platform: {secrets}}: CoreServices) {
       await secrets.removeItem(getPinKey(ownerId));
     },
 
-    unlock: (pin: string) => enqueueTry(() => checkPin(pin)),
+    unlock: (pin: string) => enqueueAttempt(() => checkPin(pin)),
   };
 }

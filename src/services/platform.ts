@@ -8,7 +8,7 @@ import type {ComponentType} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 export type Unsubscribe = () => void;
-export type OperatingSystem = 'ios' | 'android';
+type OperatingSystem = 'ios' | 'android';
 
 export type SecretStorage = {
   getItem(key: string): Promise<string | null>;
@@ -21,7 +21,7 @@ export type KeyValueStorage = SecretStorage & {
 };
 
 export type Connectivity = {
-  /** A hint that the network changed. Only the server's answer proves anything. */
+  /** A hint that the network changed. Only a response confirms reachability. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 };
 

@@ -39,7 +39,7 @@ export function createStateStorage(
   }
 
   async function writeLatestValue(): Promise<boolean> {
-    // The second try keeps a transient failure from costing the cache.
+    // Retried once, so that a transient failure does not evict the cache.
     let isStored = (await tryWrite()) || (await tryWrite());
     while (!isStored && (await releaseSpace())) {
       isStored = await tryWrite();

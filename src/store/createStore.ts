@@ -70,7 +70,11 @@ export function createStore(storage: StateStorage) {
   return {
     ...store,
     rehydration: new Promise<void>(resolve => {
-      persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
+      persistor.subscribe(() => {
+        if (persistor.getState().bootstrapped) {
+          resolve();
+        }
+      });
     }),
     /** Resolves to whether the current state is on disk. */
     async flush(): Promise<boolean> {

@@ -10,7 +10,7 @@ export const draftPrefixes = {
   quizProgress: 'quiz-progress:',
 };
 
-export type Refusal = {code: string; fields?: FieldErrors};
+type Refusal = {code: string; fields?: FieldErrors};
 
 export type Draft<Values = unknown> = {
   values: Values;
@@ -18,7 +18,7 @@ export type Draft<Values = unknown> = {
   refusal?: Refusal;
 };
 
-type DraftAddress = {ownerId: string; key: string};
+type DraftReference = {ownerId: string; key: string};
 type DraftsByOwner = Record<string, Record<string, Draft>>;
 
 const initialState: DraftsByOwner = {};
@@ -29,14 +29,19 @@ export const draftsSlice = createSlice({
   reducers: {
     saveDraft(
       state,
-      {payload: {ownerId, key, ...draft}}: PayloadAction<DraftAddress & Draft>,
+      {
+        payload: {ownerId, key, ...draft},
+      }: PayloadAction<DraftReference & Draft>,
     ) {
       state[ownerId] = {
         ...state[ownerId],
         [key]: {...state[ownerId]?.[key], ...draft},
       };
     },
-    deleteDraft(state, {payload: {ownerId, key}}: PayloadAction<DraftAddress>) {
+    deleteDraft(
+      state,
+      {payload: {ownerId, key}}: PayloadAction<DraftReference>,
+    ) {
       delete state[ownerId]?.[key];
     },
   },

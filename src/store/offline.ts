@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export type SavedItem = {type: 'article' | 'story'; id: string};
 /** Clients choose ids, so items of two types can share one. */
-export type ItemAddress = {type: string; id: string};
+export type ItemReference = {type: string; id: string};
 
 type SyncProgress = {
   /** The server's day from which to ask for changes. Null before the first sync. */
@@ -25,7 +25,7 @@ const initialState: OfflineState = {
   lastPrefetchAt: null,
 };
 
-export function isSameItem(first: SavedItem, second: ItemAddress): boolean {
+export function isSameItem(first: SavedItem, second: ItemReference): boolean {
   return first.type === second.type && first.id === second.id;
 }
 
@@ -38,7 +38,7 @@ export const offlineSlice = createSlice({
         state.savedItems.unshift(payload);
       }
     },
-    removeSavedItem(state, {payload}: PayloadAction<ItemAddress>) {
+    removeSavedItem(state, {payload}: PayloadAction<ItemReference>) {
       state.savedItems = state.savedItems.filter(
         item => !isSameItem(item, payload),
       );

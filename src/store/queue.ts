@@ -2,13 +2,13 @@ import type {RouteInput} from '@halqa/contract';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {eraseAccount} from './session';
 
-export type QueuedRouteName =
+type QueuedRouteName =
   | 'createStory'
   | 'updateStory'
   | 'deleteStory'
   | 'createApplication'
   | 'createAttempt';
-export type QueuedRequest = {
+type QueuedRequest = {
   [Name in QueuedRouteName]: {name: Name; input: RouteInput<Name>};
 }[QueuedRouteName];
 

@@ -3,7 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {emptyActivity} from './activity';
 import type {RootState} from './createStore';
 import type {Draft} from './drafts';
-import {isSameItem, type ItemAddress} from './offline';
+import {isSameItem, type ItemReference} from './offline';
 import {GUEST_ID} from './session';
 
 const NO_DRAFTS: Record<string, Draft> = {};
@@ -17,8 +17,8 @@ export const selectIsOffline = (state: RootState) => state.runtime.isOffline;
 export const selectDrafts = (state: RootState) =>
   state.drafts[selectOwnerId(state)] ?? NO_DRAFTS;
 
-export function selectIsSaved(state: RootState, address: ItemAddress) {
-  return state.offline.savedItems.some(item => isSameItem(item, address));
+export function selectIsSaved(state: RootState, reference: ItemReference) {
+  return state.offline.savedItems.some(item => isSameItem(item, reference));
 }
 
 /** False once an account has signed out. An expired session keeps its activity. */

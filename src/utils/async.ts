@@ -5,7 +5,7 @@ function sleep(milliseconds: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, milliseconds));
 }
 
-/** Doubles with each failure. The jitter keeps phones from retrying in step. */
+/** Doubles with each failure. The jitter keeps phones from retrying simultaneously. */
 export function getBackoffMs(
   failureCount: number,
   maxMs = MAX_BACKOFF_MS,

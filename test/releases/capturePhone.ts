@@ -25,7 +25,7 @@ import {writeJsonFile} from './writeJsonFile';
 
 const PIN = '2468';
 
-async function fillPhone(backend, phone) {
+async function populatePhone(backend, phone) {
   const {store, items, sendQueue, pinLock, syncCache} = phone.services;
   const topic = backend.topics[0].id;
   const member = await backend.createMember({
@@ -74,7 +74,7 @@ const backend = await startTestBackend();
 const phone = await createTestPhone(backend);
 try {
   await phone.startServices();
-  await fillPhone(backend, phone);
+  await populatePhone(backend, phone);
   await phone.flushStorage();
   phone.killApp();
   const {settings, session, drafts, queue, activity, offline} =

@@ -48,7 +48,7 @@ test.each([
     '['.repeat(100_000) + ']'.repeat(100_000),
   ],
   ['over 1 MB', '413 bodyTooLarge', JSON.stringify('a'.repeat(2 ** 20))],
-])('a JSON route answers %s with %s', async (_name, expected, body) => {
+])('a JSON route responds to %s with %s', async (_name, expected, body) => {
   expect(await getOutcome(sendPost('/v1/auth/code', body))).toBe(expected);
 });
 
@@ -75,7 +75,7 @@ test.each([
   ['an oversize URL', '400 invalidInput', `/v1/search?q=${'a'.repeat(20_000)}`],
   ['a NUL byte in a media path', '404 notFound', '/media/%00'],
   ['the media directory', '404 notFound', '/media/'],
-])('answers %s with %s', async (_name, expected, url) => {
+])('responds to %s with %s', async (_name, expected, url) => {
   expect(await getOutcome(sendRequest(url))).toBe(expected);
 });
 

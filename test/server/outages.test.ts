@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {afterEach, describe, expect, test, vi} from 'vitest';
-import {getSiblingUrl} from '../../dev/databaseAdmin';
+import {buildDatabaseUrl} from '../../dev/databaseAdmin';
 import {runQuery} from '../support/databaseInspection';
 import {buildStory, createQuiz} from '../support/factories';
 import {openLiveSocket} from '../support/liveSocket';
@@ -17,7 +17,7 @@ async function checkHealth() {
 
 /** Affects this backend's throwaway database only. */
 async function setDatabaseAvailable(isAvailable) {
-  const administrationUrl = getSiblingUrl('postgres');
+  const administrationUrl = buildDatabaseUrl('postgres');
   const name = new URL(backend.databaseUrl).pathname.slice(1);
   await runQuery(
     administrationUrl,

@@ -51,7 +51,7 @@ describe.each(captureDirectories)('the data in %s', directory => {
   });
 
   test.each(manifest.reads)(
-    'answers $name as it did then',
+    'responds to $name as it did then',
     async ({role, name, input, expected}) => {
       expect(expected.items).not.toEqual([]);
       expect(await createClient(role).call(name, input)).toMatchObject(

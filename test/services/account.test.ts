@@ -58,6 +58,19 @@ test('a token that outlived an uninstall is discarded', async () => {
   expect(phone.platform.secrets.values.size).toBe(0);
 });
 
+test('a removed editor becomes a member at the first forbidden response', async () => {
+  const {phone, member} = await createSignedInPhone(
+    await insertMember(backend, {role: 'editor'}),
+  );
+  await backend.editor.call('removeEditor', {params: {id: member.user.id}});
+
+  await expect(
+    phone.services.api.request('getOverview', {}),
+  ).rejects.toMatchObject({code: 'forbidden'});
+
+  expect(phone.getState().session.user.role).toBe('member');
+});
+
 describe('after a session expires,', () => {
   async function createExpiredPhone() {
     const author = await createAuthorPhone();
@@ -84,7 +97,7 @@ describe('after a session expires,', () => {
     expect(phone.proxy.listRequests('createStory')).toEqual([]);
   });
 
-  test("the author's work outlasts another member's visit, and goes out at their sign-in", async () => {
+  test("the author's work survives another member's session, and is sent at their sign-in", async () => {
     const {phone, member, queuedId} = await createExpiredPhone();
     await phone.signIn(await insertMember(backend));
     await phone.services.account.signOut();
@@ -156,7 +169,7 @@ describe('signing out', () => {
     ]);
   });
 
-  test("waits for no answer, and leaves the member's other sessions", async () => {
+  test("waits for no response, and leaves the member's other sessions", async () => {
     const {phone, member} = await createSignedInPhone();
     const response = phone.proxy.holdResponse('revokeSession');
     await phone.services.account.signOut();
@@ -165,7 +178,7 @@ describe('signing out', () => {
     expect(await getProfileStatus(member.token)).toBe(200);
   });
 
-  test('discards a My stories answer that arrives afterwards', async () => {
+  test('discards a My stories response that arrives afterwards', async () => {
     const {phone, member} = await createSignedInPhone();
     await member.call('createStory', {body: buildStory(backend)});
     const response = phone.proxy.holdResponse('listMyStories');
@@ -177,7 +190,7 @@ describe('signing out', () => {
       expect(phone.getState().offline.revocationKeys).toEqual([]),
     );
 
-    // The client reports the server reachable when the answer arrives.
+    // The client reports the server reachable when the response arrives.
     dispatch.mockClear();
     response.release();
     await waitUntil(() => expect(dispatch).toHaveBeenCalled());

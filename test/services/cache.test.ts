@@ -140,7 +140,7 @@ describe('a refresh', () => {
     );
   });
 
-  test('answered with 304 lets a restored list scroll further', async () => {
+  test('that gets 304 lets a restored list scroll further', async () => {
     const {phone} = await createReadingPhone(1);
     await phone.restartServices();
     await loadPages(phone, POSTS, 2);

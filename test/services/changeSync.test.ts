@@ -296,7 +296,7 @@ const syncFaults = {
 };
 
 test.each(Object.keys(syncFaults))(
-  'days later, a sync that failed to %s is made up for',
+  'days later, a sync that failed to %s is completed',
   async name => {
     const post = await createArticle(backend);
     const phone = await createStartedPhone();

@@ -146,7 +146,7 @@ test('a system dialog or a change of signal strength sends nothing', async () =>
   expect(request).not.toHaveBeenCalled();
 });
 
-test('a story is sent while NetInfo says offline and the server answers', async () => {
+test('a story is sent while NetInfo says offline and the server responds', async () => {
   const {phone, member} = await openPrefetchedPhone();
   phone.platform.connectivity.emit(false);
   await submitStory(phone, input);
@@ -177,7 +177,7 @@ test('a Wi-Fi login page counts as offline, and the app recovers by itself', asy
   expect(isOffline(phone)).toBe(false);
 });
 
-test('a request with no answer times out, and counts as offline', async () => {
+test('a request with no response times out, and counts as offline', async () => {
   const phone = await createPhone();
   await phone.startServices();
   vi.useFakeTimers({toFake: ['setTimeout']});

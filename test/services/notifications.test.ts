@@ -107,7 +107,7 @@ describe('catching up', () => {
     );
   });
 
-  test('repeats a catch-up that the server answered with 503', async () => {
+  test('repeats a catch-up that the server failed with 503', async () => {
     const {phone} = await openMemberPhone();
     phone.killApp();
     const quiz = await createQuiz(backend);
@@ -282,7 +282,7 @@ describe('without permission', () => {
     return {phone, grantPermission};
   }
 
-  test('does not save up alerts until it is granted', async () => {
+  test('does not accumulate alerts until it is granted', async () => {
     const {phone, grantPermission} = await openPhoneWithoutPermission();
     const quiz = await createQuiz(backend);
     await synchronize(phone);

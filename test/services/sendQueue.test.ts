@@ -87,7 +87,7 @@ test.each(['dropRequest', 'unavailable', 'captivePortal', 'blockPage'])(
   },
 );
 
-describe('after the answer to a stored story is lost,', () => {
+describe('after the response to a stored story is lost,', () => {
   async function submitWithDroppedResponse() {
     const {phone, member} = await createSignedInPhone();
     phone.proxy.setFault('dropResponse');
@@ -146,7 +146,7 @@ test('the text of a story deleted while offline leaves the disk and is never upl
   expect(await listStoredBodies(member)).toEqual([]);
 });
 
-test('a story over the daily limit waits for the next day and holds up no other item', async () => {
+test('a story over the daily limit waits for the next day and blocks no other item', async () => {
   const {phone, member} = await createSignedInPhone();
   for (let index = 0; index < limits.storiesPerDay; index += 1) {
     await member.call('createStory', {body: buildStory(backend)});

@@ -1,5 +1,5 @@
 import {onTestFinished} from 'vitest';
-import {dropDatabase, getSiblingUrl} from '../../dev/databaseAdmin';
+import {dropDatabase, buildDatabaseUrl} from '../../dev/databaseAdmin';
 import {runQuery} from './databaseInspection';
 import {createTestDatabaseUrl} from './testBackend';
 
@@ -8,7 +8,7 @@ export async function createEmptyDatabase(sqlOptions = '') {
   const databaseUrl = createTestDatabaseUrl();
   const name = new URL(databaseUrl).pathname.slice(1);
   await runQuery(
-    getSiblingUrl('postgres'),
+    buildDatabaseUrl('postgres'),
     `create database ${name} template template0 ${sqlOptions}`,
   );
   onTestFinished(() => dropDatabase(databaseUrl));

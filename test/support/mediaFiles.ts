@@ -130,7 +130,7 @@ const CODEC_OPTIONS = {
 
 /**
  * A clip with sound, and location and device tags. width and height are its
- * upright size; isSideways stores it as a phone held upright does.
+ * upright size; isRotated stores it as a phone held upright does.
  */
 export async function createClip({
   width = 160,
@@ -138,11 +138,11 @@ export async function createClip({
   durationSec = 2,
   format = 'mp4',
   codec = 'h264',
-  isSideways = false,
+  isRotated = false,
   outputOptions = '',
 } = {}): Promise<Buffer> {
   const frame = await sharp(await drawQuadrants(width, height))
-    .rotate(isSideways ? 270 : 0)
+    .rotate(isRotated ? 270 : 0)
     .toBuffer();
   const clip = await runOnFile(
     frame,
@@ -151,7 +151,7 @@ export async function createClip({
       -metadata:s:v handler_name=${DEVICE_NAME}
       ${CODEC_OPTIONS[codec]} ${outputOptions} -f ${format} output`,
   );
-  if (isSideways) {
+  if (isRotated) {
     tagAsRotatedClockwise(clip);
   }
   return clip;

@@ -3,10 +3,10 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {startBackend} from '../../dev/backend';
-import {dropDatabase, getSiblingUrl} from '../../dev/databaseAdmin';
+import {dropDatabase, buildDatabaseUrl} from '../../dev/databaseAdmin';
 
 export function createTestDatabaseUrl() {
-  return getSiblingUrl(`halqa_test_${randomUUID().slice(0, 8)}`);
+  return buildDatabaseUrl(`halqa_test_${randomUUID().slice(0, 8)}`);
 }
 
 /** The real server on an empty, throwaway database and media directory. */

@@ -83,7 +83,7 @@ export async function waitForConversion(backend: TestBackend, {id, albumId}) {
 export async function downloadMedia(backend: TestBackend, url: string) {
   const response = await fetch(backend.url + url);
   if (!response.ok) {
-    throw new Error(`${url} answered ${response.status}`);
+    throw new Error(`${url} returned ${response.status}`);
   }
   return Buffer.from(await response.arrayBuffer());
 }

@@ -17,7 +17,7 @@ export function normalizeCredential(text: string): string {
   ).trim();
 }
 
-export function normalizeCode(text: string): string {
+function normalizeCode(text: string): string {
   return normalizeCredential(text).replace(/[\s-]/g, '');
 }
 

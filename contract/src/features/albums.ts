@@ -102,7 +102,7 @@ export const albumRoutes = {
     access: 'editor',
     transport: 'upload',
     params: idParamsSchema,
-    /** A retry with the same mediaId answers with the first result. */
+    /** A retry with the same mediaId returns the first result. */
     query: z.object({mediaId: idSchema.optional()}),
     response: mediaItemSchema,
     status: 201,

@@ -30,7 +30,7 @@ import {coverUrlSchema} from './media';
 export const eventStatuses = ['draft', 'published', 'cancelled'] as const;
 const eventStatusSchema = z.enum(eventStatuses);
 
-export const eventTimeNames = ['startsAt', 'endsAt', 'applyDeadline'] as const;
+const eventTimeNames = ['startsAt', 'endsAt', 'applyDeadline'] as const;
 export type EventTimeName = (typeof eventTimeNames)[number];
 
 export const eventSchema = z.object({

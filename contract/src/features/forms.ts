@@ -132,7 +132,7 @@ function createAnswerSchema(field: FormField): z.ZodType<Answer> {
   }
 }
 
-/** 0 and false are answers; only these are not. */
+/** True for null, undefined, blank text and []. 0 and false are not blank. */
 function isBlank(answer: Answer | null | undefined): boolean {
   if (typeof answer === 'string') {
     return cleanText(answer) === '';
@@ -179,10 +179,10 @@ export function createAnswersSchema(fields: FormField[]) {
 export function formatAnswer(
   field: FormField,
   answer: Answer | undefined,
-  words: {yes: string; no: string},
+  booleanLabels: {yes: string; no: string},
 ): string {
   if (typeof answer === 'boolean') {
-    return answer ? words.yes : words.no;
+    return answer ? booleanLabels.yes : booleanLabels.no;
   }
   if (hasOptions(field.type)) {
     const chosenIds = [answer].flat();

@@ -5,7 +5,7 @@ import type {RouteTable} from '../http/route';
 const IMAGE_URL =
   /^\/media\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\/([1-9]\d{0,4})x([1-9]\d{0,4})\.webp$/;
 
-export type ImageReference = {id: string; width: number; height: number};
+type ImageReference = {id: string; width: number; height: number};
 
 export const THUMB_FILE_NAME = 'thumb.webp';
 export const VIDEO_FILE_NAME = 'video.mp4';

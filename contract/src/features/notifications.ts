@@ -41,7 +41,7 @@ const alertSchema = z.object({
 });
 export type Alert = z.infer<typeof alertSchema>;
 
-export const notificationSchema = alertSchema.extend({
+const notificationSchema = alertSchema.extend({
   sequence: z.number(),
   /** For the list inside the app, when title and body only say "an update". */
   detail: z.object({title: z.string(), body: z.string()}).optional(),

@@ -23,7 +23,6 @@ const contentPageSchema = z.object({
     z.object({name: z.string(), details: z.string(), phone: z.string()}),
   ),
 });
-export type ContentPage = z.infer<typeof contentPageSchema>;
 
 const phoneSchema = z
   .string()

@@ -74,6 +74,6 @@ export function collectFieldErrors(error: z.ZodError): FieldErrors {
   const entries = error.issues
     .slice(0, MAX_REPORTED_ISSUES)
     .map(issue => [issue.path.join('.'), describeIssue(issue)] as const);
-  // The first issue of a field is its most basic one, so it must win.
+  // Reversed, so that each field keeps its first issue, which is the most basic.
   return Object.fromEntries(entries.reverse());
 }

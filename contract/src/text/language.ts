@@ -48,7 +48,7 @@ export function getParagraphLanguage(
     : itemLanguage;
 }
 
-export function selectLanguage(
+export function selectTextLanguage(
   text: LocalizedText,
   preferredLanguage: Language,
 ): Language {
@@ -61,7 +61,7 @@ export function selectText(
   text: LocalizedText,
   preferredLanguage: Language,
 ): string {
-  return text[selectLanguage(text, preferredLanguage)] ?? '';
+  return text[selectTextLanguage(text, preferredLanguage)] ?? '';
 }
 
 /** Adding or removing a translation leaves a text the same. */

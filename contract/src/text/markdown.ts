@@ -25,7 +25,7 @@ const ARABIC_PUNCTUATION = /[،؛؟»]/;
 const EXCERPT_LENGTH = 160;
 const WORDS_PER_MINUTE = 180;
 
-export function isAllowedLink(url: string): boolean {
+function isAllowedLink(url: string): boolean {
   return ALLOWED_LINK.test(url);
 }
 

@@ -1,6 +1,6 @@
 import {normalizeDigits, removeInvisibleCharacters} from './normalize';
 
-export type ParsedNumber =
+type ParsedNumber =
   {value: number} | {error: 'notANumber' | 'ambiguousNumber' | 'numberTooLong'};
 
 // A double holds 15 decimal digits exactly; more would be rounded silently.

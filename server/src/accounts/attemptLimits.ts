@@ -22,8 +22,8 @@ const RULES = {
 } as const;
 
 /**
- * Counts an attempt before it is made, so that parallel requests cannot pass
- * the limit. Returns a function that takes the attempt off the count.
+ * Counts an attempt before it is made, so that parallel requests cannot exceed
+ * the limit. Returns a function that deletes the attempt.
  */
 export async function countAttempt(
   {database, clock, keys}: Context,

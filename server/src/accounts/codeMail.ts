@@ -2,7 +2,7 @@ import {getOtherLanguage, limits, type Language} from '@halqa/contract';
 import {renderMailBody} from '../mail/layout';
 
 // The subject is shown on lock screens, so it holds neither the code nor our name.
-const WORDING = {
+const MESSAGES = {
   en: {
     subject: 'Your sign-in code',
     paragraphs: [
@@ -22,11 +22,11 @@ const WORDING = {
 export function createCodeMail(code: string, locale: Language) {
   const createSection = (language: Language) => ({
     language,
-    heading: WORDING[language].subject,
-    paragraphs: WORDING[language].paragraphs,
+    heading: MESSAGES[language].subject,
+    paragraphs: MESSAGES[language].paragraphs,
   });
   return {
-    subject: WORDING[locale].subject,
+    subject: MESSAGES[locale].subject,
     ...renderMailBody([
       {...createSection(locale), highlight: code},
       createSection(getOtherLanguage(locale)),

@@ -106,7 +106,7 @@ export async function verifyCode(
   const now = context.clock.now();
   const session = await context.database.transaction(async transaction => {
     if (!(await consumeCode(context, transaction, verification))) {
-      // Throwing here would roll back the count of wrong tries.
+      // Throwing here would roll back wrongTryCount.
       return null;
     }
     const user = await findOrCreateUser(transaction, verification, now);

@@ -82,7 +82,7 @@ export function createAccountHandlers(
     async deleteMe({query, session: {user}}) {
       await database.transaction(async transaction => {
         await assertNotLastEditor(transaction, user.id);
-        // Keeping them touches no row: the user id was the only way to them.
+        // "keep" writes no story row: author tags cannot be computed without user.id.
         if (query.stories === 'delete') {
           await eraseAllOwnStories(context, transaction, user.id);
         }

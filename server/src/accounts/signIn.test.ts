@@ -98,7 +98,7 @@ describe('sign-in by code', () => {
   test.each([
     [9, '200'],
     [10, '400 wrongCode'],
-  ])('after %i minutes a code answers %s', async (minutes, expected) => {
+  ])('after %i minutes a code returns %s', async (minutes, expected) => {
     const code = await requestCode();
     backend.clock.advanceBy(minutes * MINUTE_MS);
     expect(await getOutcome(verifyCode(code))).toBe(expected);
@@ -107,11 +107,14 @@ describe('sign-in by code', () => {
   test.each([
     [4, '200'],
     [5, '400 wrongCode'],
-  ])('after %i wrong tries a code answers %s', async (tryCount, expected) => {
-    const code = await requestCode();
-    await countOutcomes(tryCount, () => verifyCode(createWrongCode(code)));
-    expect(await getOutcome(verifyCode(code))).toBe(expected);
-  });
+  ])(
+    'after %i failed attempts a code returns %s',
+    async (tryCount, expected) => {
+      const code = await requestCode();
+      await countOutcomes(tryCount, () => verifyCode(createWrongCode(code)));
+      expect(await getOutcome(verifyCode(code))).toBe(expected);
+    },
+  );
 
   test('sends five codes an hour to one address', async () => {
     expect(await countOutcomes(8, () => sendCodeRequest())).toEqual({
@@ -237,7 +240,7 @@ describe('sign-in by password', () => {
   });
 });
 
-test('no answer tells whether an address has an account', async () => {
+test('responses are identical for registered and unregistered addresses', async () => {
   async function collectResponses(address) {
     const responses = [
       await verifyCode('00000000', {email: address, displayName: undefined}),

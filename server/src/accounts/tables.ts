@@ -48,7 +48,7 @@ export const sessions = pgTable(
   table => [index('sessions_user').on(table.userId)],
 );
 
-// These two tables hold an HMAC of the address, so a dump shows nobody's times.
+// These two tables hold an HMAC of the address, so a dump links no time to a user.
 export const signInCodes = pgTable(
   'sign_in_codes',
   {

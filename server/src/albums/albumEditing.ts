@@ -2,7 +2,7 @@ import type {RouteRequest} from '@halqa/contract';
 import {eq} from 'drizzle-orm';
 import {recordChange} from '../changes/recordChange';
 import type {Transaction} from '../database/connection';
-import {createOnce} from '../database/createOnce';
+import {insertRowOnce} from '../database/insertRowOnce';
 import {buildSearchText, requireRow, requireVersion} from '../database/queries';
 import {events} from '../events/tables';
 import {createFieldError} from '../http/ApiError';
@@ -34,7 +34,7 @@ async function buildAlbumValues(
 }
 
 export function createAlbum({database, clock}: Context, input: AlbumInput) {
-  return createOnce(
+  return insertRowOnce(
     database,
     {table: albums, id: input.id},
     async (transaction, id) =>

@@ -1,6 +1,6 @@
 import {
   getMediaUrl,
-  selectLanguage,
+  selectTextLanguage,
   selectText,
   THUMB_FILE_NAME,
   type Album,
@@ -69,8 +69,8 @@ export function toPublicAlbum(details: AlbumDetails, locale: Language): Album {
   const album = toEditorAlbum({...details, event});
   return {
     ...album,
-    eventId: event && album.eventId,
+    eventId: event ? album.eventId : null,
     title: selectText(album.title, locale),
-    language: selectLanguage(album.title, locale),
+    language: selectTextLanguage(album.title, locale),
   };
 }

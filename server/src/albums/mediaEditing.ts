@@ -36,7 +36,7 @@ async function storeUpload(
 
 type MediaIds = Pick<MediaRow, 'id' | 'albumId'>;
 
-/** The row that an earlier try of this upload stored. */
+/** The row that an earlier attempt of this upload stored. */
 async function findStoredUpload(executor: Executor, {id, albumId}: MediaIds) {
   const [row] = await selectMediaItem(executor, id);
   if (row && row.albumId !== albumId) {
@@ -90,7 +90,7 @@ export async function addMediaItem(
   const {database, mediaStore} = context;
   const fileId = randomUUID();
   const ids = {id: query.mediaId ?? fileId, albumId: params.id};
-  // Checked first to avoid encoding a file for nothing, and again under the lock.
+  // Checked first to avoid unnecessary encoding, and again under the lock.
   const existingRow = await findStoredUpload(database, ids);
   if (existingRow) {
     return existingRow;

@@ -114,7 +114,7 @@ describe('arranging items', () => {
 });
 
 describe('adding items', () => {
-  test('answers a retry with the first item and stores no more files', async () => {
+  test('responds to a retry with the first item and stores no more files', async () => {
     const {body} = await sendMedia(backend.editor, album, photo, {
       mediaId: randomUUID(),
     });
@@ -125,7 +125,7 @@ describe('adding items', () => {
     expect(await listMediaPaths(backend)).toEqual(paths);
   });
 
-  test('stores one item and one set of files for concurrent tries', async () => {
+  test('stores one item and one set of files for concurrent retries', async () => {
     const paths = await listMediaPaths(backend);
     const mediaId = randomUUID();
     const outcomes = await countOutcomes(4, () =>

@@ -20,7 +20,6 @@ export const albums = pgTable(
     index('albums_event').on(table.eventId),
   ],
 );
-export type AlbumRow = typeof albums.$inferSelect;
 
 export const mediaItems = pgTable(
   'media_items',

@@ -108,7 +108,7 @@ describe('a queued video', () => {
     expect(await listOriginals()).toEqual([]);
   });
 
-  test('answers a range request once converted', async () => {
+  test('responds to a range request once converted', async () => {
     await runConversion();
     const {status, headers} = await fetch(backend.url + item.url, {
       headers: {range: 'bytes=0-1'},

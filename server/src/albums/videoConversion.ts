@@ -14,7 +14,7 @@ type ConversionError = {
 // A service manager signals the whole process group, so ffmpeg can exit first.
 const FFMPEG_INTERRUPTED_EXIT_CODE = 255;
 
-/** A full disk, a missing ffmpeg or a shutdown is no fault of the video, which stays queued. */
+/** True for a full disk, a missing ffmpeg or a shutdown. The video then stays queued. */
 function isEnvironmentFault({
   code,
   signal,
@@ -56,8 +56,8 @@ async function convertVideo(
     .set({...details, status: details ? 'ready' : 'failed'})
     .where(eq(mediaItems.id, id))
     .returning();
-  const wasDeletedMeanwhile = updatedRows.length === 0;
-  await (wasDeletedMeanwhile
+  const wasDeletedConcurrently = updatedRows.length === 0;
+  await (wasDeletedConcurrently
     ? mediaStore.removeFiles([fileId])
     : mediaStore.removeQueuedVideo(fileId));
 }

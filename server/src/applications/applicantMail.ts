@@ -6,7 +6,7 @@ import {events} from '../events/tables';
 import type {JobPayloads} from '../jobs/queue';
 import {renderMailBody} from '../mail/layout';
 import {notifications} from '../notifications/tables';
-import {describeEvent, WORDING} from '../notifications/wording';
+import {describeEvent, MESSAGES} from '../notifications/messages';
 import type {Context} from '../runtime/context';
 import {getCancellationKey, NOTIFIED_STATUSES} from './applicantUpdates';
 import {applications} from './tables';
@@ -69,15 +69,15 @@ export async function mailApplicant(
     return;
   }
   const {email, locale} = content.user;
-  const wording = WORDING[locale];
+  const messages = MESSAGES[locale];
   await mailer.send({
     to: email,
-    subject: wording.updateTitle,
+    subject: messages.updateTitle,
     ...renderMailBody([
       {
         language: locale,
-        heading: wording.updates[update],
-        paragraphs: [...content.paragraphs, wording.updateBody],
+        heading: messages.updates[update],
+        paragraphs: [...content.paragraphs, messages.updateBody],
       },
     ]),
   });

@@ -22,7 +22,7 @@ type ApplicantUpdate = {
 };
 
 /** Queues one mail and one notification for each of recipients. */
-export async function sendUpdate(
+export async function sendApplicantUpdate(
   transaction: Transaction,
   {event, recipients, update}: ApplicantUpdate,
   now: Date,
@@ -69,5 +69,5 @@ export async function notifyApplicants(
       ),
     )
     .for('key share', {of: users});
-  await sendUpdate(transaction, {event, recipients, update}, now);
+  await sendApplicantUpdate(transaction, {event, recipients, update}, now);
 }

@@ -16,7 +16,7 @@ import {applications} from './tables';
 
 type ApplicationRequest = RouteRequest<'createApplication'>;
 
-async function assertMayApply(
+async function assertApplicationAllowed(
   transaction: Transaction,
   event: EventRow,
   userId: string,
@@ -101,7 +101,7 @@ export function createApplication(
     }
     const event = await lockEvent(transaction, params.id, 'share');
     const now = clock.now();
-    await assertMayApply(transaction, event, userId, now);
+    await assertApplicationAllowed(transaction, event, userId, now);
     await transaction.insert(applications).values({
       ...(await validateAnswers(transaction, event, body)),
       id: body.id,

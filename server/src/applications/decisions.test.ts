@@ -129,7 +129,7 @@ describe('deciding many applications', () => {
     [3, '200', 3],
     [2, '409 eventFull', 0],
   ])(
-    'with capacity %i answers %s and accepts %i of three',
+    'with capacity %i returns %s and accepts %i of three',
     async (capacity, outcome, acceptedCount) => {
       const {event, applications} = await createEventWithApplicants({
         capacity,

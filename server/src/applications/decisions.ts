@@ -5,7 +5,7 @@ import {equalsAny} from '../database/queries';
 import {lockEvent} from '../events/eventRows';
 import {ApiError} from '../http/ApiError';
 import type {Context} from '../runtime/context';
-import {sendUpdate} from './applicantUpdates';
+import {sendApplicantUpdate} from './applicantUpdates';
 import {applications} from './tables';
 
 export function countAccepted(transaction: Transaction, eventId: string) {
@@ -55,7 +55,7 @@ export function decideApplications(
     ) {
       throw new ApiError('eventFull');
     }
-    await sendUpdate(
+    await sendApplicantUpdate(
       transaction,
       {event, recipients: changedRows, update: status},
       now,

@@ -18,7 +18,7 @@ import {collectQuestions, isSameQuestion} from './exportColumns';
 import {applications} from './tables';
 import {encodeWorkbook} from './workbook';
 
-const WORDING = {
+const MESSAGES = {
   en: {
     sheet: 'Applications',
     headings: ['Name', 'Email', 'Status'],
@@ -52,7 +52,7 @@ async function buildTable(
   event: EventRow,
   language: Language,
 ): Promise<string[][]> {
-  const wording = WORDING[language];
+  const messages = MESSAGES[language];
   const rows = await database
     .select({
       application: applications,
@@ -90,8 +90,8 @@ async function buildTable(
 
   return [
     [
-      ...wording.headings,
-      `${wording.appliedAt} (${getTimeZoneName(event.timeZone, language)})`,
+      ...messages.headings,
+      `${messages.appliedAt} (${getTimeZoneName(event.timeZone, language)})`,
       ...questions.map(question => selectText(question.label, language)),
     ],
     ...rows.map(
@@ -102,10 +102,10 @@ async function buildTable(
       }) => [
         displayName,
         email,
-        wording.statuses[status],
+        messages.statuses[status],
         formatVenueTime(createdAt, event.timeZone).replace('T', ' '),
         ...(columnFieldsByForm.get(formId) ?? []).map(field =>
-          field ? formatAnswer(field, answers[field.id], wording) : '',
+          field ? formatAnswer(field, answers[field.id], messages) : '',
         ),
       ],
     ),
@@ -149,7 +149,7 @@ export async function exportApplications(
       format === 'csv'
         ? encodeCsv(table)
         : await encodeWorkbook({
-            name: WORDING[language].sheet,
+            name: MESSAGES[language].sheet,
             isRightToLeft: language === 'ar',
             table,
           }),

@@ -20,7 +20,7 @@ const sendUpdate = (article, overrides) =>
   });
 
 describe('creating', () => {
-  test('answers a repeated id with the first result', async () => {
+  test('responds to a repeated id with the first result', async () => {
     const first = await createArticle(backend, {id: randomUUID()});
     expect(
       await createArticle(backend, {id: first.id, title: 'Other'}),

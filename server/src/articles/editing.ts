@@ -2,7 +2,7 @@ import {summarizeMarkdown, type ArticleInput} from '@halqa/contract';
 import {eq} from 'drizzle-orm';
 import {recordChange} from '../changes/recordChange';
 import type {Transaction} from '../database/connection';
-import {createOnce} from '../database/createOnce';
+import {insertRowOnce} from '../database/insertRowOnce';
 import {requireRow, requireVersion} from '../database/queries';
 import {resolveTranslationGroup} from '../database/translations';
 import {deleteReleasedImages, setImageUses} from '../media/imageUses';
@@ -91,7 +91,7 @@ async function writeArticle(
     {
       id,
       type: 'article',
-      version: visibleFrom && row.version,
+      version: visibleFrom ? row.version : null,
       hiddenUntil: visibleFrom,
       wasPublic: isPublic(previous, now),
     },
@@ -108,7 +108,7 @@ export function createArticle(
   authorId: string,
   input: ArticleInput,
 ) {
-  return createOnce(
+  return insertRowOnce(
     database,
     {table: articles, id: input.id},
     (transaction, id) =>

@@ -62,7 +62,7 @@ describe('scoring', () => {
     [[0, -1, 0, 0], 'answers.1', {code: 'tooSmall', limit: 0}],
     [[0.5, 0, 0, 0], 'answers.0', {code: 'invalid'}],
     [[0, 0, 0, null], 'answers.3', {code: 'invalid'}],
-  ])('answers 400 for %j and names %s', async (answers, field, expected) => {
+  ])('returns 400 for %j and names %s', async (answers, field, expected) => {
     const {status, body} = await sendAttempt(member, answers);
     expect(status).toBe(400);
     expect(body.error.fields).toEqual({[field]: expected});
@@ -119,7 +119,7 @@ describe('storing attempts', () => {
     expect(await listAttempts()).toHaveLength(1);
   });
 
-  test('answers a repeated id with the first result', async () => {
+  test('responds to a repeated id with the first result', async () => {
     const {body} = await sendAttempt(member, THREE_CORRECT);
     expect(
       (await sendAttempt(member, [0, 0, 0, 0], {id: body.id})).body,

@@ -6,7 +6,7 @@ import {changes} from './tables';
 
 type ChangeRecord = Change & {wasPublic: boolean; hiddenUntil?: Date | null};
 
-/** An item that was never public leaves no trace. */
+/** Inserts no row for an item that has never been public. */
 export async function recordChange(
   executor: Executor,
   {wasPublic, hiddenUntil = null, ...change}: ChangeRecord,
@@ -26,7 +26,7 @@ export async function recordChange(
         },
       });
   } else {
-    // The day stays: what happens to a hidden item is not public.
+    // changedOn is kept: the day on which a hidden item changes is not public.
     await executor
       .update(changes)
       .set({version: change.version, hiddenUntil})

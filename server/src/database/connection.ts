@@ -6,7 +6,7 @@ import type {Logger} from '../runtime/logger';
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** pg takes its default user from $USER, which may be unset; psql does not. */
+/** Adds the system user to a databaseUrl that names none: pg would read only $USER. */
 export function addDefaultUser(databaseUrl: string): string {
   const url = new URL(databaseUrl);
   if (!url.username && !url.searchParams.has('user') && !process.env.PGUSER) {

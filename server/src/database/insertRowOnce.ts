@@ -5,7 +5,7 @@ import type {Database, Transaction} from './connection';
 import {acquireLock} from './locks';
 
 /** Runs insertRow unless table has this id, so that a repeated POST changes nothing. */
-export async function createOnce(
+export async function insertRowOnce(
   database: Database,
   {
     table,

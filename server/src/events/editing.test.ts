@@ -123,7 +123,7 @@ describe('saving an event', () => {
     expect((await createEvent(backend, {capacity})).capacity).toBe(expected);
   });
 
-  test('answers a repeated id with the first event', async () => {
+  test('responds to a repeated id with the first event', async () => {
     const event = await createEvent(backend, {id: randomUUID()});
     expect(await createEvent(backend, {id: event.id, capacity: 5})).toEqual(
       event,

@@ -12,7 +12,7 @@ import {countAccepted} from '../applications/decisions';
 import {applications} from '../applications/tables';
 import {recordChange} from '../changes/recordChange';
 import type {Transaction} from '../database/connection';
-import {createOnce} from '../database/createOnce';
+import {insertRowOnce} from '../database/insertRowOnce';
 import {buildSearchText, requireVersion} from '../database/queries';
 import {sendSignal} from '../database/signals';
 import {ApiError, createFieldError} from '../http/ApiError';
@@ -157,7 +157,7 @@ async function writeEvent(
 }
 
 export function createEvent({database, clock}: Context, input: EventInput) {
-  return createOnce(
+  return insertRowOnce(
     database,
     {table: events, id: input.id},
     (transaction, id) => writeEvent(transaction, {id, input, now: clock.now()}),

@@ -1,6 +1,6 @@
 import {
   localizeFields,
-  selectLanguage,
+  selectTextLanguage,
   selectText,
   type EditorEvent,
   type Language,
@@ -68,7 +68,7 @@ export function toPublicEvent(
   }: Awaited<ReturnType<typeof selectPublicEvents>>[number],
   locale: Language,
 ): NetworkEvent {
-  const language = selectLanguage(event.title, locale);
+  const language = selectTextLanguage(event.title, locale);
   const {startsAt, endsAt, applyDeadline, timeZone} = event;
   return {
     ...event,

@@ -18,7 +18,7 @@ export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.names().includes(timeZone);
 }
 
-function lookUpArabicName(timeZone: string): string | undefined {
+function findArabicName(timeZone: string): string | undefined {
   try {
     return new Intl.DateTimeFormat('ar-u-nu-latn', {
       timeZone,
@@ -45,7 +45,7 @@ export function getTimeZoneName(timeZone: string, language: Language): string {
     return timeZone.includes('/') ? `${city} time` : city;
   }
   const name =
-    arabicNames.get(timeZone) ?? lookUpArabicName(timeZone) ?? `توقيت ${city}`;
+    arabicNames.get(timeZone) ?? findArabicName(timeZone) ?? `توقيت ${city}`;
   arabicNames.set(timeZone, name);
   return name;
 }

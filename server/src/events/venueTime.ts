@@ -1,9 +1,9 @@
 import {VENUE_TIME_FORMAT, type Language} from '@halqa/contract';
-// Node 20's own zone data is out of date, for Morocco among others.
+// Offsets come from moment-timezone: Intl in Node 20 has old rules for Africa/Casablanca.
 import moment from 'moment-timezone';
 import {getTimeZoneName} from './timeZones';
 
-/** Returns null for a time that a clock change skips. */
+/** Returns null if venueTime is in a daylight saving gap of timeZone. */
 export function parseVenueTime(
   venueTime: string,
   timeZone: string,

@@ -18,7 +18,7 @@ import {PRIVATE_HEADERS, SECURITY_HEADERS} from './responses';
 const MEDIA_PREFIX = '/media/';
 // Clients only listen on the socket.
 const MAX_SOCKET_MESSAGE_BYTES = 128;
-// A phone that has lost its connection never answers a close frame.
+// A phone that has lost its connection never acknowledges a close frame.
 const SOCKET_CLOSE_TIMEOUT_MS = 1_000;
 const IDLE_CONNECTION_INTERVAL_MS = 100;
 const DRAIN_TIMEOUT_MS = 10_000;

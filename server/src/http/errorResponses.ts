@@ -66,7 +66,7 @@ export function sendError(
     .send(body);
 }
 
-/** Answers a request that Node's HTTP parser refused, such as an oversize URL. */
+/** Responds to a request that Node's HTTP parser refused, such as an oversize URL. */
 export function sendParserError(_error: Error, socket: Socket) {
   if (socket.writable) {
     const {code, message} = new ApiError('invalidInput');

@@ -14,8 +14,9 @@ import {z} from 'zod';
 
 const TRANSPORT_DESCRIPTIONS = {
   upload: 'Takes multipart/form-data with one field, "file".',
-  download: 'Answers with a file.',
-  socket: 'A WebSocket. Each message is one notification as JSON.',
+  download: 'Returns a file.',
+  socket:
+    'A WebSocket. Each JSON message is a notification or {"type": "eventsChanged"}.',
 };
 
 const SECURITY_BY_ACCESS: Record<Access, FastifySchema['security']> = {

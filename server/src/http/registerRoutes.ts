@@ -102,7 +102,7 @@ export function registerRoutes(
         await handler({params, query, body, session, request}),
       );
     };
-    // A cacheable search would leave its words in the phone's HTTP cache.
+    // search is no-store, so that no HTTP cache keeps query.q.
     const isPublicRead =
       route.method === 'GET' && route.access === 'anyone' && name !== 'search';
     const lifecycle = isPublicRead

@@ -17,7 +17,7 @@ async function fetchPath(path, headers) {
   };
 }
 
-test('answers 304 with the caching headers while the content is the same', async () => {
+test('returns 304 with the caching headers while the content is the same', async () => {
   const {etag} = (await fetchPath('/articles')).headers;
   await createArticle(backend, {status: 'draft'});
   expect(
@@ -29,7 +29,7 @@ test('answers 304 with the caching headers while the content is the same', async
   });
 });
 
-test("serves new content straight after an editor's write", async () => {
+test("serves new content immediately after an editor's write", async () => {
   const {etag} = (await fetchPath('/articles')).headers;
   const {id} = await createArticle(backend);
   expect(
@@ -37,7 +37,7 @@ test("serves new content straight after an editor's write", async () => {
   ).toContain(id);
 });
 
-test('stops serving a story straight after its author deletes it', async () => {
+test('stops serving a story immediately after its author deletes it', async () => {
   const author = await backend.createMember();
   const {id} = await createApprovedStory(backend, {author});
   expect((await fetchPath(`/stories/${id}`)).status).toBe(200);
@@ -51,7 +51,7 @@ test.each([
   ['gzip;q=0', undefined],
   ['identity', undefined],
 ])(
-  'answers Accept-Encoding %j with the encoding %s',
+  'responds to Accept-Encoding %j with the encoding %s',
   async (acceptEncoding, expected) => {
     const {headers, text} = await fetchPath('/articles', {
       'accept-encoding': acceptEncoding,

@@ -1,7 +1,7 @@
 import {getDirection, type Language} from '@halqa/contract';
 import escapeHtml from 'escape-html';
 
-export type MailSection = {
+type MailSection = {
   language: Language;
   heading: string;
   /** Shown large after the heading, such as a sign-in code. */
@@ -28,7 +28,7 @@ function renderSection({
 <h2 style="margin:0;font-size:20px">${escapeHtml(heading)}</h2>${highlightHtml}${paragraphsHtml}</div>`;
 }
 
-/** The mail loads nothing remote, so opening it tells nobody anything. */
+/** The HTML references no remote resource, so opening it sends no request. */
 export function renderMailBody(sections: MailSection[]) {
   return {
     text: sections

@@ -9,7 +9,7 @@ import {images} from './tables';
 
 // An unsent draft on an editor's phone can refer to an uploaded image.
 const UNUSED_IMAGE_LIFETIME_MS = 90 * DAY_MS;
-// Longer than the time limit of a conversion.
+// Longer than the timeout of a conversion.
 const TEMPORARY_FILE_LIFETIME_MS = 6 * HOUR_MS;
 
 async function deleteStaleEntries(directory: string, keptNames: string[] = []) {
@@ -26,7 +26,7 @@ async function deleteStaleEntries(directory: string, keptNames: string[] = []) {
   }
 }
 
-/** Removes what a killed process or an abandoned draft left behind. */
+/** Deletes unreferenced images and the temporary files of killed processes. */
 export async function deleteUnusedMedia(context: Context) {
   const {database, clock, mediaStore} = context;
   await deleteReleasedImages(context);

@@ -5,7 +5,7 @@ import {createFieldError} from '../http/ApiError';
 import type {Context} from '../runtime/context';
 import {images, imageUses} from './tables';
 
-/** Replaces the images that owner uses. The keys are the fields to blame for a missing one. */
+/** Replaces the images that owner uses. A missing image is reported under its key in urlsByField. */
 export async function setImageUses(
   transaction: Transaction,
   owner: string,

@@ -117,7 +117,7 @@ describe('the size of a file', () => {
     ['photoTooLarge', photo, limits.photoBytes],
     ['videoTooLarge', MP4_HEADER, limits.videoBytes],
   ])(
-    'answers %s one byte over the limit when no size is declared',
+    'returns %s one byte over the limit when no size is declared',
     async (code, content, limit) => {
       expect(await getOutcome(uploadChunked(padFile(content, limit + 1)))).toBe(
         `413 ${code}`,
@@ -214,7 +214,7 @@ describe('MEDIA_DIR', () => {
     });
   }
 
-  test('answers 507 while it is full, then recovers', async () => {
+  test('returns 507 while it is full, then recovers', async () => {
     const error = Object.assign(new Error('no space left on device'), {
       code: 'ENOSPC',
       syscall: 'write',
@@ -227,7 +227,7 @@ describe('MEDIA_DIR', () => {
     expect(await getUploadOutcome(photo)).toBe('201');
   });
 
-  test('answers 507 while it is unwritable, then recovers', async () => {
+  test('returns 507 while it is unwritable, then recovers', async () => {
     // File modes do not stop root, so a plain file replaces the directory.
     const {mediaDirectory} = backend;
     await rename(mediaDirectory, `${mediaDirectory}-moved`);

@@ -20,7 +20,7 @@ describe('serving media', () => {
     byteCount = (await downloadMedia(backend, item.url)).length;
   });
 
-  test('answers a range with 206 and those bytes', async () => {
+  test('responds to a range with 206 and those bytes', async () => {
     const response = await fetchRange('bytes=0-1');
     expect(response.status).toBe(206);
     expect(response.headers.get('content-range')).toBe(
@@ -29,7 +29,7 @@ describe('serving media', () => {
     expect(await response.text()).toBe('RI');
   });
 
-  test('answers a range past the end with 416 and the size', async () => {
+  test('responds to a range past the end with 416 and the size', async () => {
     const response = await fetchRange(`bytes=${byteCount}-`);
     expect(response.status).toBe(416);
     expect(response.headers.get('content-range')).toBe(`bytes */${byteCount}`);

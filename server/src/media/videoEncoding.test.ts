@@ -44,8 +44,8 @@ describe('a converted video', () => {
       'WebM without a duration',
       {format: 'webm', codec: 'vp8', outputOptions: '-live 1'},
     ],
-    ['a rotated MOV', {format: 'mov', isSideways: true}],
-    ['rotated 10-bit HEVC', {codec: 'hevc10', isSideways: true}],
+    ['a rotated MOV', {format: 'mov', isRotated: true}],
+    ['rotated 10-bit HEVC', {codec: 'hevc10', isRotated: true}],
   ])(
     'is upright 8-bit H.264 with an upright poster from %s',
     async (_name, options) => {
@@ -102,7 +102,7 @@ describe('a converted video', () => {
     ['4:3 1080p', {width: 1440, height: 1080}, {width: 960, height: 720}],
     [
       'portrait 1080p',
-      {width: 1080, height: 1920, isSideways: true},
+      {width: 1080, height: 1920, isRotated: true},
       {width: 720, height: 1280},
     ],
     [

@@ -31,10 +31,10 @@ function getDisplaySize(stream: VideoStream) {
     pixelWidth && pixelHeight
       ? (stream.width * pixelWidth) / pixelHeight
       : stream.width;
-  const isSideways = stream.side_data_list?.some(
+  const isRotated = stream.side_data_list?.some(
     ({rotation = 0}) => Math.abs(rotation) % 180 === 90,
   );
-  return isSideways
+  return isRotated
     ? {width: stream.height, height: width}
     : {width, height: stream.height};
 }

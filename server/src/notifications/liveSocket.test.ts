@@ -21,7 +21,7 @@ describe('the heartbeat', () => {
     expect(await socket.closeCode).toBe(4401);
   });
 
-  test('drops a socket that does not answer a ping', async () => {
+  test('drops a socket that does not respond to a ping', async () => {
     const {token} = await insertMember(backend);
     const socket = new WebSocket(`${backend.url}/v1/live`, ['bearer', token], {
       autoPong: false,

@@ -2,7 +2,7 @@ import {selectText, type Language} from '@halqa/contract';
 import type {EventRow} from '../events/tables';
 import {describeVenueTime} from '../events/venueTime';
 
-export const WORDING = {
+export const MESSAGES = {
   en: {
     newQuiz: 'New quiz',
     newEvent: 'New event',

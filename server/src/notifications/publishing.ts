@@ -21,7 +21,7 @@ export async function publishNotifications(
   if (newNotifications.length === 0) {
     return;
   }
-  // Sequences must commit in order, or a reader's cursor could pass one by.
+  // Sequences must commit in order, or a reader's cursor could skip one.
   await acquireLock(transaction, 'notifications');
   // A conflicting insert would use up a sequence number on every sweep, and the
   // sequence of an urgent report would then reveal the minute it was sent.

@@ -13,7 +13,7 @@ export function getReminderKey(
   return `reminder:${event.id}:${event.startsAt.getTime()}`;
 }
 
-export function startsAfter(instant: Date) {
+export function isEventStartingAfter(instant: Date) {
   return and(eq(events.status, 'published'), gt(events.startsAt, instant));
 }
 
@@ -25,7 +25,7 @@ export async function listPlannedReminders(
   const rows = await database
     .select()
     .from(events)
-    .where(startsAfter(addMilliseconds(clock.now(), REMINDER_LEAD_MS)))
+    .where(isEventStartingAfter(addMilliseconds(clock.now(), REMINDER_LEAD_MS)))
     .orderBy(events.startsAt)
     .limit(limits.scheduledReminders);
   return rows.map(event => ({

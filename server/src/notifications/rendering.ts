@@ -1,7 +1,7 @@
 import {selectText, type AppNotification, type Language} from '@halqa/contract';
 import type {EventRow} from '../events/tables';
 import type {NotificationDetails} from './notificationQueries';
-import {describeEvent, WORDING} from './wording';
+import {describeEvent, MESSAGES} from './messages';
 
 type Content = Pick<AppNotification, 'id' | 'title' | 'body' | 'detail'>;
 
@@ -10,7 +10,7 @@ export function renderEventAlert(
   event: EventRow,
   language: Language,
 ) {
-  const {newEvent, reminder} = WORDING[language];
+  const {newEvent, reminder} = MESSAGES[language];
   const {title, time} = describeEvent(event, language);
   return {
     id: event.id,
@@ -23,20 +23,24 @@ function renderContent(
   {notification, event, quizzes}: NotificationDetails,
   language: Language,
 ): Content {
-  const wording = WORDING[language];
+  const messages = MESSAGES[language];
   const {type, storyCount, decision, eventId, eventTitle} = notification;
   const quiz =
     quizzes?.find(candidate => candidate.language === language) ?? quizzes?.[0];
   if (quiz) {
-    return {id: quiz.id, title: wording.newQuiz, body: quiz.title};
+    return {id: quiz.id, title: messages.newQuiz, body: quiz.title};
   }
   if (type === 'moderation') {
     return storyCount === null
-      ? {id: 'reported', title: wording.moderation, body: wording.urgentReport}
+      ? {
+          id: 'reported',
+          title: messages.moderation,
+          body: messages.urgentReport,
+        }
       : {
           id: 'pending',
-          title: wording.moderation,
-          body: `${wording.waitingStories} ${storyCount}`,
+          title: messages.moderation,
+          body: `${messages.waitingStories} ${storyCount}`,
         };
   }
   if (event && (type === 'event' || type === 'reminder')) {
@@ -46,13 +50,13 @@ function renderContent(
   if (!update || !eventId || !eventTitle) {
     throw new Error(`A notification of type ${type} has no target`);
   }
-  // Phones are shared, so the lock screen does not show that a member applied.
+  // title and body appear on the lock screen, so only detail reveals the application.
   return {
     id: eventId,
-    title: wording.updateTitle,
-    body: wording.updateBody,
+    title: messages.updateTitle,
+    body: messages.updateBody,
     detail: {
-      title: wording.updates[update],
+      title: messages.updates[update],
       body: selectText(event?.title ?? eventTitle, language),
     },
   };

@@ -148,7 +148,7 @@ describe('notifications for editors', () => {
     ['spam', 0],
     ['other', 0],
   ])(
-    'answers a report of %s with %i alert, dated to the day and without story text',
+    'responds to a report of %s with %i alert, dated to the day and without story text',
     async (reason, alertCount) => {
       await member.call('reportStory', {
         params: await createApprovedStory(backend),

@@ -5,7 +5,11 @@ import type {Context} from '../runtime/context';
 import {queueConditions} from '../stories/moderation';
 import {stories} from '../stories/tables';
 import {publishNotifications, type NewNotification} from './publishing';
-import {getReminderKey, REMINDER_LEAD_MS, startsAfter} from './reminders';
+import {
+  getReminderKey,
+  REMINDER_LEAD_MS,
+  isEventStartingAfter,
+} from './reminders';
 
 // Morning from Morocco to the Gulf.
 const DAILY_COUNT_UTC_HOUR = 7;
@@ -19,7 +23,7 @@ async function findDueReminders(
     .from(events)
     .where(
       and(
-        startsAfter(now),
+        isEventStartingAfter(now),
         lte(events.startsAt, addMilliseconds(now, REMINDER_LEAD_MS)),
       ),
     );

@@ -38,7 +38,6 @@ export const notifications = pgTable(
     index('notifications_event').on(table.eventId),
   ],
 );
-export type NotificationRow = typeof notifications.$inferSelect;
 
 export const devices = pgTable('devices', {
   sessionTokenHash: text()

@@ -1,5 +1,5 @@
 import {
-  selectLanguage,
+  selectTextLanguage,
   selectText,
   summarizeMarkdown,
   type PageName,
@@ -28,7 +28,7 @@ export function createPageHandlers(
       return {
         name,
         body,
-        language: body ? selectLanguage(page.body, locale) : locale,
+        language: body ? selectTextLanguage(page.body, locale) : locale,
         contacts: page.contacts.map(contact => ({
           name: selectText(contact.name, locale),
           details: selectText(contact.details, locale),

@@ -3,7 +3,7 @@ import type {EditorQuestion, QuizInput} from '@halqa/contract';
 import {and, eq, isNotNull} from 'drizzle-orm';
 import {recordChange} from '../changes/recordChange';
 import type {Transaction} from '../database/connection';
-import {createOnce} from '../database/createOnce';
+import {insertRowOnce} from '../database/insertRowOnce';
 import {buildSearchText, requireRow, requireVersion} from '../database/queries';
 import {resolveTranslationGroup} from '../database/translations';
 import {publishNotifications} from '../notifications/publishing';
@@ -109,7 +109,7 @@ async function writeQuiz(
 }
 
 export function createQuiz({database, clock}: Context, input: QuizInput) {
-  return createOnce(
+  return insertRowOnce(
     database,
     {table: quizzes, id: input.id},
     (transaction, id) => writeQuiz(transaction, {id, input, now: clock.now()}),

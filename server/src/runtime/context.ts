@@ -5,7 +5,7 @@ import type {Clock} from './clock';
 import type {Keys} from './keys';
 import type {Logger} from './logger';
 
-/** What every handler and job is built from. */
+/** The dependencies of every handler and job. */
 export type Context = {
   database: Database;
   mailer: Mailer;

@@ -20,7 +20,7 @@ import {eraseStory, isNotDeleted, lockStory, updateStoryRow} from './storyRows';
 import {nextStorySequence, stories} from './tables';
 import {rewriteTombstones} from './tombstones';
 
-const REMEMBERED_EDIT_COUNT = 50;
+const MAX_STORED_EDIT_IDS = 50;
 const ordering = createOrdering(stories.queueSequence, stories.id, 'desc');
 
 /** One tag for each story that a member can ever write. Without the key they are unrelated. */
@@ -163,7 +163,7 @@ export function updateOwnStory(
         reason: null,
         approvedOn: null,
         feedSequence: null,
-        editIds: row.editIds.concat(editId ?? []).slice(-REMEMBERED_EDIT_COUNT),
+        editIds: row.editIds.concat(editId ?? []).slice(-MAX_STORED_EDIT_IDS),
         version: row.version + 1,
       },
       clock.now(),

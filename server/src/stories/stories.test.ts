@@ -107,7 +107,7 @@ describe('submitting', () => {
     );
   });
 
-  test('stores concurrent repeats once and answers each with success', async () => {
+  test('stores concurrent repeats once and responds to each with success', async () => {
     const id = randomUUID();
     expect(await countOutcomes(3, () => sendStory({id}))).toEqual({201: 3});
     expect(getIds(await listOwnStories())).toEqual([id]);
@@ -185,7 +185,7 @@ describe('editing', () => {
     expect((await editStory(story, edit)).body.status).toBe('approved');
   });
 
-  test('answers 404 to everyone but the author, editors included', async () => {
+  test('returns 404 to everyone but the author, editors included', async () => {
     const story = await publishStory();
     for (const member of [readers[0], backend.editor]) {
       expect(await getOutcome(editStory(story, undefined, member))).toBe(

@@ -21,7 +21,7 @@ export function lockStory(
     .then(requireRow);
 }
 
-/** Changes the text or status of a story, and keeps search and /changes in step. */
+/** Changes the text or status of a story, and updates the search index and /changes. */
 export async function updateStoryRow(
   transaction: Transaction,
   lockedRow: StoryRow,
@@ -54,7 +54,7 @@ export async function updateStoryRow(
     {
       id,
       type: 'story',
-      version: publishedAt && row.version,
+      version: publishedAt ? row.version : null,
       wasPublic: lockedRow.status === 'approved',
     },
     now,

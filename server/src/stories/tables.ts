@@ -20,6 +20,7 @@ import {
 import {version} from '../database/columns';
 import {topics} from '../topics/tables';
 
+// Exported for drizzle-kit, which generates migrations from the exports.
 export const storySequence = pgSequence('story_sequence');
 export const nextStorySequence = sql<number>`nextval('story_sequence')`;
 

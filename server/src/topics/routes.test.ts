@@ -30,7 +30,7 @@ test('requires a name in at least one language', async () => {
   expect(body.error.fields).toEqual({name: {code: 'required'}});
 });
 
-test('answers a repeated id with the first topic', async () => {
+test('responds to a repeated id with the first topic', async () => {
   const first = await createTopic({id: randomUUID()});
   expect(await createTopic({id: first.id, name: {en: 'Other'}})).toEqual(first);
 });

@@ -1,7 +1,11 @@
-import {selectLanguage, selectText, type topicRoutes} from '@halqa/contract';
+import {
+  selectTextLanguage,
+  selectText,
+  type topicRoutes,
+} from '@halqa/contract';
 import {eq} from 'drizzle-orm';
 import {articles} from '../articles/tables';
-import {createOnce} from '../database/createOnce';
+import {insertRowOnce} from '../database/insertRowOnce';
 import {requireRow, requireVersion} from '../database/queries';
 import {ApiError} from '../http/ApiError';
 import type {Handlers} from '../http/handlers';
@@ -23,7 +27,7 @@ export function createTopicHandlers({
         id,
         name: selectText(name, locale),
         description: selectText(description, locale),
-        language: selectLanguage(name, locale),
+        language: selectTextLanguage(name, locale),
       }));
       return {items, nextCursor: null, fallback: false};
     },
@@ -36,7 +40,7 @@ export function createTopicHandlers({
     getEditorTopic: ({params}) => getTopic(params.id),
 
     createTopic: ({body}) =>
-      createOnce(database, {table: topics, id: body.id}, (transaction, id) =>
+      insertRowOnce(database, {table: topics, id: body.id}, (transaction, id) =>
         transaction.insert(topics).values({...body, id}),
       ).then(getTopic),
 

@@ -7,7 +7,7 @@ import {notifyManager} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {useServices} from '../../context/services';
 import type {ItemCache} from '../../services/cache/items';
-import {removeRepeats} from '../../services/cache/lists';
+import {removeDuplicates} from '../../services/cache/lists';
 
 function getPublicationTime({article, story}: SearchResult): string {
   return article?.publishedAt ?? story?.approvedAt ?? '';
@@ -18,7 +18,7 @@ function listCachedResults(items: ItemCache): SearchResult[] {
     ...items.listCopies('article').map(copy => createArticleResult(copy.item)),
     ...items.listCopies('story').map(copy => createStoryResult(copy.item)),
   ];
-  return removeRepeats(results).sort(
+  return removeDuplicates(results).sort(
     (first, second) =>
       Date.parse(getPublicationTime(second)) -
       Date.parse(getPublicationTime(first)),

@@ -1,5 +1,5 @@
 import type {OwnStory, StoryInput} from '@halqa/contract';
-import {removeRepeats} from '../../services/cache/lists';
+import {removeDuplicates} from '../../services/cache/lists';
 import {draftPrefixes, type Draft} from '../../store/drafts';
 import type {QueueItem} from '../../store/queue';
 
@@ -77,7 +77,7 @@ export function buildStoryEntries({
   queue: QueueItem[];
   stories: OwnStory[];
 }): StoryEntry[] {
-  const sentEntries = removeRepeats([
+  const sentEntries = removeDuplicates([
     ...queue.flatMap(toQueuedEntries).reverse(),
     ...stories.map(toStoredEntry),
   ]).map(entry => {

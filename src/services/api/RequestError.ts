@@ -3,7 +3,7 @@ import type {FieldErrors} from '@halqa/contract';
 /** code is one of the contract's, or "offline", "cancelled" or "storageFull". */
 export class RequestError extends Error {
   readonly code: string;
-  /** Set only when the answer carried our error body. */
+  /** Set only when the response had the API's error body. */
   readonly status?: number;
   readonly fields?: FieldErrors;
 

@@ -17,6 +17,7 @@ type ApiOptions = {
   apiUrl: string;
   getToken(): string | null;
   onUnauthenticated(): void;
+  onForbidden(): void;
   onReachability(isReachable: boolean): void;
 };
 
@@ -31,6 +32,7 @@ export function createApi({
   apiUrl,
   getToken,
   onUnauthenticated,
+  onForbidden,
   onReachability,
 }: ApiOptions) {
   const client = axios.create({
@@ -70,26 +72,29 @@ export function createApi({
           : createOfflineError();
       });
 
-    // A proxy's error page or a Wi-Fi login page is not our server answering.
+    // A proxy's error page or a Wi-Fi login page is not an API response.
     const isDownload = config.responseType === 'arraybuffer';
     const error =
       status < 300 ? undefined : errorBodySchema.safeParse(data).data?.error;
-    const isOurAnswer = isDownload
+    const isApiResponse = isDownload
       ? !String(headers['content-type']).includes('html')
       : Boolean(error) ||
         status === NOT_MODIFIED ||
         (status < 300 && typeof data === 'object');
-    if (!isOurAnswer) {
+    if (!isApiResponse) {
       throw createOfflineError();
     }
     onReachability(true);
 
     if (token && token !== getToken() && access !== 'anyone') {
-      // The session ended meanwhile, so its answer must be neither shown nor stored.
+      // The session ended during the request, so the response is discarded.
       throw new RequestError('cancelled');
     }
     if (status === 401 && token) {
       onUnauthenticated();
+    }
+    if (error?.code === 'forbidden') {
+      onForbidden();
     }
     if (status >= 300 && status !== NOT_MODIFIED) {
       throw new RequestError(error?.code ?? 'internal', {

@@ -109,7 +109,7 @@ async function fetchMissingSavedItems({
 /** The result drops or refetches every cached item that was withdrawn or edited. */
 export function createChangeSync(services: CoreServices) {
   const {api, store, items, persistence} = services;
-  // The server lists a whole day's changes each time, so most answers are 304.
+  // The server lists a whole day's changes each time, so most responses are 304.
   let firstPage: ChangePage = {
     items: [],
     nextCursor: null,

@@ -13,7 +13,7 @@ export type CacheEntry = {queryKey: CacheKey; updatedAt: number; data: unknown};
 /** Marks data that came from the startup value, which the full entry replaces. */
 export const STARTUP_UPDATED_AT = 1;
 
-// Room for the key and the other fields of an entry.
+// Reserves length for the key and the other fields of an entry.
 const MAX_ITEMS_LENGTH = MAX_VALUE_LENGTH - 2_000;
 const MAX_STARTUP_LIST_LENGTH = MAX_ITEMS_LENGTH / 4;
 

@@ -86,7 +86,7 @@ function createSearchResult(type: ItemType, item: Item): SearchResult {
     : createArticleResult(item as Article);
 }
 
-/** What takes the copy's index in its list once the item has been edited. */
+/** The list entry that replaces copy, or null if item no longer matches the list. */
 function createListEntry(copy: ItemCopy, item: Item): Identified | null {
   if (copy.queryKey[0] === 'search') {
     return createSearchResult(copy.type, item);

@@ -17,7 +17,7 @@ export type FetchedPage = Page<Identified> & {
 
 /**
  * All loaded pages as one array. Items past verifiedCount are left from an
- * earlier visit: they show at once and offline, and are fetched again as the
+ * earlier fetch: they show at once and offline, and are fetched again as the
  * reader reaches them. nextCursor continues after the verified items.
  */
 export type CachedList<Item = Identified> = Page<Item> & {
@@ -37,13 +37,15 @@ function isFeed(name: RouteName): boolean {
 }
 
 /** Items of two types, as in search results, can share an id. */
-export function removeRepeats<Item extends Identified & {type?: string}>(
+export function removeDuplicates<Item extends Identified & {type?: string}>(
   items: Item[],
 ): Item[] {
   const seenKeys = new Set<string>();
   return items.filter(({type, id}) => {
     const key = `${type}:${id}`;
-    return !seenKeys.has(key) && seenKeys.add(key);
+    const isFirst = !seenKeys.has(key);
+    seenKeys.add(key);
+    return isFirst;
   });
 }
 
@@ -63,7 +65,7 @@ function keepEarlierItems(
     return list;
   }
   const earlierItems = earlierList.items.slice(joinIndex + 1);
-  return {...list, items: removeRepeats([...list.items, ...earlierItems])};
+  return {...list, items: removeDuplicates([...list.items, ...earlierItems])};
 }
 
 /** Keeps the pages that were loaded after the first, so that none is downloaded twice. */
@@ -79,7 +81,7 @@ function keepVerifiedItems(
   if (list.nextCursor === null || joinIndex < 0 || verifiedItems.length === 0) {
     return list;
   }
-  const items = removeRepeats([...list.items, ...verifiedItems]);
+  const items = removeDuplicates([...list.items, ...verifiedItems]);
   return {
     ...list,
     items,
@@ -130,7 +132,7 @@ export function applyNextPage(
   list: CachedList,
   page: FetchedPage,
 ): CachedList {
-  const items = removeRepeats([
+  const items = removeDuplicates([
     ...list.items.slice(0, list.verifiedCount),
     ...page.items,
   ]);

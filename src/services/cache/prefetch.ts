@@ -53,7 +53,7 @@ function listPersonalQueries(
 }
 
 /**
- * Fills the cache with the first page of every tab, and their small images.
+ * Caches each tab's first page and its thumbnails.
  * Sends one request at a time: on a slow link, parallel ones would all time out.
  */
 export async function prefetchTabs({
@@ -88,7 +88,7 @@ export async function prefetchTabs({
   }
 
   if (store.getState().session.user) {
-    // These cannot answer 304, so they are fetched only while missing.
+    // These have no ETag, so they are fetched only while missing.
     for (const options of listPersonalQueries(queries, locale)) {
       await queryClient.ensureQueryData(options);
     }

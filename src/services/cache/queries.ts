@@ -14,7 +14,7 @@ import {
   applyFirstPage,
   applyNextPage,
   getFirstPage,
-  removeRepeats,
+  removeDuplicates,
   replaceListItem,
   type CachedList,
   type FetchedPage,
@@ -42,7 +42,7 @@ export type CacheKey = readonly [
   ownerId: string | null,
 ];
 
-export type ListData<Name extends ListRouteName> = RouteResponse<Name> &
+type ListData<Name extends ListRouteName> = RouteResponse<Name> &
   CachedList<ListItem<Name>>;
 
 /** Builds react-query options from the route table. */
@@ -205,12 +205,12 @@ export function createQueries({
       const lists = queryClient.getQueriesData<
         CachedList<Identified & {topic: string}>
       >({queryKey: [name, {query: unfilteredQuery}]});
-      return removeRepeats(
+      return removeDuplicates(
         lists.flatMap(([, list]) => list?.items ?? []),
       ).filter(item => item.topic === query.topic);
     },
 
-    /** Keeps a response that is already on its way from bringing an item back. */
+    /** Filters id out of the responses of route name that are in flight. */
     removeFromPendingPages(name: RouteName, id: string) {
       for (const pendingPage of pendingPages) {
         if (pendingPage.name === name) {
@@ -226,7 +226,7 @@ export function createQueries({
       });
     },
 
-    /** Applies a write's answer to every cached list of a route. Null removes the item. */
+    /** Applies a write's response to every cached list of a route. Null removes the item. */
     replaceInLists<Name extends ListRouteName>(
       name: Name,
       id: string,
@@ -243,7 +243,7 @@ export function createQueries({
       }
     },
 
-    /** Puts a write's answer first in a list, which is then refetched. */
+    /** Puts a write's response first in a list, which is then refetched. */
     prependToList<Name extends ListRouteName>(
       name: Name,
       input: RouteInput<Name>,

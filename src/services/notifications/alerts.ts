@@ -6,7 +6,7 @@ import {
 } from '@halqa/contract';
 import {selectLanguage} from '../../store/selectors';
 import type {DeliveryContext} from './deliveryContext';
-import {cancelUnlessFired} from './reminders';
+import {cancelReminderUnlessFired} from './reminders';
 
 export const EVENT_ROUTES: RouteName[] = [
   'listEvents',
@@ -19,18 +19,24 @@ const AFFECTED_ROUTES: Partial<Record<NotificationType, RouteName[]>> = {
 };
 
 const ANNOUNCEMENT_TYPES: NotificationType[] = ['quiz', 'event', 'moderation'];
-// After weeks offline, a flood of announcements would bury a decision or a reminder.
+// Keeps decisions and reminders visible among the alerts after a long time offline.
 const MAX_ANNOUNCEMENTS_PER_CATCH_UP = 5;
 
 /** Shows notification unless the cursor has passed it, and advances the cursor. */
-function showOnce(context: DeliveryContext, notification: AppNotification) {
-  const {store, platform, getActivity, setActivity, updatePhone} = context;
-  return updatePhone(async () => {
+function showNotificationOnce(
+  context: DeliveryContext,
+  notification: AppNotification,
+) {
+  const {store, platform, getActivity, setActivity, updateAlerts} = context;
+  return updateAlerts(async () => {
     const {shownSequence} = getActivity();
     if (notification.sequence <= (shownSequence ?? 0)) {
       return;
     }
-    const {hasFired} = await cancelUnlessFired(context, notification.key);
+    const {hasFired} = await cancelReminderUnlessFired(
+      context,
+      notification.key,
+    );
     // iOS can reject an alert that is not permitted, which would stall the cursor.
     if (!hasFired && (await platform.push.hasPermission())) {
       await platform.push.showAlert(notification);
@@ -56,7 +62,7 @@ export async function showLiveNotification(
   notification: AppNotification,
 ) {
   invalidateAffectedRoutes(context, [notification]);
-  await showOnce(context, notification);
+  await showNotificationOnce(context, notification);
 }
 
 /** What existed before the first sign-in on this phone counts as shown and read. */
@@ -86,7 +92,7 @@ async function fetchMissedNotifications(
 }
 
 /** Shows what the phone missed, oldest first. mutedTypes are passed without an alert. */
-export async function catchUp(
+export async function showMissedNotifications(
   context: DeliveryContext,
   mutedTypes: readonly NotificationType[] = [],
 ) {
@@ -108,7 +114,7 @@ export async function catchUp(
     .slice(MAX_ANNOUNCEMENTS_PER_CATCH_UP);
   for (const notification of unmuted.reverse()) {
     if (!oldAnnouncements.includes(notification)) {
-      await showOnce(context, notification);
+      await showNotificationOnce(context, notification);
     }
   }
   setActivity({shownSequence: newest.sequence});

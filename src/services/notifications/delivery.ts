@@ -10,7 +10,11 @@ import {updateSettings} from '../../store/settings';
 import {createTaskQueue, ignoreFailure} from '../../utils/async';
 import {RequestError} from '../api/RequestError';
 import type {CoreServices} from '../coreServices';
-import {catchUp, EVENT_ROUTES, showLiveNotification} from './alerts';
+import {
+  showMissedNotifications,
+  EVENT_ROUTES,
+  showLiveNotification,
+} from './alerts';
 import type {DeliveryContext} from './deliveryContext';
 import {openLiveSocket} from './liveSocket';
 import {createDeviceRegistration} from './registration';
@@ -22,7 +26,7 @@ export function createNotificationDelivery(services: CoreServices) {
   const {push} = platform;
   const enqueueTask = createTaskQueue();
   // A second queue, so that signing out never waits for a task's requests.
-  const enqueuePhoneUpdate = createTaskQueue();
+  const enqueueAlertUpdate = createTaskQueue();
   const registerDevice = createDeviceRegistration();
   let closeSocket: (() => void) | undefined;
   // While false, the cursor may be behind the socket, so a message cannot advance it.
@@ -53,8 +57,8 @@ export function createNotificationDelivery(services: CoreServices) {
         assertSameSession();
         store.dispatch(updateActivity({ownerId, ...values}));
       },
-      updatePhone: update =>
-        enqueuePhoneUpdate(() => {
+      updateAlerts: update =>
+        enqueueAlertUpdate(() => {
           assertSameSession();
           return update();
         }),
@@ -73,7 +77,7 @@ export function createNotificationDelivery(services: CoreServices) {
 
   async function synchronize(context: DeliveryContext) {
     await registerDevice(context);
-    await catchUp(context);
+    await showMissedNotifications(context);
     await planReminders(context);
     isCaughtUp = true;
   }
@@ -119,7 +123,7 @@ export function createNotificationDelivery(services: CoreServices) {
 
     unregister() {
       disconnect();
-      return enqueuePhoneUpdate(() => push.unregister());
+      return enqueueAlertUpdate(() => push.unregister());
     },
 
     /** What was published while a toggle was off is not replayed as alerts. */
@@ -132,7 +136,7 @@ export function createNotificationDelivery(services: CoreServices) {
       runInSession(async context => {
         await update;
         await planReminders(context);
-        await catchUp(context, toggledTypes[toggle]);
+        await showMissedNotifications(context, toggledTypes[toggle]);
       }).catch(ignoreFailure);
       return update;
     },

@@ -11,5 +11,5 @@ export type DeliveryContext = CoreServices & {
    * Runs a change to the phone's alerts, or rejects if the session has ended.
    * Signing out waits for update, so it must send no request.
    */
-  updatePhone(update: () => Promise<unknown>): Promise<unknown>;
+  updateAlerts(update: () => Promise<unknown>): Promise<unknown>;
 };

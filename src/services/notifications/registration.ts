@@ -14,14 +14,14 @@ export function createDeviceRegistration() {
     ownerId,
     getActivity,
     setActivity,
-    updatePhone,
+    updateAlerts,
   }: DeliveryContext) {
     const locale = selectLanguage(store.getState());
     const {registration} = getActivity();
     const pushToken = registration?.pushToken ?? createId();
     const key = `${credentials.getToken()}:${locale}`;
     if (registeredKey !== key) {
-      await updatePhone(() =>
+      await updateAlerts(() =>
         push.register(ownerId, pushToken, device.operatingSystem, locale),
       );
       registeredKey = key;

@@ -70,11 +70,11 @@ async function fetchPlan({api, store, platform}: DeliveryContext) {
 /** Makes the phone's scheduled reminders match the server's plan. */
 export async function planReminders(context: DeliveryContext) {
   const plan = await fetchPlan(context);
-  await context.updatePhone(() => applyPlan(context, plan));
+  await context.updateAlerts(() => applyPlan(context, plan));
 }
 
 /** Cancels the phone's own copy of a reminder, unless it has already been shown. */
-export async function cancelUnlessFired(
+export async function cancelReminderUnlessFired(
   context: DeliveryContext,
   key: string,
 ): Promise<{hasFired: boolean}> {

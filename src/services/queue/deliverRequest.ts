@@ -6,7 +6,7 @@ import type {CoreServices} from '../coreServices';
 
 const RECENT_ATTEMPT_COUNT = 10;
 
-/** Sends a queued request, and puts its answer where the screens look for it. */
+/** Sends a queued request, and applies its response to the cache and the store. */
 export async function deliverRequest(
   {api, store, queries, items}: CoreServices,
   {request, ownerId, subjectId}: QueueItem,
@@ -15,6 +15,7 @@ export async function deliverRequest(
   switch (request.name) {
     case 'createStory':
     case 'updateStory': {
+      // The branches are identical; each narrows request.input to one route's type.
       const story = await (request.name === 'createStory'
         ? api.request(request.name, request.input)
         : api.request(request.name, request.input));

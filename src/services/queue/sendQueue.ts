@@ -13,7 +13,7 @@ import type {CoreServices} from '../coreServices';
 import {deliverRequest} from './deliverRequest';
 
 const MAX_CONCURRENT_SENDS = 4;
-// A rate limit can last all day, and each try uploads the whole item.
+// A rate limit can last all day, and each attempt uploads the whole item.
 const MAX_RATE_LIMIT_BACKOFF_MS = 15 * 60_000;
 
 type NewItem = Pick<QueueItem, 'subjectId' | 'request' | 'draft'> & {
@@ -33,7 +33,7 @@ function isRefusal(error: unknown): error is RequestError {
   );
 }
 
-/** Answers are merged into cached lists, so sending waits for the cache to be restored. */
+/** Responses are merged into cached lists, so sending waits for the cache to be restored. */
 export function createSendQueue(services: CoreServices) {
   const {store, persistence} = services;
   const activeSends = new Map<string, Promise<void>>();

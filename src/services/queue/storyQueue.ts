@@ -43,7 +43,7 @@ function redactQueuedStory({store, sendQueue}: QueueServices, storyId: string) {
     if (request.name === 'updateStory') {
       store.dispatch(removeQueueItems([id]));
     } else if (request.name === 'createStory') {
-      // Still sent, to use up the id: a delayed earlier try could outlast the deletion.
+      // Still sent, to use up the id: a delayed earlier request could arrive after the deletion.
       const body = {
         id: storyId,
         topic: request.input.body.topic,

@@ -25,8 +25,7 @@ const CANNED_RESPONSES = {
 };
 
 /** dropResponse lets the server handle the request, then cuts the connection. */
-export type Fault =
-  'dropRequest' | 'dropResponse' | keyof typeof CANNED_RESPONSES;
+type Fault = 'dropRequest' | 'dropResponse' | keyof typeof CANNED_RESPONSES;
 
 function findRouteName(method, url) {
   return Object.keys(routes).find(name => {

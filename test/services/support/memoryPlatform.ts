@@ -1,5 +1,5 @@
 /** values is a Map that outlives one run of the app. */
-export function createMemoryStorage(values = new Map()) {
+function createMemoryStorage(values = new Map()) {
   return {
     values,
     getItem: async key => values.get(key) ?? null,
@@ -25,7 +25,7 @@ export function createEmitter() {
 }
 
 /** A PushService that records what the phone would show. */
-export function createMemoryPush() {
+function createMemoryPush() {
   const received = createEmitter();
   const state = {registration: null, alerts: [], reminders: new Map()};
   return {

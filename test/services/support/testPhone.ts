@@ -76,7 +76,7 @@ export async function createTestPhone(backend: TestBackend) {
       await restoreState(phone.services);
     },
 
-    /** A cold start. It resolves before the first requests have been answered. */
+    /** A cold start. It resolves before the first requests have completed. */
     async openApp() {
       await phone.startServices();
       run.stopSync = syncWhileOpen(phone.services, appState);

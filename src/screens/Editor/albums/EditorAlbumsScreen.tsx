@@ -1,4 +1,4 @@
-import {selectLanguage, selectText} from '@halqa/contract';
+import {selectTextLanguage, selectText} from '@halqa/contract';
 import {useTranslation} from 'react-i18next';
 import {AlbumCard} from '../../../components/gallery/AlbumCard';
 import {ImagesIcon} from '../../../components/icons';
@@ -28,7 +28,7 @@ export function EditorAlbumsScreen({navigation}: ScreenProps<'EditorAlbums'>) {
           album={{
             ...album,
             title: selectText(album.title, language),
-            language: selectLanguage(album.title, language),
+            language: selectTextLanguage(album.title, language),
           }}
           onPress={() => navigation.navigate('AlbumMedia', {id: album.id})}
         />

@@ -1,4 +1,8 @@
-import {selectLanguage, selectText, type EditorEvent} from '@halqa/contract';
+import {
+  selectTextLanguage,
+  selectText,
+  type EditorEvent,
+} from '@halqa/contract';
 import type {TFunction} from 'i18next';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
@@ -20,7 +24,7 @@ export function describeAccepted(
 
 export function EditorEventRow({event, ...props}: Props) {
   const {t} = useTranslation();
-  const language = selectLanguage(event.title, useAppLanguage());
+  const language = selectTextLanguage(event.title, useAppLanguage());
   return (
     <EventRow
       {...props}

@@ -1,7 +1,7 @@
 import {
   eventInputSchema,
   hasOptions,
-  selectLanguage,
+  selectTextLanguage,
   type EditorEvent,
   type EventInput,
   type EventTimeName,
@@ -68,7 +68,7 @@ function detectLanguageChoice({
   );
   return mergedText.ar && mergedText.en
     ? 'both'
-    : selectLanguage(mergedText, 'ar');
+    : selectTextLanguage(mergedText, 'ar');
 }
 
 export const eventKind: EditorKind<EventValues, EventInput> = {

@@ -11,7 +11,7 @@ import {useList} from '../../../hooks/useList';
 import {describeErrorCode} from '../../../i18n/errorText';
 import type {Api} from '../../../services/api/createApi';
 import {getErrorCode} from '../../../services/api/RequestError';
-import {removeRepeats} from '../../../services/cache/lists';
+import {removeDuplicates} from '../../../services/cache/lists';
 import {useOpenStory} from './useOpenStory';
 
 export type Decision =
@@ -40,7 +40,7 @@ export function useModerationQueue(queue: ModerationQueue) {
   const [decidedKeys, setDecidedKeys] = useState<string[]>([]);
   // An edit moves a story to the end of the queue, which may not be loaded.
   const [editedStories, setEditedStories] = useState<ModeratedStory[]>([]);
-  const stories = removeRepeats(
+  const stories = removeDuplicates(
     [...editedStories, ...source.items].filter(
       story => !decidedKeys.includes(getVersionKey(story)),
     ),
