@@ -1,4 +1,5 @@
 import {createId} from '../utils/createId';
+import {parseJson} from '../utils/parseJson';
 import type {KeyValueStorage} from './platform';
 
 /** A UTF-16 unit takes 3 bytes at most, so this length stays under 1 MB. */
@@ -15,14 +16,6 @@ function splitIntoChunks(value: string): string[] {
     start = end;
   }
   return chunks;
-}
-
-export function parseStoredValue<Value>(value: string): Value | undefined {
-  try {
-    return JSON.parse(value);
-  } catch {
-    return undefined;
-  }
 }
 
 /** A large value is stored in chunks, and its own key holds the JSON array of their keys. */
@@ -42,8 +35,7 @@ export function createChunkedStorage(storage: KeyValueStorage) {
   return {
     async getItem(key: string): Promise<string | null> {
       const value = await storage.getItem(key);
-      const chunkKeys =
-        value?.startsWith('[') && parseStoredValue<string[]>(value);
+      const chunkKeys = value?.startsWith('[') && parseJson<string[]>(value);
       if (!chunkKeys) {
         return value;
       }

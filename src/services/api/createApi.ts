@@ -7,6 +7,7 @@ import {
   type RouteResponse,
 } from '@halqa/contract';
 import axios, {type AxiosRequestConfig} from 'axios';
+import {parseJson} from '../../utils/parseJson';
 import {RequestError} from './RequestError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -27,6 +28,20 @@ type RequestParts = {
   body?: unknown;
 };
 type SendOptions = AxiosRequestConfig & {isGuest?: boolean};
+
+/** Error bodies are ASCII, so each byte is one character. */
+function decodeJson(data: ArrayBuffer): unknown {
+  const characters = Array.from(new Uint8Array(data), byte =>
+    String.fromCharCode(byte),
+  );
+  return parseJson(characters.join(''));
+}
+
+/** Undefined unless data is the API's error body. A download's data is bytes. */
+function parseApiError(data: unknown, isDownload: boolean) {
+  const body = isDownload ? decodeJson(data as ArrayBuffer) : data;
+  return errorBodySchema.safeParse(body).data?.error;
+}
 
 export function createApi({
   apiUrl,
@@ -74,13 +89,14 @@ export function createApi({
 
     // A proxy's error page or a Wi-Fi login page is not an API response.
     const isDownload = config.responseType === 'arraybuffer';
-    const error =
-      status < 300 ? undefined : errorBodySchema.safeParse(data).data?.error;
-    const isApiResponse = isDownload
+    const error = status < 300 ? undefined : parseApiError(data, isDownload);
+    const hasExpectedBody = isDownload
       ? !String(headers['content-type']).includes('html')
-      : Boolean(error) ||
-        status === NOT_MODIFIED ||
-        (status < 300 && typeof data === 'object');
+      : typeof data === 'object';
+    const isApiResponse =
+      Boolean(error) ||
+      status === NOT_MODIFIED ||
+      (status < 300 && hasExpectedBody);
     if (!isApiResponse) {
       throw createOfflineError();
     }

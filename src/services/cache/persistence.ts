@@ -2,7 +2,8 @@ import {hashKey, type QueryClient} from '@tanstack/react-query';
 import type {Store} from '../../store/createStore';
 import {selectLanguage} from '../../store/selectors';
 import {createTaskQueue, retryUntilSuccess} from '../../utils/async';
-import {MAX_VALUE_LENGTH, parseStoredValue} from '../chunkedStorage';
+import {parseJson} from '../../utils/parseJson';
+import {MAX_VALUE_LENGTH} from '../chunkedStorage';
 import type {KeyValueStorage} from '../platform';
 import {
   compareByPriority,
@@ -65,7 +66,7 @@ export function createCachePersistence({
       .getItem(key)
       .catch(() => storage.getItem(key))
       .catch(() => null);
-    const entry = parseStoredValue<CacheEntry>(value ?? '');
+    const entry = parseJson<CacheEntry>(value ?? '');
     const data = isRestorable(store.getState(), entry)
       ? restoreEntry(entry)
       : undefined;
@@ -212,9 +213,7 @@ export function createCachePersistence({
     async restoreFirstScreen() {
       // restoreAll brings the same data a moment later.
       storedStartupValue = await storage.getItem(STARTUP_KEY).catch(() => null);
-      parseStoredValue<CacheEntry[]>(storedStartupValue ?? '')?.forEach(
-        restoreEntry,
-      );
+      parseJson<CacheEntry[]>(storedStartupValue ?? '')?.forEach(restoreEntry);
     },
 
     /** Evicts half of the cache. Resolves to false when nothing was left to evict. */
