@@ -41,7 +41,6 @@ const portableRestrictions = [
       '@react-native-async-storage/*',
       '@react-native-community/*',
       'react-native-background-fetch',
-      'react-native-blob-util',
       'react-native-bootsplash',
       'react-native-device-info',
       'react-native-image-picker',

@@ -1,5 +1,5 @@
 /**
- * The pickers run in UTC, which has no clock changes, so every wall-clock value
+ * The pickers run in UTC, which has no daylight saving transitions, so every wall-clock value
  * exists exactly once whatever the phone's own time zone is.
  */
 export const PICKER_TIME_ZONE = 'UTC';

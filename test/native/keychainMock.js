@@ -1,6 +1,6 @@
 import {jest} from '@jest/globals';
 
-export const credentialsByService = new Map();
+const credentialsByService = new Map();
 
 export const ACCESSIBLE = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY:

@@ -49,11 +49,11 @@ async function expectNoSeriousViolation(page, axeOptions = {}) {
 }
 
 async function captureVariants({page, language, t}, name) {
-  const pictures = [];
-  async function takePicture(variant) {
+  const screenshots = [];
+  async function takeScreenshot(variant) {
     await page.evaluate(waitForLayout);
     const path = `${OUTPUT_DIRECTORY}/single/${name}-${language}-${variant}.png`;
-    pictures.push(await page.screenshot({path}));
+    screenshots.push(await page.screenshot({path}));
   }
   const [firstScheme, secondScheme] = COLOR_SCHEMES[language];
 
@@ -64,26 +64,26 @@ async function captureVariants({page, language, t}, name) {
   await expect(
     page.getByRole('progressbar', {name: t('common.loading')}),
   ).toHaveCount(0);
-  await takePicture(firstScheme);
+  await takeScreenshot(firstScheme);
   await expectNoSeriousViolation(page);
 
   await page.emulateMedia({colorScheme: secondScheme});
-  await takePicture(secondScheme);
+  await takeScreenshot(secondScheme);
   await expectNoSeriousViolation(page, {runOnly: ['color-contrast']});
 
   await page.setViewportSize(SMALL_SIZE);
-  await takePicture('small');
+  await takeScreenshot('small');
 
   await page.setViewportSize(REGULAR_SIZE);
   await page.evaluate(waitForLayout);
   await page.evaluate(doubleTextSize);
-  await takePicture('large-text');
-  return pictures;
+  await takeScreenshot('large-text');
+  return screenshots;
 }
 
-/** Runs axe on a screen and writes its eight variants to one picture. */
+/** Runs axe on a screen and writes its eight variants to one PNG file. */
 export async function captureScreen(openPhone, {name, steps, getAccount}) {
-  const pictures = [];
+  const screenshots = [];
   for (const [language, [colorScheme]] of Object.entries(COLOR_SCHEMES)) {
     const phone = await openPhone({
       language,
@@ -94,9 +94,9 @@ export async function captureScreen(openPhone, {name, steps, getAccount}) {
     for (const step of steps) {
       await runStep(phone, step);
     }
-    pictures.push(...(await captureVariants(phone, name)));
+    screenshots.push(...(await captureVariants(phone, name)));
   }
-  await sharp(pictures, {
+  await sharp(screenshots, {
     join: {across: 4, shim: 16, background: '#5a6270'},
   }).toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
 }

@@ -5,7 +5,7 @@ import {emptyCatalog} from './catalog';
 
 defineScreenTests(test, emptyCatalog);
 
-// Applying would change the sample backend for the other pictures.
+// Applying would change the sample backend for the other screenshots.
 test('application-sent has no serious accessibility violation', async ({
   backend,
   openPhone,

@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {afterEach, describe, expect, test, vi} from 'vitest';
 import {buildDatabaseUrl} from '../../dev/databaseAdmin';
 import {runQuery} from '../support/databaseInspection';

@@ -169,12 +169,22 @@ describe('signing out', () => {
     ]);
   });
 
-  test("waits for no response, and leaves the member's other sessions", async () => {
-    const {phone, member} = await createSignedInPhone();
+  test('waits for no response', async () => {
+    const {phone} = await createSignedInPhone();
     const response = phone.proxy.holdResponse('revokeSession');
+
     await phone.services.account.signOut();
     await response.arrival;
+
     expect(phone.getState().session.user).toBeNull();
+  });
+
+  test("leaves the member's other sessions", async () => {
+    const {phone, member} = await createSignedInPhone();
+
+    await phone.services.account.signOut();
+    await phone.services.account.revokeEndedSessions();
+
     expect(await getProfileStatus(member.token)).toBe(200);
   });
 

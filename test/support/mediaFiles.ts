@@ -11,7 +11,7 @@ export const DEVICE_NAME = 'TestPhone';
 export const MP4_HEADER = Buffer.from('\0\0\0\x10ftypisom\0\0\0\0');
 const LOCATION_TAG = '+31.9500+035.9100/';
 
-/** Top left, top right, bottom left and bottom right of every generated picture. */
+/** Top left, top right, bottom left and bottom right of every generated image. */
 export const UPRIGHT_COLORS = ['red', 'green', 'blue', 'yellow'];
 const COLOR_CHANNELS = {
   red: [255, 0, 0],
@@ -62,7 +62,7 @@ export async function readQuadrantColors(image: Buffer): Promise<string[]> {
   return [0.25, 0.75].flatMap(y => [0.25, 0.75].map(x => readColor(x, y)));
 }
 
-// How a camera stores an upright picture: a clockwise rotation, then a mirror.
+// How a camera stores an upright image: a clockwise rotation, then a mirror.
 const TRANSFORMS_BY_ORIENTATION = {
   1: {angle: 0, isMirrored: false},
   2: {angle: 0, isMirrored: true},

@@ -24,7 +24,7 @@ function mirrorStyle(style: Style): Style {
   );
 }
 
-/** Does what a phone does at start; react-native-web's I18nManager does nothing. */
+/** Applies direction to the document and to styles. On the web, I18nManager is a stub. */
 export function applyDirection(direction: Direction) {
   const constants = {isRTL: direction === 'rtl', doLeftAndRightSwapInRTL: true};
   Object.assign(document.documentElement, {

@@ -15,7 +15,7 @@ const FILL_PARENT: CSSProperties = {
 async function loadImage(url: string, cacheName: string): Promise<Response> {
   const response = (await caches.match(url)) ?? (await fetch(url));
   if (!response.ok) {
-    throw new Error(`GET ${url} answered ${response.status}`);
+    throw new Error(`GET ${url} returned ${response.status}`);
   }
   await (await caches.open(cacheName)).put(url, response.clone());
   return response;

@@ -1,4 +1,5 @@
 import type {Alert, PlannedReminder} from '@halqa/contract';
+import {createBufferedEmitter} from '../../../src/native/bufferedEmitter';
 import type {
   Links,
   PushPayload,
@@ -10,33 +11,19 @@ import {createStorage} from './storage';
 const PERMISSION_KEY = 'phone:permission';
 const REMINDER_CHECK_INTERVAL_MS = 1_000;
 
-/** Holds each value until a handler subscribes, as a phone holds a launching tap. */
-function createChannel<Value>(...pendingValues: Value[]) {
-  let currentHandler: ((value: Value) => void) | undefined;
-  return {
-    emit: (value: Value) =>
-      currentHandler ? currentHandler(value) : pendingValues.push(value),
-    subscribe(handler: (value: Value) => void) {
-      currentHandler = handler;
-      pendingValues.splice(0).forEach(value => handler(value));
-      return () => {
-        currentHandler = undefined;
-      };
-    },
-  };
-}
-
-// Opening /?type=quiz&id=ID stands for a tap that starts the app.
+// Opening /?type=quiz&id=ID simulates a tap that starts the app.
 const {type: launchType, id: launchId} = Object.fromEntries(
   new URLSearchParams(location.search),
 );
 history.replaceState(null, '', '/');
 
-const taps = createChannel<PushPayload>(
-  ...(launchType && launchId ? [{type: launchType, id: launchId}] : []),
-);
-const deliveries = createChannel<PushPayload>();
-const openedLinks = createChannel<string>();
+const taps = createBufferedEmitter<PushPayload>();
+if (launchType && launchId) {
+  taps.emit({type: launchType, id: launchId});
+}
+
+const deliveries = createBufferedEmitter<PushPayload>();
+const openedLinks = createBufferedEmitter<string>();
 const reminders = createStorage('phone:reminder:');
 
 const shownAlerts: PushPayload[] = [];

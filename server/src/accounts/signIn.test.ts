@@ -66,12 +66,27 @@ describe('sign-in by code', () => {
     expect(await getOutcome(verifyCode(code))).toBe('200');
   });
 
-  test('mails both languages, the requested one first, with no code in the subject', async () => {
-    await sendCodeRequest({locale: 'ar'});
-    const {subject, html} = backend.mail.messages.at(-1);
-    expect(subject).toBe('رمز تسجيل الدخول');
-    expect(html).toMatch(/lang="ar" dir="rtl".*\d{8}.*lang="en" dir="ltr"/s);
-    expect(html).not.toMatch(/https?:|src=/);
+  describe('the mail', () => {
+    let mail;
+
+    beforeEach(async () => {
+      await sendCodeRequest({locale: 'ar'});
+      mail = backend.mail.messages.at(-1);
+    });
+
+    test('has no code in its subject', () => {
+      expect(mail.subject).toBe('رمز تسجيل الدخول');
+    });
+
+    test('has both languages, the requested one first', () => {
+      expect(mail.html).toMatch(
+        /lang="ar" dir="rtl".*\d{8}.*lang="en" dir="ltr"/s,
+      );
+    });
+
+    test('references no remote resource', () => {
+      expect(mail.html).not.toMatch(/https?:|src=/);
+    });
   });
 
   test('accepts a code once, even from concurrent requests', async () => {
@@ -181,11 +196,17 @@ describe('sign-in by password', () => {
     expect(await getOutcome(signIn(password))).toBe('400 wrongPassword');
   });
 
-  test('a new password replaces the old one and ends the other sessions', async () => {
+  test('a new password replaces the old one', async () => {
     await backend.createMember({email, password: 'another password'});
-    expect(await getOutcome(member.send('getMe'))).toBe('401 unauthenticated');
+
     expect(await getOutcome(signIn(PASSWORD))).toBe('400 wrongPassword');
     expect(await getOutcome(signIn('another password'))).toBe('200');
+  });
+
+  test('a new password ends the other sessions', async () => {
+    await backend.createMember({email, password: 'another password'});
+
+    expect(await getOutcome(member.send('getMe'))).toBe('401 unauthenticated');
   });
 
   test('a code without a password keeps the password and the other sessions', async () => {

@@ -38,9 +38,14 @@ async function publishSecondVersion() {
 }
 
 describe('scoring', () => {
-  test('scores three of four as 75% and reveals the answers', async () => {
+  test('scores three of four as 75%', async () => {
     const {body} = await sendAttempt(member, THREE_CORRECT);
     expect(body).toMatchObject({score: 3, total: 4, percentage: 75});
+  });
+
+  test('reveals the correct option and the explanation', async () => {
+    const {body} = await sendAttempt(member, THREE_CORRECT);
+
     expect(body.questions[3]).toEqual({
       text: 'Question text 4',
       options: ['Right 4', 'Wrong 4'],

@@ -290,11 +290,17 @@ describe('moderating', () => {
     expect(body.error.fields).toEqual({reason: {code: 'required'}});
   });
 
-  test('rejecting a published story takes it down and gives its author the reason', async () => {
+  test('rejecting a published story moves it to the rejected queue', async () => {
     const story = await decideStory(backend, await publishStory(), REJECTION);
+
     expect(await getOutcome(readStory(story))).toBe('404 notFound');
-    expect(await listOwnStories()).toMatchObject([REJECTION]);
     expect(getIds(await listQueue('rejected'))).toEqual([story.id]);
+  });
+
+  test('the author sees the reason for a rejection', async () => {
+    await decideStory(backend, await publishStory(), REJECTION);
+
+    expect(await listOwnStories()).toMatchObject([REJECTION]);
   });
 });
 

@@ -83,6 +83,11 @@ function createMemberHandlers(language: Language): Handlers {
     finishedAt: NOW,
   };
   return {
+    signInWithPassword: () => ({
+      token: 'test-token',
+      revocationKey: 'test-key',
+      user,
+    }),
     getMe: () => user,
     updateMe: ({body}) => ({...user, ...body}),
     registerDevice: () => ({}),
@@ -211,7 +216,7 @@ function createEditorHandlers(language: Language): Handlers {
   };
 }
 
-/** Serves content in one language. Business rules are tested on the real server. */
+/** Returns fixed content in language, and enforces none of the server's rules. */
 export function createHandlers(language: Language): Handlers {
   return {
     ...createPublicHandlers(language),
