@@ -64,7 +64,7 @@ describe('prefetching', () => {
     return phone;
   }
 
-  test('covers the first page of every tab and its small images', async () => {
+  test("caches each tab's first page and its thumbnails", async () => {
     const phone = await createPhone();
     await phone.openApp();
     await waitUntil(() =>
