@@ -84,6 +84,14 @@ test("forbids caches to store a member's stories", async () => {
   expect(headers.get('cache-control')).toBe('no-store');
 });
 
+test.each([
+  '/v1/articles?kind=&topic=&limit=',
+  '/v1/search?q=',
+  '/v1/changes?since=',
+])('ignores the empty parameters of %s', async path => {
+  expect((await sendRequest(path)).body.items).toEqual(expect.any(Array));
+});
+
 test('the OpenAPI document describes every route of the table', async () => {
   const {body: document} = await sendRequest('/v1/openapi.json');
   for (const [

@@ -42,7 +42,7 @@ export const searchRoutes = {
     method: 'GET',
     path: '/search',
     access: 'anyone',
-    query: pageQuerySchema.extend({q: searchTextSchema}),
+    query: pageQuerySchema.extend({q: searchTextSchema.default('')}),
     response: createPublicPageSchema(searchResultSchema),
   },
 } as const satisfies RouteTable;

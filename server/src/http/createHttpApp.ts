@@ -23,6 +23,13 @@ const SOCKET_CLOSE_TIMEOUT_MS = 1_000;
 const IDLE_CONNECTION_INTERVAL_MS = 100;
 const DRAIN_TIMEOUT_MS = 10_000;
 
+/** "?topic=" means the same as no topic parameter. */
+function omitEmptyValues(query: object) {
+  return Object.fromEntries(
+    Object.entries(query).filter(([, value]) => value !== ''),
+  );
+}
+
 /** A Fastify instance with everything except the routes of the contract. */
 export async function createHttpApp(context: Context, settings: Settings) {
   const app = fastify({
@@ -39,8 +46,10 @@ export async function createHttpApp(context: Context, settings: Settings) {
 
   app.decorateRequest('session', null);
   app.setSerializerCompiler(serializerCompiler);
-  app.setValidatorCompiler<z.ZodType>(({schema}) => input => {
-    const result = schema.safeParse(input);
+  app.setValidatorCompiler<z.ZodType>(({schema, httpPart}) => input => {
+    const result = schema.safeParse(
+      httpPart === 'querystring' ? omitEmptyValues(input) : input,
+    );
     return result.success
       ? {value: result.data}
       : {error: createValidationError(result.error)};
