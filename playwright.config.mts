@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {launchOptions} from './test/e2e/support/chromium';
 
@@ -6,7 +7,8 @@ export default defineConfig({
   outputDir: '.local/test-results',
   globalSetup: './test/e2e/support/buildApp.ts',
   fullyParallel: true,
-  workers: '75%',
+  // More servers at once could exhaust PostgreSQL's default 100 connections.
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: {timeout: 20_000},
   reporter: 'list',
