@@ -1,4 +1,4 @@
-import {useEffect, type PropsWithChildren} from 'react';
+import {useEffect, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -19,11 +19,14 @@ type Props = PropsWithChildren<{title: string; onDismiss: () => void}>;
 const SLIDE_DISTANCE = 160;
 const DISMISS_DISTANCE = 60;
 const TIMING = {duration: 180};
+// The second tap of a double tap would press whichever button slides under it.
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export function Sheet({title, onDismiss, children}: Props) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.get()}],
@@ -39,6 +42,13 @@ export function Sheet({title, onDismiss, children}: Props) {
     },
   });
   useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setAcceptsTouches(true),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
   useBackHandler(onDismiss);
 
   return (
@@ -50,6 +60,7 @@ export function Sheet({title, onDismiss, children}: Props) {
       style={[
         StyleSheet.absoluteFill,
         styles.overlay,
+        !acceptsTouches && styles.touchBlocker,
         {backgroundColor: colors.scrim},
       ]}>
       <Pressable
@@ -92,6 +103,7 @@ export function HiddenBehindOverlay({
 
 const styles = StyleSheet.create({
   overlay: {justifyContent: 'flex-end'},
+  touchBlocker: {pointerEvents: 'box-only'},
   sheet: {maxHeight: '88%', borderTopStartRadius: 24, borderTopEndRadius: 24},
   header: {gap: 16, paddingHorizontal: 16, paddingVertical: 8},
   handle: {
