@@ -18,14 +18,11 @@ function hasUnsentWork(state: RootState): boolean {
   );
 }
 
+/** Resets every tab, so that none is left on a screen that needs an account. */
 export function useReturnToMore() {
   const navigation = useNavigation();
   return () =>
-    navigation.navigate(
-      'Tabs',
-      {screen: 'MoreTab', params: {screen: 'More', pop: true}},
-      {pop: true},
-    );
+    navigation.reset({routes: [{name: 'Tabs', params: {screen: 'MoreTab'}}]});
 }
 
 export function useSignOut(

@@ -53,7 +53,7 @@ export const en = {
     signOutTitle: 'Sign out?',
     signOutMessages: {
       thisPhone:
-        'Your personal data leaves this phone. Your account stays as it is.',
+        'Your personal data is erased from this phone. Your account stays as it is.',
       everywhere:
         'Every phone that uses your account is signed out, this one too.',
       forgottenPin: 'Signing out removes the PIN. You can then sign in again.',
