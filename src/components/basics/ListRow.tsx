@@ -48,7 +48,7 @@ export function ListRow({
           ) : null}
         </Column>
         {value ? (
-          <AppText color="inkSoft" style={styles.value}>
+          <AppText color="inkSoft" numberOfLines={2} style={styles.value}>
             {value}
           </AppText>
         ) : null}

@@ -266,7 +266,7 @@ export const ar = {
     moderation: 'مراجعة القصص',
     reported: 'مبلَّغ عنها: {{total}}',
     helpIsEmpty: 'صفحة الدعم بلا جهات اتصال، فلا يرى القرّاء إلا نصائح عامة.',
-    fillHelp: 'إضافة جهات دعم',
+    fillHelp: 'إضافة جهات',
     content: 'المحتوى',
     drafts_zero: 'لا مسودات',
     drafts_one: 'مسودة واحدة',

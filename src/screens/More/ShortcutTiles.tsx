@@ -26,13 +26,19 @@ type TileProps = Action & {
   isUpdated?: boolean;
 };
 
-// Below this width, the second pair of tiles moves to its own line.
-const MIN_PAIR_WIDTH = 160;
+// In a narrower window, the four tiles form two columns.
+const MIN_SINGLE_ROW_WIDTH = 388;
 
 function Tile({label, onPress, icon, color, isUpdated}: TileProps) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width < MIN_SINGLE_ROW_WIDTH * fontScale;
   return (
-    <Card padding={2} gap={4} onPress={onPress} style={styles.tile}>
+    <Card
+      padding={8}
+      gap={4}
+      onPress={onPress}
+      style={[styles.tile, isNarrow && styles.halfWidth]}>
       <IconDisc icon={icon} color={color} />
       <AppText variant="caption" isCentered>
         {label}
@@ -47,47 +53,42 @@ export function ShortcutTiles() {
   const navigation = useNavigation();
   const runAsMember = useMemberAction();
   const updates = useUnseenUpdates();
-  const flexBasis = MIN_PAIR_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row isWrapping>
-      <Row style={[styles.pair, {flexBasis}]}>
-        <Tile
-          icon={FeatherIcon}
-          color="story"
-          label={t('myStories.title')}
-          isUpdated={updates.hasStoryUpdate}
-          onPress={() =>
-            runAsMember('general', () => navigation.navigate('MyStories'))
-          }
-        />
-        <Tile
-          icon={ClipboardListIcon}
-          label={t('events.myApplications')}
-          isUpdated={updates.hasReturnedApplication}
-          onPress={() =>
-            runAsMember('general', () => navigation.navigate('MyApplications'))
-          }
-        />
-      </Row>
-      <Row style={[styles.pair, {flexBasis}]}>
-        <Tile
-          icon={BookmarkIcon}
-          label={t('reading.saved')}
-          onPress={() => navigation.navigate('Saved')}
-        />
-        <Tile
-          icon={ImagesIcon}
-          label={t('gallery.title')}
-          onPress={() => navigation.navigate('Albums', {})}
-        />
-      </Row>
+    <Row isWrapping style={styles.tiles}>
+      <Tile
+        icon={FeatherIcon}
+        color="story"
+        label={t('myStories.title')}
+        isUpdated={updates.hasStoryUpdate}
+        onPress={() =>
+          runAsMember('general', () => navigation.navigate('MyStories'))
+        }
+      />
+      <Tile
+        icon={ClipboardListIcon}
+        label={t('events.myApplications')}
+        isUpdated={updates.hasReturnedApplication}
+        onPress={() =>
+          runAsMember('general', () => navigation.navigate('MyApplications'))
+        }
+      />
+      <Tile
+        icon={BookmarkIcon}
+        label={t('reading.saved')}
+        onPress={() => navigation.navigate('Saved')}
+      />
+      <Tile
+        icon={ImagesIcon}
+        label={t('gallery.title')}
+        onPress={() => navigation.navigate('Albums', {})}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  // Tiles wrap in pairs, so that none is left alone on a line.
-  pair: {flexGrow: 1, flexShrink: 1, alignItems: 'stretch'},
-  tile: {flex: 1, alignItems: 'center', paddingVertical: 12},
+  tiles: {alignItems: 'stretch'},
+  tile: {flexGrow: 1, minWidth: 76, alignItems: 'center'},
+  halfWidth: {flexBasis: '40%'},
   dot: {position: 'absolute', top: 10, end: 10},
 });
