@@ -27,8 +27,10 @@ async function openModeration(phone) {
 }
 
 /** Installed any later, the clock would move performance.now() backwards. */
-function installClock(page) {
-  return page.clock.install();
+async function installClock(page) {
+  // The clock replaces requestAnimationFrame, so a sliding screen can look stable to a tap.
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await page.clock.install();
 }
 
 /** Returns to the app late enough for its lists to be stale. */
