@@ -20,7 +20,7 @@ type Props = {
 };
 
 // Below this width, what follows the label moves to its own line.
-const MIN_LABEL_WIDTH = 112;
+const MIN_LABEL_WIDTH = 104;
 
 export function ListRow({
   label,

@@ -25,7 +25,7 @@ export function AccessGate({role, children}: Props) {
           title={t(member ? 'errors.forbidden' : 'auth.signInToContinue')}
           action={
             member
-              ? undefined
+              ? {label: t('common.goBack'), onPress: navigation.goBack}
               : {
                   label: t('auth.signIn'),
                   onPress: () =>
