@@ -15,7 +15,7 @@ export const darkPalette = {
   onScrim: '#FFFFFF',
 };
 
-export type Palette = typeof darkPalette;
+type Palette = typeof darkPalette;
 export type ColorName = keyof Palette;
 
 export const lightPalette: Palette = {

@@ -8,7 +8,7 @@ import {AppText, Card, Row, TextButton, Touchable} from '../basics';
 import {Paragraphs} from '../content/Paragraphs';
 import {StoryByline} from './StoryByline';
 import {StoryMenuButton} from './StoryMenuButton';
-import {FoldedStory, HelpLink, useIsReported} from './StoryNotices';
+import {HiddenStoryNotice, HelpLink, useIsReported} from './StoryNotices';
 
 type Props = {story: Story};
 
@@ -19,18 +19,18 @@ export function StoryCard({story}: Props) {
   const navigation = useNavigation();
   const {items} = useServices();
   const isReported = useIsReported(story.id);
-  // Reporting folds a story again, even one that the reader had opened.
+  // Reporting hides a story again, even one that the reader had opened.
   const [isRevealed, setRevealed] = useRecyclingState(false, [
     story.id,
     isReported,
   ]);
   const [isExpanded, setExpanded] = useRecyclingState(false, [story.id]);
-  const isFolded = (isReported || story.contentNote !== null) && !isRevealed;
+  const isHidden = (isReported || story.contentNote !== null) && !isRevealed;
   const isLong = countCharacters(story.body) > PREVIEW_LENGTH;
   const preview = isLong
     ? truncateText(story.body, PREVIEW_LENGTH)
     : story.body;
-  const canExpand = isLong && !isFolded;
+  const canExpand = isLong && !isHidden;
 
   function openStory() {
     items.setItem('story', story);
@@ -42,8 +42,8 @@ export function StoryCard({story}: Props) {
       <StoryByline story={story} day={story.approvedAt}>
         <StoryMenuButton story={story} />
       </StoryByline>
-      {isFolded ? (
-        <FoldedStory story={story} onReveal={() => setRevealed(true)} />
+      {isHidden ? (
+        <HiddenStoryNotice story={story} onReveal={() => setRevealed(true)} />
       ) : (
         <Touchable onPress={openStory} style={styles.text}>
           {story.title ? (

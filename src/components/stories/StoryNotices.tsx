@@ -14,8 +14,8 @@ export function useIsReported(storyId: string): boolean {
   );
 }
 
-/** Stands in for the title and text until the reader asks for them. */
-export function FoldedStory({story, onReveal}: Props) {
+/** Replaces the title and body until the reader reveals them. */
+export function HiddenStoryNotice({story, onReveal}: Props) {
   const {t} = useTranslation();
   const isReported = useIsReported(story.id);
   return (

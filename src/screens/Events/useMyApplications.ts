@@ -54,7 +54,7 @@ export function useMyApplications() {
   return {
     source,
     entries,
-    /** The status that stands in the place of the Apply button, if any. */
+    /** The status that replaces the Apply button, if any. */
     getActiveStatus: (eventId: string) =>
       entries.find(
         entry =>

@@ -17,7 +17,7 @@ import {isolateLeftToRight} from '../../utils/textDirection';
 
 type Props = PropsWithChildren<ComponentProps<typeof TextField>>;
 
-// Removing one brings up the next.
+// Further warnings appear as the earlier details are removed.
 const MAX_WARNINGS = 5;
 const QUOTE_LENGTH = 40;
 

@@ -11,7 +11,7 @@ import {ConnectionBanner} from '../../components/lists/ConnectionBanner';
 import {StoryByline} from '../../components/stories/StoryByline';
 import {StoryMenuButton} from '../../components/stories/StoryMenuButton';
 import {
-  FoldedStory,
+  HiddenStoryNotice,
   HelpLink,
   useIsReported,
 } from '../../components/stories/StoryNotices';
@@ -26,9 +26,11 @@ export function StoryScreen({route: {params}}: ScreenProps<'Story'>) {
   const {data: story, ...source} = useItem('story', params.id);
   const openTextSizeMenu = useTextSizeMenu();
   const scale = useReadingScale();
-  const foldReason = useIsReported(params.id) ? 'reported' : story?.contentNote;
+  const hiddenReason = useIsReported(params.id)
+    ? 'reported'
+    : story?.contentNote;
   const [dismissedReason, setDismissedReason] = useState(
-    params.isRevealed ? foldReason : undefined,
+    params.isRevealed ? hiddenReason : undefined,
   );
 
   if (!story) {
@@ -49,10 +51,10 @@ export function StoryScreen({route: {params}}: ScreenProps<'Story'>) {
         <StoryByline story={story} day={story.approvedAt}>
           <StoryMenuButton story={story} onTakenDown={goBackIfFocused} />
         </StoryByline>
-        {foldReason && foldReason !== dismissedReason ? (
-          <FoldedStory
+        {hiddenReason && hiddenReason !== dismissedReason ? (
+          <HiddenStoryNotice
             story={story}
-            onReveal={() => setDismissedReason(foldReason)}
+            onReveal={() => setDismissedReason(hiddenReason)}
           />
         ) : (
           <>

@@ -11,7 +11,7 @@ const LINE_STYLES = {
   },
   quote: {pattern: /^> /, createMarker: () => '> '},
 };
-export type LineStyle = keyof typeof LINE_STYLES;
+type LineStyle = keyof typeof LINE_STYLES;
 
 /** Leaves spaces outside the selection: Markdown ignores a marker with a space on its inner side. */
 function splitAtSelection({text, selection}: TextEdit) {

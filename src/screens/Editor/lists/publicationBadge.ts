@@ -6,7 +6,7 @@ const COLORS = {
   published: 'ok',
   cancelled: 'danger',
 } as const;
-export type PublicationState = keyof typeof COLORS;
+type PublicationState = keyof typeof COLORS;
 
 export function getPublicationBadge<State extends PublicationState>(
   t: TFunction,
