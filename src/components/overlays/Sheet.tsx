@@ -1,4 +1,4 @@
-import {useEffect, useState, type PropsWithChildren} from 'react';
+import {useEffect, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -10,6 +10,7 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useAppTheme} from '../../context/appTheme';
+import {useAcceptsTouches} from '../../hooks/useAcceptsTouches';
 import {useBackHandler} from '../../hooks/useBackHandler';
 import {radius} from '../../theme/metrics';
 import {AppText, Column} from '../basics';
@@ -19,14 +20,12 @@ type Props = PropsWithChildren<{title: string; onDismiss: () => void}>;
 const SLIDE_DISTANCE = 160;
 const DISMISS_DISTANCE = 60;
 const TIMING = {duration: 180};
-// The second tap of a double tap would press whichever button slides under it.
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export function Sheet({title, onDismiss, children}: Props) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
-  const [acceptsTouches, setAcceptsTouches] = useState(false);
+  const acceptsTouches = useAcceptsTouches();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.get()}],
@@ -42,13 +41,6 @@ export function Sheet({title, onDismiss, children}: Props) {
     },
   });
   useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setAcceptsTouches(true),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
   useBackHandler(onDismiss);
 
   return (
