@@ -2,8 +2,8 @@ import type {Language} from '@halqa/contract';
 import {useRef, useState} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Card, IconButton} from '../../../components/basics';
+import {StyleSheet} from 'react-native';
+import {Card, IconButton, Row} from '../../../components/basics';
 import {
   Field,
   useField,
@@ -19,6 +19,7 @@ import {
   ListOrderedIcon,
   QuoteIcon,
 } from '../../../components/icons';
+import {TOUCH_TARGET} from '../../../theme/metrics';
 import {
   insertImage,
   insertLink,
@@ -73,12 +74,8 @@ export function MarkdownField({name, label, hint, language}: Props) {
       {...frame}
       label={label}
       hint={imageUpload.isRunning ? t('editor.uploading') : hint}>
-      <Card padding={0}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.tools}>
+      <Card padding={0} style={styles.toolbar}>
+        <Row gap={0} style={styles.tools}>
           <IconButton
             icon={BoldIcon}
             label={t('editor.tools.bold')}
@@ -113,7 +110,7 @@ export function MarkdownField({name, label, hint, language}: Props) {
             isDisabled={imageUpload.isRunning}
             onPress={imageUpload.run}
           />
-        </ScrollView>
+        </Row>
       </Card>
       {isAddingLink && (
         <LinkForm
@@ -147,5 +144,7 @@ export function MarkdownField({name, label, hint, language}: Props) {
 }
 
 const styles = StyleSheet.create({
-  tools: {flexGrow: 1, justifyContent: 'space-around'},
+  // Seven touch targets are wider than the form on a 320-point screen.
+  toolbar: {alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH_TARGET},
+  tools: {justifyContent: 'space-around'},
 });
