@@ -42,9 +42,14 @@ export function createPublicCache() {
       }
     },
 
-    clear() {
-      responses.clear();
-      pendingLoads.clear();
+    /** Drops every entry, or only those whose URL matches urlPattern. */
+    clear(urlPattern?: RegExp) {
+      for (const url of [...responses.keys(), ...pendingLoads.keys()]) {
+        if (!urlPattern || urlPattern.test(url)) {
+          responses.delete(url);
+          pendingLoads.delete(url);
+        }
+      }
     },
   };
 }

@@ -21,6 +21,9 @@ import {
 type RunHandler = (request: FastifyRequest) => Promise<unknown>;
 type Lifecycle = Pick<RouteOptions, 'onRequest' | 'handler'>;
 
+// An upload changes only these, so a batch of photos leaves the feed cached.
+const GALLERY_URLS = new RegExp(`^${API_PREFIX}/(albums|events)`);
+
 function createPublicLifecycle(
   runHandler: RunHandler,
   cache: PublicCache,
@@ -57,7 +60,7 @@ function createPrivateHandler(
   return async (request, reply) => {
     const result = await runHandler(request);
     if (changesContent) {
-      cache.clear();
+      cache.clear(route.transport === 'upload' ? GALLERY_URLS : undefined);
     }
     if (route.transport === 'download') {
       const {fileName, mimeType, content} =
