@@ -681,105 +681,105 @@ ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextva
 INSERT INTO drizzle.__drizzle_migrations VALUES (1, 'f5b73b073ace5de61b08a7c0818ccd0549a499a44adc38a59a3d635682caa6fe', 1799431634199);
 INSERT INTO drizzle.__drizzle_migrations VALUES (2, '67cc690255f78cb8950c0dd31121b700f4df5844c9bcf13d2a928d41dbf39b91', 1799431635693);
 
-INSERT INTO graphile_worker._private_known_crontabs VALUES ('sendDueNotifications', '2027-01-08 18:11:16.072+00', NULL);
-INSERT INTO graphile_worker._private_known_crontabs VALUES ('convertVideos', '2027-01-08 18:11:16.072+00', NULL);
-INSERT INTO graphile_worker._private_known_crontabs VALUES ('deleteExpiredData', '2027-01-08 18:11:16.072+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs VALUES ('sendDueNotifications', '2027-01-08 19:42:37.319+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs VALUES ('convertVideos', '2027-01-08 19:42:37.319+00', NULL);
+INSERT INTO graphile_worker._private_known_crontabs VALUES ('deleteExpiredData', '2027-01-08 19:42:37.319+00', NULL);
 
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (1, 'convertVideos');
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (2, 'mailApplicant');
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (4, 'sendDueNotifications');
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (5, 'deleteExpiredData');
 
-INSERT INTO graphile_worker.migrations VALUES (1, '2027-01-08 18:11:15.718193+00', true);
-INSERT INTO graphile_worker.migrations VALUES (2, '2027-01-08 18:11:15.7323+00', false);
-INSERT INTO graphile_worker.migrations VALUES (3, '2027-01-08 18:11:15.745988+00', true);
-INSERT INTO graphile_worker.migrations VALUES (4, '2027-01-08 18:11:15.755773+00', false);
-INSERT INTO graphile_worker.migrations VALUES (5, '2027-01-08 18:11:15.761423+00', false);
-INSERT INTO graphile_worker.migrations VALUES (6, '2027-01-08 18:11:15.764752+00', false);
-INSERT INTO graphile_worker.migrations VALUES (7, '2027-01-08 18:11:15.770297+00', false);
-INSERT INTO graphile_worker.migrations VALUES (8, '2027-01-08 18:11:15.773191+00', false);
-INSERT INTO graphile_worker.migrations VALUES (9, '2027-01-08 18:11:15.780997+00', false);
-INSERT INTO graphile_worker.migrations VALUES (10, '2027-01-08 18:11:15.784689+00', false);
-INSERT INTO graphile_worker.migrations VALUES (11, '2027-01-08 18:11:15.787991+00', true);
-INSERT INTO graphile_worker.migrations VALUES (12, '2027-01-08 18:11:15.830179+00', false);
-INSERT INTO graphile_worker.migrations VALUES (13, '2027-01-08 18:11:15.832477+00', true);
-INSERT INTO graphile_worker.migrations VALUES (14, '2027-01-08 18:11:15.83577+00', true);
-INSERT INTO graphile_worker.migrations VALUES (15, '2027-01-08 18:11:15.837655+00', false);
-INSERT INTO graphile_worker.migrations VALUES (16, '2027-01-08 18:11:15.841185+00', true);
-INSERT INTO graphile_worker.migrations VALUES (17, '2027-01-08 18:11:15.845385+00', false);
-INSERT INTO graphile_worker.migrations VALUES (18, '2027-01-08 18:11:15.84819+00', false);
-INSERT INTO graphile_worker.migrations VALUES (19, '2027-01-08 18:11:15.850755+00', true);
+INSERT INTO graphile_worker.migrations VALUES (1, '2027-01-08 19:42:37.066192+00', true);
+INSERT INTO graphile_worker.migrations VALUES (2, '2027-01-08 19:42:37.078773+00', false);
+INSERT INTO graphile_worker.migrations VALUES (3, '2027-01-08 19:42:37.083842+00', true);
+INSERT INTO graphile_worker.migrations VALUES (4, '2027-01-08 19:42:37.086456+00', false);
+INSERT INTO graphile_worker.migrations VALUES (5, '2027-01-08 19:42:37.088791+00', false);
+INSERT INTO graphile_worker.migrations VALUES (6, '2027-01-08 19:42:37.091677+00', false);
+INSERT INTO graphile_worker.migrations VALUES (7, '2027-01-08 19:42:37.095003+00', false);
+INSERT INTO graphile_worker.migrations VALUES (8, '2027-01-08 19:42:37.096812+00', false);
+INSERT INTO graphile_worker.migrations VALUES (9, '2027-01-08 19:42:37.100481+00', false);
+INSERT INTO graphile_worker.migrations VALUES (10, '2027-01-08 19:42:37.101715+00', false);
+INSERT INTO graphile_worker.migrations VALUES (11, '2027-01-08 19:42:37.102403+00', true);
+INSERT INTO graphile_worker.migrations VALUES (12, '2027-01-08 19:42:37.128879+00', false);
+INSERT INTO graphile_worker.migrations VALUES (13, '2027-01-08 19:42:37.130882+00', true);
+INSERT INTO graphile_worker.migrations VALUES (14, '2027-01-08 19:42:37.133794+00', true);
+INSERT INTO graphile_worker.migrations VALUES (15, '2027-01-08 19:42:37.135139+00', false);
+INSERT INTO graphile_worker.migrations VALUES (16, '2027-01-08 19:42:37.136051+00', true);
+INSERT INTO graphile_worker.migrations VALUES (17, '2027-01-08 19:42:37.138532+00', false);
+INSERT INTO graphile_worker.migrations VALUES (18, '2027-01-08 19:42:37.140419+00', false);
+INSERT INTO graphile_worker.migrations VALUES (19, '2027-01-08 19:42:37.142083+00', true);
 
-INSERT INTO public.albums VALUES ('216fd7f5-cb24-43ab-8d52-7893ea6083d3', '{"ar": "عنوان", "en": "A label"}', 'عنوان a label', NULL, NULL, '2027-01-08 18:11:17.102+00', 1);
+INSERT INTO public.albums VALUES ('f450877c-6a61-46c2-8e1e-48c8f48b267b', '{"ar": "عنوان", "en": "A label"}', 'عنوان a label', NULL, NULL, '2027-01-08 19:42:37.891+00', 1);
 
-INSERT INTO public.applications VALUES ('78a97a00-c772-4797-9443-e01e48d092dd', 'f8004e63-3f20-4ec0-928b-0c2b8bee0881', 'a49b81e0-3e1d-462f-821d-e455add204ca', 'c18394e6-e37d-42a8-a839-32d4c41e6e03', '{"text": "نص", "multi": ["first"], "yesNo": false, "number": 19, "single": "first", "longText": "Two\nlines"}', 'withdrawn', '2027-01-08 18:11:16.908+00', '2027-01-08 18:11:16.931+00');
-INSERT INTO public.applications VALUES ('7933f0df-c899-41a4-b7c8-def3d7fb299a', '6d2bc77b-dd27-4368-a1ca-3a654d65faaa', 'a49b81e0-3e1d-462f-821d-e455add204ca', 'f80be261-3fd7-48a9-873b-832cbbea47ce', '{"text": "نص", "multi": ["first"], "yesNo": false, "number": 19, "single": "first", "longText": "Two\nlines"}', 'submitted', '2027-01-08 18:11:17.072+00', '2027-01-08 18:11:17.072+00');
+INSERT INTO public.applications VALUES ('75fe7eca-db3c-4ed9-819d-ce0cbefdb585', '7cff313a-2f2f-4fa7-b2ef-61fcaa63dc44', 'dc38a53d-b414-4899-b18e-2650e14d4321', '83c5d809-eb91-4364-9594-cd59cd43646a', '{"text": "نص", "multi": ["first"], "yesNo": false, "number": 19, "single": "first", "longText": "Two\nlines"}', 'withdrawn', '2027-01-08 19:42:37.76+00', '2027-01-08 19:42:37.778+00');
+INSERT INTO public.applications VALUES ('f3e330d1-f428-4a53-b375-07b1039965f8', 'cdb11743-509d-4e2a-95dc-2ef2213adfd1', 'dc38a53d-b414-4899-b18e-2650e14d4321', '6ebbb883-7db8-4b77-95c1-84fe877b0bd2', '{"text": "نص", "multi": ["first"], "yesNo": false, "number": 19, "single": "first", "longText": "Two\nlines"}', 'submitted', '2027-01-08 19:42:37.874+00', '2027-01-08 19:42:37.874+00');
 
-INSERT INTO public.articles VALUES ('2c5535f8-0c4c-42f1-a101-591a82a96a20', 'post', 'A daily post', 'The body of a daily post.', 'The body of a daily post.', 1, '74f3b384-46e3-4fae-9fb4-841761478f7f', 'en', '/media/c45e8d01-676e-4cc3-ac59-cd32d7fb69fc/16x12.webp', 'published', '2027-01-08 18:11:16.578+00', '2c5535f8-0c4c-42f1-a101-591a82a96a20', '976bc3e7-95d8-4294-9e51-398ad71ddff6', '2027-01-08 18:11:16.578+00', 1);
+INSERT INTO public.articles VALUES ('c6853e5d-6241-4b58-9843-c2391beaa4dd', 'post', 'A daily post', 'The body of a daily post.', 'The body of a daily post.', 1, 'becc82f1-d3fd-4f00-808a-f27de96521f5', 'en', '/media/b7d67420-9f5b-4680-8f2c-af149d8c3e66/16x12.webp', 'published', '2027-01-08 19:42:37.569+00', 'c6853e5d-6241-4b58-9843-c2391beaa4dd', 'deca69b4-9656-43ec-aa36-92ff79e0ac72', '2027-01-08 19:42:37.569+00', 1);
 
-INSERT INTO public.attempts OVERRIDING SYSTEM VALUE VALUES ('9e7ce623-d32b-41f0-956d-a8bc1ccd18ec', 'bac8d9f2-135f-4716-8586-7924859758b2', 1, 'a49b81e0-3e1d-462f-821d-e455add204ca', '{0,0,0,1}', 3, 4, '2027-01-08 18:11:16.843+00', 1);
+INSERT INTO public.attempts OVERRIDING SYSTEM VALUE VALUES ('0b27c196-01a0-4123-a6c8-c8bb72994715', '21f00dd2-279c-4dd2-9333-74bf0680cfef', 1, 'dc38a53d-b414-4899-b18e-2650e14d4321', '{0,0,0,1}', 3, 4, '2027-01-08 19:42:37.717+00', 1);
 
-INSERT INTO public.changes VALUES ('0fd63243-2cfe-42e0-808d-a7602c541155', 'story', NULL, NULL, '2027-01-08');
+INSERT INTO public.changes VALUES ('486aaf29-0e46-4d63-a19d-f7aa53b5af02', 'story', NULL, NULL, '2027-01-08');
 
-INSERT INTO public.devices VALUES ('3rI2dHrB_MlnPINHHBxpSvZJC9R7ZFt3pGajiGC-xUA', 'b6c0e070-909f-4d27-b5ee-7c7cebfa0ea0', 'ios', 'ar');
+INSERT INTO public.devices VALUES ('GXNTopiV65U_GqSj4rV2zGRZp8Hy1KdeuilZOnPPgPY', '013b1e3a-6a82-46ba-b401-73868dc3d638', 'ios', 'ar');
 
-INSERT INTO public.event_forms VALUES ('c18394e6-e37d-42a8-a839-32d4c41e6e03', 'f8004e63-3f20-4ec0-928b-0c2b8bee0881', 1, '[{"id": "text", "type": "text", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "longText", "type": "longText", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "number", "type": "number", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "single", "type": "single", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "multi", "type": "multi", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "yesNo", "type": "yesNo", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}]');
-INSERT INTO public.event_forms VALUES ('f80be261-3fd7-48a9-873b-832cbbea47ce', '6d2bc77b-dd27-4368-a1ca-3a654d65faaa', 1, '[{"id": "text", "type": "text", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "longText", "type": "longText", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "number", "type": "number", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "single", "type": "single", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "multi", "type": "multi", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "yesNo", "type": "yesNo", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}]');
+INSERT INTO public.event_forms VALUES ('83c5d809-eb91-4364-9594-cd59cd43646a', '7cff313a-2f2f-4fa7-b2ef-61fcaa63dc44', 1, '[{"id": "text", "type": "text", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "longText", "type": "longText", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "number", "type": "number", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "single", "type": "single", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "multi", "type": "multi", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "yesNo", "type": "yesNo", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}]');
+INSERT INTO public.event_forms VALUES ('6ebbb883-7db8-4b77-95c1-84fe877b0bd2', 'cdb11743-509d-4e2a-95dc-2ef2213adfd1', 1, '[{"id": "text", "type": "text", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "longText", "type": "longText", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "number", "type": "number", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}, {"id": "single", "type": "single", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "multi", "type": "multi", "label": {"ar": "عنوان", "en": "A label"}, "options": [{"id": "first", "label": {"ar": "عنوان", "en": "A label"}}], "required": true}, {"id": "yesNo", "type": "yesNo", "label": {"ar": "عنوان", "en": "A label"}, "options": [], "required": true}]');
 
-INSERT INTO public.events VALUES ('f8004e63-3f20-4ec0-928b-0c2b8bee0881', '{"ar": "تدريب الأقران", "en": "Peer training"}', '{"ar": "يوم من التدريب.", "en": "A day of practice."}', '{"ar": "مركز الشباب", "en": "Youth centre"}', 'تدريب الاقران peer training مركز الشباب youth centre', NULL, 'Asia/Amman', '2027-01-11 18:11:00+00', '2027-01-11 21:11:00+00', '2027-01-09 18:11:00+00', NULL, 'published', 'c18394e6-e37d-42a8-a839-32d4c41e6e03', 1);
-INSERT INTO public.events VALUES ('6d2bc77b-dd27-4368-a1ca-3a654d65faaa', '{"ar": "تدريب الأقران", "en": "Peer training"}', '{"ar": "يوم من التدريب.", "en": "A day of practice."}', '{"ar": "مركز الشباب", "en": "Youth centre"}', 'تدريب الاقران peer training مركز الشباب youth centre', NULL, 'Asia/Amman', '2027-01-11 18:11:00+00', '2027-01-11 21:11:00+00', '2027-01-09 18:11:00+00', NULL, 'published', 'f80be261-3fd7-48a9-873b-832cbbea47ce', 1);
+INSERT INTO public.events VALUES ('7cff313a-2f2f-4fa7-b2ef-61fcaa63dc44', '{"ar": "تدريب الأقران", "en": "Peer training"}', '{"ar": "يوم من التدريب.", "en": "A day of practice."}', '{"ar": "مركز الشباب", "en": "Youth centre"}', 'تدريب الاقران peer training مركز الشباب youth centre', NULL, 'Asia/Amman', '2027-01-11 19:42:00+00', '2027-01-11 22:42:00+00', '2027-01-09 19:42:00+00', NULL, 'published', '83c5d809-eb91-4364-9594-cd59cd43646a', 1);
+INSERT INTO public.events VALUES ('cdb11743-509d-4e2a-95dc-2ef2213adfd1', '{"ar": "تدريب الأقران", "en": "Peer training"}', '{"ar": "يوم من التدريب.", "en": "A day of practice."}', '{"ar": "مركز الشباب", "en": "Youth centre"}', 'تدريب الاقران peer training مركز الشباب youth centre', NULL, 'Asia/Amman', '2027-01-11 19:42:00+00', '2027-01-11 22:42:00+00', '2027-01-09 19:42:00+00', NULL, 'published', '6ebbb883-7db8-4b77-95c1-84fe877b0bd2', 1);
 
-INSERT INTO public.image_uses VALUES ('2c5535f8-0c4c-42f1-a101-591a82a96a20', 'c45e8d01-676e-4cc3-ac59-cd32d7fb69fc');
+INSERT INTO public.image_uses VALUES ('c6853e5d-6241-4b58-9843-c2391beaa4dd', 'b7d67420-9f5b-4680-8f2c-af149d8c3e66');
 
-INSERT INTO public.images VALUES ('c45e8d01-676e-4cc3-ac59-cd32d7fb69fc', '/media/c45e8d01-676e-4cc3-ac59-cd32d7fb69fc/16x12.webp', false, '2027-01-08 18:11:16.562+00');
+INSERT INTO public.images VALUES ('b7d67420-9f5b-4680-8f2c-af149d8c3e66', '/media/b7d67420-9f5b-4680-8f2c-af149d8c3e66/16x12.webp', false, '2027-01-08 19:42:37.558+00');
 
 INSERT INTO public.key_fingerprints VALUES ('64782dfaa8ced254dd54dd023ad11c7ba1c6e5c5bd68f3ab677e76cceb230847');
 
-INSERT INTO public.media_items VALUES ('e64e1ce5-fb49-4633-8e04-463c20c4e2d5', '216fd7f5-cb24-43ab-8d52-7893ea6083d3', 'e64e1ce5-fb49-4633-8e04-463c20c4e2d5', 'photo', 'ready', 16, 12, NULL, 1);
+INSERT INTO public.media_items VALUES ('c3c950e5-4d2f-4e4b-96ce-017252f08f2f', 'f450877c-6a61-46c2-8e1e-48c8f48b267b', 'c3c950e5-4d2f-4e4b-96ce-017252f08f2f', 'photo', 'ready', 16, 12, NULL, 1);
 
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('291a533c-6471-49b2-a96f-00a445245195', 1, 'report:03cdc07e-2b4b-4235-ba21-b348f20e8dc9', 'moderation', NULL, NULL, NULL, NULL, NULL, NULL, NULL, '2027-01-08 00:00:00+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('b7161dfe-6639-4e6c-8709-4d7676fa5a41', 2, 'quiz:bac8d9f2-135f-4716-8586-7924859758b2', 'quiz', NULL, NULL, NULL, NULL, NULL, 'bac8d9f2-135f-4716-8586-7924859758b2', NULL, '2027-01-08 18:11:16.813+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('4a3a588b-7f5e-4547-acb0-988da129b5f0', 3, 'event:f8004e63-3f20-4ec0-928b-0c2b8bee0881', 'event', NULL, NULL, 'f8004e63-3f20-4ec0-928b-0c2b8bee0881', NULL, NULL, NULL, NULL, '2027-01-08 18:11:16.865+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('8903a29e-1275-40cd-9e49-d99b8017e500', 4, 'waiting:2027-01-08', 'moderation', NULL, NULL, NULL, NULL, NULL, NULL, 2, '2027-01-08 18:11:16.89+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('4bc41fc9-1307-4d20-943d-b3cce3ea56f4', 5, 'event:6d2bc77b-dd27-4368-a1ca-3a654d65faaa', 'event', NULL, NULL, '6d2bc77b-dd27-4368-a1ca-3a654d65faaa', NULL, NULL, NULL, NULL, '2027-01-08 18:11:17.033+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('4daaa750-c71c-4c49-9d33-2535c47ff579', 1, 'report:5074ea25-cf00-4cf8-87a0-061d34f2ea94', 'moderation', NULL, NULL, NULL, NULL, NULL, NULL, NULL, '2027-01-08 00:00:00+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('6a8b916d-db07-4c9d-b2dd-9b204e351545', 2, 'quiz:21f00dd2-279c-4dd2-9333-74bf0680cfef', 'quiz', NULL, NULL, NULL, NULL, NULL, '21f00dd2-279c-4dd2-9333-74bf0680cfef', NULL, '2027-01-08 19:42:37.7+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('1baea7a3-7d5a-48a3-bfc3-28eecfeb137b', 3, 'event:7cff313a-2f2f-4fa7-b2ef-61fcaa63dc44', 'event', NULL, NULL, '7cff313a-2f2f-4fa7-b2ef-61fcaa63dc44', NULL, NULL, NULL, NULL, '2027-01-08 19:42:37.731+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('9d4129dc-7bfe-4340-b2b8-c6a1feb9b8bd', 4, 'waiting:2027-01-08', 'moderation', NULL, NULL, NULL, NULL, NULL, NULL, 2, '2027-01-08 19:42:37.747+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES ('e4cc61fb-864f-4660-9fef-45652483d156', 5, 'event:cdb11743-509d-4e2a-95dc-2ef2213adfd1', 'event', NULL, NULL, 'cdb11743-509d-4e2a-95dc-2ef2213adfd1', NULL, NULL, NULL, NULL, '2027-01-08 19:42:37.849+00');
 
 INSERT INTO public.pages VALUES ('about', '{}', '[]', 1);
 INSERT INTO public.pages VALUES ('help', '{"ar": "عنوان", "en": "A label"}', '[{"name": {"ar": "عنوان", "en": "A label"}, "phone": "116", "details": {"ar": "عنوان", "en": "A label"}}]', 2);
 
-INSERT INTO public.quiz_versions VALUES ('bac8d9f2-135f-4716-8586-7924859758b2', 1, '[{"id": "3e4636a1-11a4-405b-9d13-71e989c62982", "text": "Question text 1", "options": ["Right 1", "Wrong 1"], "explanation": "Explanation 1", "correctIndex": 0}, {"id": "beab31ef-e247-4b77-8e27-36211a04200a", "text": "Question text 2", "options": ["Right 2", "Wrong 2"], "explanation": "Explanation 2", "correctIndex": 0}, {"id": "08bd0ce3-24b3-460d-8fb1-365586f225a5", "text": "Question text 3", "options": ["Right 3", "Wrong 3"], "explanation": "Explanation 3", "correctIndex": 0}, {"id": "82483640-8fd8-426b-8504-bcfc923c9edf", "text": "Question text 4", "options": ["Right 4", "Wrong 4"], "explanation": "Explanation 4", "correctIndex": 0}]');
+INSERT INTO public.quiz_versions VALUES ('21f00dd2-279c-4dd2-9333-74bf0680cfef', 1, '[{"id": "aac3bc01-ce05-425b-9a9d-e77dfd8de645", "text": "Question text 1", "options": ["Right 1", "Wrong 1"], "explanation": "Explanation 1", "correctIndex": 0}, {"id": "1fa54904-9af8-49cd-b76c-1357a794019a", "text": "Question text 2", "options": ["Right 2", "Wrong 2"], "explanation": "Explanation 2", "correctIndex": 0}, {"id": "430bac71-f746-4b87-a9d1-414c52c29c74", "text": "Question text 3", "options": ["Right 3", "Wrong 3"], "explanation": "Explanation 3", "correctIndex": 0}, {"id": "d79b1e9f-a2ef-4592-9f9e-c8aed3878aa4", "text": "Question text 4", "options": ["Right 4", "Wrong 4"], "explanation": "Explanation 4", "correctIndex": 0}]');
 
-INSERT INTO public.quizzes VALUES ('bac8d9f2-135f-4716-8586-7924859758b2', 'A quiz', 'Four questions.', 'a quiz four questions.', 'en', 'published', '[{"id": "3e4636a1-11a4-405b-9d13-71e989c62982", "text": "Question text 1", "options": ["Right 1", "Wrong 1"], "explanation": "Explanation 1", "correctIndex": 0}, {"id": "beab31ef-e247-4b77-8e27-36211a04200a", "text": "Question text 2", "options": ["Right 2", "Wrong 2"], "explanation": "Explanation 2", "correctIndex": 0}, {"id": "08bd0ce3-24b3-460d-8fb1-365586f225a5", "text": "Question text 3", "options": ["Right 3", "Wrong 3"], "explanation": "Explanation 3", "correctIndex": 0}, {"id": "82483640-8fd8-426b-8504-bcfc923c9edf", "text": "Question text 4", "options": ["Right 4", "Wrong 4"], "explanation": "Explanation 4", "correctIndex": 0}]', 'bac8d9f2-135f-4716-8586-7924859758b2', '2027-01-08 18:11:16.813+00', '2027-01-08 18:11:16.813+00', 1);
+INSERT INTO public.quizzes VALUES ('21f00dd2-279c-4dd2-9333-74bf0680cfef', 'A quiz', 'Four questions.', 'a quiz four questions.', 'en', 'published', '[{"id": "aac3bc01-ce05-425b-9a9d-e77dfd8de645", "text": "Question text 1", "options": ["Right 1", "Wrong 1"], "explanation": "Explanation 1", "correctIndex": 0}, {"id": "1fa54904-9af8-49cd-b76c-1357a794019a", "text": "Question text 2", "options": ["Right 2", "Wrong 2"], "explanation": "Explanation 2", "correctIndex": 0}, {"id": "430bac71-f746-4b87-a9d1-414c52c29c74", "text": "Question text 3", "options": ["Right 3", "Wrong 3"], "explanation": "Explanation 3", "correctIndex": 0}, {"id": "d79b1e9f-a2ef-4592-9f9e-c8aed3878aa4", "text": "Question text 4", "options": ["Right 4", "Wrong 4"], "explanation": "Explanation 4", "correctIndex": 0}]', '21f00dd2-279c-4dd2-9333-74bf0680cfef', '2027-01-08 19:42:37.7+00', '2027-01-08 19:42:37.7+00', 1);
 
-INSERT INTO public.search_documents VALUES ('2c5535f8-0c4c-42f1-a101-591a82a96a20', 'article', '2027-01-08 18:11:16.578+00', '''#115'' ''bodi'' ''daili'' ''post''');
-INSERT INTO public.search_documents VALUES ('1c7b282b-b5cf-4a5d-a6f7-b0a35eb8fb45', 'story', '2027-01-08 00:00:00+00', '''#115'' ''اسهل'' ''امر'' ''اول'' ''بكثير'' ''توقعت'' ''ثير'' ''حيا'' ''حيات'' ''طلبت'' ''كان'' ''كثير'' ''لاول'' ''مره'' ''مساعد'' ''مما'' ''وكان''');
-INSERT INTO public.search_documents VALUES ('c4e32ac5-f973-4c46-b667-a95c6eb85966', 'story', '2027-01-08 00:00:00+00', '''#115'' ''ask'' ''easier'' ''fear'' ''first'' ''help'' ''time''');
+INSERT INTO public.search_documents VALUES ('c6853e5d-6241-4b58-9843-c2391beaa4dd', 'article', '2027-01-08 19:42:37.569+00', '''#115'' ''bodi'' ''daili'' ''post''');
+INSERT INTO public.search_documents VALUES ('56e1a189-d6e8-4df3-b8e0-2e77623a6a6b', 'story', '2027-01-08 00:00:00+00', '''#115'' ''اسهل'' ''امر'' ''اول'' ''بكثير'' ''توقعت'' ''ثير'' ''حيا'' ''حيات'' ''طلبت'' ''كان'' ''كثير'' ''لاول'' ''مره'' ''مساعد'' ''مما'' ''وكان''');
+INSERT INTO public.search_documents VALUES ('89973fbe-ff81-4856-a3f3-71c64184deaa', 'story', '2027-01-08 00:00:00+00', '''#115'' ''ask'' ''easier'' ''fear'' ''first'' ''help'' ''time''');
 
-INSERT INTO public.sessions VALUES ('YIdRFgUToDsC6nQAKZQZwvnJWJtq6xNmjbwy0cV3ff0', '976bc3e7-95d8-4294-9e51-398ad71ddff6', '2027-04-08');
-INSERT INTO public.sessions VALUES ('3rI2dHrB_MlnPINHHBxpSvZJC9R7ZFt3pGajiGC-xUA', 'a49b81e0-3e1d-462f-821d-e455add204ca', '2027-04-08');
+INSERT INTO public.sessions VALUES ('RDoTwNtdVARgkGt3TIICfDZsZ59KWjqHUXdFsf0jz1U', 'deca69b4-9656-43ec-aa36-92ff79e0ac72', '2027-04-08');
+INSERT INTO public.sessions VALUES ('GXNTopiV65U_GqSj4rV2zGRZp8Hy1KdeuilZOnPPgPY', 'dc38a53d-b414-4899-b18e-2650e14d4321', '2027-04-08');
 
-INSERT INTO public.sign_in_attempts VALUES ('5c7af867-bcce-465c-9db2-a2beab508285', '5elJlazfRa6ScLHhbRQ9SbnlMWQMfLXXjrLmhsub4UA', 'code', '2027-01-08 19:11:16.126+00');
-INSERT INTO public.sign_in_attempts VALUES ('4a4fcff8-3332-47cd-ae61-8c885583a2e7', 'Gi5gIuqYDS2cMP5r96AFkUjQSz1nVfbDAl9X-q-PL0E', 'code', '2027-01-08 19:11:16.349+00');
+INSERT INTO public.sign_in_attempts VALUES ('0be03ff6-9a3f-40f1-9fca-bda53fcfa268', '5elJlazfRa6ScLHhbRQ9SbnlMWQMfLXXjrLmhsub4UA', 'code', '2027-01-08 20:42:37.369+00');
+INSERT INTO public.sign_in_attempts VALUES ('f175e38f-9c76-4efd-bf8f-50265663be05', 'Gi5gIuqYDS2cMP5r96AFkUjQSz1nVfbDAl9X-q-PL0E', 'code', '2027-01-08 20:42:37.467+00');
 
-INSERT INTO public.stories VALUES ('1c7b282b-b5cf-4a5d-a6f7-b0a35eb8fb45', 'sZ_MxkU6Df-UeUJS8FA6-Q5mUoIAgybMRqG3bNgvYJc', 'approved', '74f3b384-46e3-4fae-9fb4-841761478f7f', NULL, 'طلبت المساعدة لأول مرة في حياتي،
+INSERT INTO public.stories VALUES ('56e1a189-d6e8-4df3-b8e0-2e77623a6a6b', 'PKX7LPOmVAzTdwRH6ni1K-b3QBV1WNIJqwzOe4vPQAc', 'approved', 'becc82f1-d3fd-4f00-808a-f27de96521f5', NULL, 'طلبت المساعدة لأول مرة في حياتي،
 وكان الأمر أسهل بكثير مما توقعت.', 'ar', 'grief', NULL, 0, '{}', 1, 2, '2027-01-08', '2027-01-08', 2);
-INSERT INTO public.stories VALUES ('d024b675-c758-4f0a-8ccf-4ef5acdcc17e', 'sR6cmF46N95Ggk7dMmIZgng3w8bl0HPSSpVhOgHRbJI', 'deleted', NULL, NULL, '', NULL, NULL, NULL, 0, '{}', NULL, NULL, '2027-01-08', NULL, 1);
-INSERT INTO public.stories VALUES ('391e3fcd-512a-4f6c-980e-72678f2b6741', '1CtsS-ZBERatXkl_KuclBUORGtWZd0lmYRcQf9mBI1M', 'pending', '74f3b384-46e3-4fae-9fb4-841761478f7f', 'A title', 'I asked for help for the first time, and it was easier than I had feared.', 'en', NULL, NULL, 0, '{}', 4, NULL, '2027-01-08', NULL, 1);
-INSERT INTO public.stories VALUES ('c4e32ac5-f973-4c46-b667-a95c6eb85966', '2w0zSmW6wfFteqyb42Rbh1MNjwPIsZe6V8F8GVytFpY', 'approved', '74f3b384-46e3-4fae-9fb4-841761478f7f', NULL, 'I asked for help for the first time, and it was easier than I had feared.', 'en', NULL, NULL, 1, '{}', 7, 6, '2027-01-08', '2027-01-08', 2);
-INSERT INTO public.stories VALUES ('0fd63243-2cfe-42e0-808d-a7602c541155', '43EpG6ZXRN4uVbEP1rpLnRU6rnCkI5pK9uSf7XXzcjg', 'rejected', '74f3b384-46e3-4fae-9fb4-841761478f7f', NULL, 'I asked for help for the first time, and it was easier than I had feared.', 'en', 'grief', 'spam', 0, '{}', 8, 9, '2027-01-08', '2027-01-08', 3);
+INSERT INTO public.stories VALUES ('9741cfca-ba8e-4646-b5f0-d63f6552da77', 'dNv7qOyPoOCCOQTb4EcejkyAaqMG0L49C59EeC2Ampw', 'deleted', NULL, NULL, '', NULL, NULL, NULL, 0, '{}', NULL, NULL, '2027-01-08', NULL, 1);
+INSERT INTO public.stories VALUES ('65f2ebee-0173-4e50-bb14-2cc9a68975db', '1Ty5hH467liY-Bm0XBQxsByjYKcmljvntdtySxTRYYM', 'pending', 'becc82f1-d3fd-4f00-808a-f27de96521f5', 'A title', 'I asked for help for the first time, and it was easier than I had feared.', 'en', NULL, NULL, 0, '{}', 4, NULL, '2027-01-08', NULL, 1);
+INSERT INTO public.stories VALUES ('89973fbe-ff81-4856-a3f3-71c64184deaa', 'B2FKBamKZM9lMqIMxM0CenTRQfagCVfX3wQMzoom8P8', 'approved', 'becc82f1-d3fd-4f00-808a-f27de96521f5', NULL, 'I asked for help for the first time, and it was easier than I had feared.', 'en', NULL, NULL, 1, '{}', 7, 6, '2027-01-08', '2027-01-08', 2);
+INSERT INTO public.stories VALUES ('486aaf29-0e46-4d63-a19d-f7aa53b5af02', 'rm7Z7Ce-WLdmXci5ndIkbqO6KqXwi9D3U7iwACTYst4', 'rejected', 'becc82f1-d3fd-4f00-808a-f27de96521f5', NULL, 'I asked for help for the first time, and it was easier than I had feared.', 'en', 'grief', 'spam', 0, '{}', 8, 9, '2027-01-08', '2027-01-08', 3);
 
-INSERT INTO public.story_reports VALUES ('c4e32ac5-f973-4c46-b667-a95c6eb85966', 'Zj-TeDnjVLxCOcOD21j2MDADXI9NWbE7o1EMKv6CT2I', 'harmful', false, '2027-01-08');
+INSERT INTO public.story_reports VALUES ('89973fbe-ff81-4856-a3f3-71c64184deaa', 'fbrP6W_oYTgffa4Rq-vO4lsVJQWDdVztIy4jciJznlg', 'harmful', false, '2027-01-08');
 
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('74f3b384-46e3-4fae-9fb4-841761478f7f', '{"ar": "الصحة النفسية", "en": "Wellbeing"}', '{"ar": "التوتر والنوم والمشاعر، وكيف نطلب الدعم.", "en": "Stress, sleep, feelings, and how to ask for support."}', 1, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('76a85817-b51a-4b76-abab-61eb7467462a', '{"ar": "الصحة", "en": "Health"}', '{"ar": "إجابات واضحة عن الجسم والعناية به.", "en": "Clear answers about your body and how to care for it."}', 2, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('a24f5b8c-0eeb-4cd7-b7cf-81c77c295897', '{"ar": "الحقوق", "en": "Rights"}', '{"ar": "ما يحق لك، وكيفية المطالبة به بأمان.", "en": "What you are entitled to, and how to claim it safely."}', 3, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('cc9a9b13-67f7-496f-93d7-6f9fd02dbd85', '{"ar": "المهارات", "en": "Skills"}', '{"ar": "الإصغاء والتعبير واتخاذ القرار والقيادة.", "en": "Listening, speaking up, deciding and leading."}', 4, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('8a98508b-5a8c-4bdb-b5ed-ceef94557c26', '{"ar": "العائلة", "en": "Family"}', '{"ar": "الحياة في البيت ومع أقرب الناس.", "en": "Life at home and the people closest to you."}', 5, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('60180855-6f3a-4b5b-8127-a5972a9f3d5f', '{"ar": "المدرسة", "en": "School"}', '{"ar": "الدراسة والامتحانات والمعلمون والأصدقاء.", "en": "Classes, exams, teachers and friends."}', 6, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('87a72ff1-a434-4969-a65e-52a584271b65', '{"ar": "العمل", "en": "Work"}', '{"ar": "البحث عن أول عمل والتقدم فيه.", "en": "Finding a first job and growing in it."}', 7, 1);
-INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('4a77ccd4-579f-455a-add3-e8aa6c4f4938', '{"ar": "الشبكة", "en": "Network"}', '{"ar": "أخبار الشبكة وحلقاتها.", "en": "News from the network and its circles."}', 8, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('becc82f1-d3fd-4f00-808a-f27de96521f5', '{"ar": "الصحة النفسية", "en": "Wellbeing"}', '{"ar": "التوتر والنوم والمشاعر، وكيف نطلب الدعم.", "en": "Stress, sleep, feelings, and how to ask for support."}', 1, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('ef663c9b-bb6c-463e-ab37-93999f5aafd5', '{"ar": "الصحة", "en": "Health"}', '{"ar": "إجابات واضحة عن الجسم والعناية به.", "en": "Clear answers about your body and how to care for it."}', 2, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('2c063910-096c-4775-a721-fc15d66075f6', '{"ar": "الحقوق", "en": "Rights"}', '{"ar": "ما يحق لك، وكيفية المطالبة به بأمان.", "en": "What you are entitled to, and how to claim it safely."}', 3, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('82f3d006-a283-4dbb-aff1-7b082184ad5f', '{"ar": "المهارات", "en": "Skills"}', '{"ar": "الإصغاء والتعبير واتخاذ القرار والقيادة.", "en": "Listening, speaking up, deciding and leading."}', 4, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('227c749f-2f71-4ae5-b1f4-59df9c742685', '{"ar": "العائلة", "en": "Family"}', '{"ar": "الحياة في البيت ومع أقرب الناس.", "en": "Life at home and the people closest to you."}', 5, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('46bc50c5-2e86-4a3d-b53c-50b816923bb7', '{"ar": "المدرسة", "en": "School"}', '{"ar": "الدراسة والامتحانات والمعلمون والأصدقاء.", "en": "Classes, exams, teachers and friends."}', 6, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('76043c14-93ed-4c12-b997-6e0dab41eca6', '{"ar": "العمل", "en": "Work"}', '{"ar": "البحث عن أول عمل والتقدم فيه.", "en": "Finding a first job and growing in it."}', 7, 1);
+INSERT INTO public.topics OVERRIDING SYSTEM VALUE VALUES ('32818d2d-6dce-4489-93aa-6ce9f4e7af56', '{"ar": "الشبكة", "en": "Network"}', '{"ar": "أخبار الشبكة وحلقاتها.", "en": "News from the network and its circles."}', 8, 1);
 
-INSERT INTO public.users VALUES ('976bc3e7-95d8-4294-9e51-398ad71ddff6', 'first-editor@example.org', 'Test Editor', 'test editor first-editor@example.org', 'editor', 'en', true, true, NULL, '2027-01-08');
-INSERT INTO public.users VALUES ('a49b81e0-3e1d-462f-821d-e455add204ca', 'release-member@example.org', 'ليلى', 'ليلي release-member@example.org', 'member', 'en', true, true, '$argon2id$v=19$m=19456,t=2,p=1$pjRUdasTUuZh/90w+xh/HA$lZvUdc8e8WqBS1W4hXqRYhqzt8rlEd49KbGLq0C1888', '2027-01-08');
+INSERT INTO public.users VALUES ('deca69b4-9656-43ec-aa36-92ff79e0ac72', 'first-editor@example.org', 'Test Editor', 'test editor first-editor@example.org', 'editor', 'en', true, true, NULL, '2027-01-08');
+INSERT INTO public.users VALUES ('dc38a53d-b414-4899-b18e-2650e14d4321', 'release-member@example.org', 'ليلى', 'ليلي release-member@example.org', 'member', 'en', true, true, '$argon2id$v=19$m=19456,t=2,p=1$UnRK76UGzbJyxEjwzf/wbQ$roR2ee/QDKaJIK45/428YJHBYZUKV/ZTRDI6r1Ef2As', '2027-01-08');
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
 
