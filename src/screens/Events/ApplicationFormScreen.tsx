@@ -6,10 +6,7 @@ import {ApplicationForm} from './ApplicationForm';
 import {ApplicationOutcome} from './ApplicationOutcome';
 import {useMyApplications} from './useMyApplications';
 
-export function ApplicationFormScreen({
-  navigation,
-  route,
-}: ScreenProps<'ApplicationForm'>) {
+export function ApplicationFormScreen({route}: ScreenProps<'ApplicationForm'>) {
   const {t} = useTranslation();
   const {data: event, ...source} = useItem('event', route.params.eventId);
   const status = useMyApplications().getActiveStatus(route.params.eventId);
