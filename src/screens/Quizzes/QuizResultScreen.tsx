@@ -1,4 +1,5 @@
 import type {Attempt} from '@halqa/contract';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '../../components/basics';
@@ -57,8 +58,10 @@ export function QuizResultScreen({
   const [attemptToSave, setAttemptToSave] = useState<Attempt>();
   const attempt = recent?.attempt ?? storedAttempt ?? attemptToSave;
 
+  // The screen stays mounted while it closes, and a result can arrive then.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (recent && !recent.isSeen) {
+    if (isFocused && recent && !recent.isSeen) {
       store.dispatch(
         updateActivity({
           ownerId,
@@ -68,7 +71,7 @@ export function QuizResultScreen({
         }),
       );
     }
-  }, [store, ownerId, recent, recentAttempts]);
+  }, [store, isFocused, ownerId, recent, recentAttempts]);
 
   const saveToAccount = useAction(async (guestAttempt: RecentAttempt) => {
     const {id, quizId, questions} = guestAttempt.attempt;
