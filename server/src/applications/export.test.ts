@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {
   buildField,
@@ -8,6 +9,7 @@ import {
 import {insertMember} from '../../../test/support/insertMember';
 import {setUpBackend} from '../../../test/support/setUpBackend';
 import {readWorkbook} from '../../../test/support/workbook';
+import {EXPORT_BATCH_SIZE} from './exportTable';
 
 const backend = await setUpBackend();
 
@@ -36,6 +38,20 @@ async function createEventWithAnswers(entries) {
   const event = await createEvent(backend, {fields});
   await createApplicant(backend, event, {answers});
   return event;
+}
+
+/** They all have the same creation time, so only their ids order them. */
+function insertApplications(event, applicationCount) {
+  return backend.context.database.execute(sql`
+    with applicants as (
+      insert into users (email, display_name, search_text, locale, created_on)
+      select gen_random_uuid() || '@example.org', 'Member', '', 'en', current_date
+      from generate_series(1, ${applicationCount}::integer)
+      returning id
+    )
+    insert into applications (id, event_id, user_id, form_id, answers, status, created_at, updated_at)
+    select gen_random_uuid(), events.id, applicants.id, events.form_id, '{}', 'submitted', now(), now()
+    from events, applicants where events.id = ${event.id}`);
 }
 
 describe('text answers in a workbook', () => {
@@ -182,6 +198,18 @@ describe('the CSV file', () => {
       '\uFEFF"Name","Email","Status","Applied (Amman time)"\r\n',
     );
   });
+
+  test.each([EXPORT_BATCH_SIZE, 2 * EXPORT_BATCH_SIZE + 1])(
+    'lists each of %i applications once',
+    async applicationCount => {
+      const event = await createEvent(backend);
+      await insertApplications(event, applicationCount);
+
+      const [, ...rows] = (await exportCsv(event)).trimEnd().split('\r\n');
+      expect(rows).toHaveLength(applicationCount);
+      expect(new Set(rows).size).toBe(applicationCount);
+    },
+  );
 
   test.each([
     [ARABIC_ANSWER, '"أحب الرسم, و""المسرح""\nوالموسيقى"'],

@@ -7,17 +7,27 @@ import pLimit from 'p-limit';
 const TIMEOUT_MS = 120_000;
 const MAX_WORKBOOK_BYTES = 512 * 1024 * 1024;
 
-/** The first row of table holds the headings. */
-export type Sheet = {name: string; isRightToLeft: boolean; table: string[][]};
+export type SheetOptions = {name: string; isRightToLeft: boolean};
 
 const runInOrder = pLimit(1);
 
-/** An .xlsx file of text cells. One is encoded at a time, off the event loop. */
-export function encodeWorkbook(sheet: Sheet): Promise<Buffer> {
+/** JSON Lines, so that the results of several calls can be concatenated. */
+export function serializeWorkbookRows(rows: string[][]): string {
+  return rows.map(row => `${JSON.stringify(row)}\n`).join('');
+}
+
+/**
+ * An .xlsx file of text cells, whose first row holds the headings.
+ * One is encoded at a time, off the event loop.
+ */
+export function encodeWorkbook(
+  serializedRows: Buffer,
+  options: SheetOptions,
+): Promise<Buffer> {
   return runInOrder(async () => {
     const execution = promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', 'workbookProcess.ts'],
+      ['--import', 'tsx', 'workbookProcess.ts', JSON.stringify(options)],
       {
         cwd: path.dirname(fileURLToPath(import.meta.url)),
         encoding: 'buffer',
@@ -26,7 +36,7 @@ export function encodeWorkbook(sheet: Sheet): Promise<Buffer> {
       },
     );
     // EPIPE means that the process has exited, which rejects execution.
-    execution.child.stdin?.on('error', () => {}).end(JSON.stringify(sheet));
+    execution.child.stdin?.on('error', () => {}).end(serializedRows);
     return (await execution).stdout;
   });
 }

@@ -1,11 +1,15 @@
 // Runs as a child process: encoding 10,000 rows blocks for seconds.
-import {json} from 'node:stream/consumers';
+import {text} from 'node:stream/consumers';
 import writeExcelFile from 'write-excel-file/node';
-import type {Sheet} from './workbook';
+import type {SheetOptions} from './workbook';
 
 const COLUMN_WIDTH = 28;
 
-const {name, isRightToLeft, table} = (await json(process.stdin)) as Sheet;
+const {name, isRightToLeft}: SheetOptions = JSON.parse(process.argv[2] ?? '');
+const table: string[][] = (await text(process.stdin))
+  .trimEnd()
+  .split('\n')
+  .map(line => JSON.parse(line));
 // The "@" format keeps a cell as text even after someone edits it.
 const cells = table.map((row, rowIndex) =>
   row.map(value => ({
