@@ -3,6 +3,7 @@ import {findEmails} from './detectors/emails';
 import {findHandles} from './detectors/handles';
 import {findIntroductions} from './detectors/introductions';
 import {findLinks} from './detectors/links';
+import {findMentionedNames} from './detectors/mentionedNames';
 import {findNumbers} from './detectors/numbers';
 import {findSignatures} from './detectors/signatures';
 import {findSpelledNumbers} from './detectors/spelledNumbers';
@@ -50,6 +51,8 @@ export function findIdentifyingDetails(
     ...findIntroductions(folded),
     ...findSignatures(folded),
     ...(displayName ? findDisplayNames(folded, displayName) : []),
+    // Last, so that a more specific kind wins when the ranges are equal.
+    ...findMentionedNames(folded),
   ];
   return mergeOverlaps(
     details

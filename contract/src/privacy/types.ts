@@ -5,7 +5,8 @@ export type IdentifyingDetailKind =
   | 'link'
   | 'handle'
   | 'introduction'
-  | 'displayName';
+  | 'displayName'
+  | 'name';
 
 /** UTF-16 offsets; end is exclusive. */
 export type Span = {start: number; end: number};

@@ -46,6 +46,7 @@ export const en = {
       handle: 'This looks like a social media account. It could identify you.',
       introduction: 'This seems to give your name.',
       displayName: 'This is the name on your account.',
+      name: "This looks like a name. Stories with names aren't published.",
     },
     reminderTitle: 'Before you send',
     detailsRemain:
@@ -158,6 +159,7 @@ export const ar = {
       handle: 'يبدو أن هذا حساب على مواقع التواصل، وقد يكشف هويتك.',
       introduction: 'يبدو أن في هذه العبارة اسمك.',
       displayName: 'هذا هو الاسم المسجل في حسابك.',
+      name: 'يبدو أن هذا اسم شخص، والقصص التي فيها أسماء لا تُنشر.',
     },
     reminderTitle: 'قبل الإرسال',
     detailsRemain: 'ما زال في قصتك ما قد يكشف هويتك، ويمكن إزالته أولًا.',

@@ -20,7 +20,7 @@ const CONNECTOR = createAlternation(`
   is, it's, its, 's, at, as, under, name, account, handle, id, page, channel, i'm
   هو، هي، اسمه، اسمها، باسم، تبعي، بتاعي، حقي، مالي، مالتي، ديالي، الخاص بي
 `);
-const PLATFORM = `(?:${LATIN_PLATFORM}|و?(?:[بع]?ال|لل|ب)?${ARABIC_PLATFORM}ي?)`;
+const PLATFORM = `(?:${LATIN_PLATFORM}|و?(?:[بعف]?ال|لل|[بف])?${ARABIC_PLATFORM}ي?)`;
 // The surrogate range admits an emoji between the platform and the username.
 const SEPARATOR = '[\\s,،:="«“(>\\uD800-\\uDFFF-]{1,6}';
 const USERNAME = '\\w(?:[\\w.-]{0,30}\\w)?(?:#\\d{4})?';
@@ -58,9 +58,9 @@ const ARABIC_OWNER = new RegExp(
 );
 
 function hasUsernameSyntax(word: string): boolean {
-  // An ordinary word beside a dot is a sentence boundary with no space.
+  // An ordinary word beside a single dot is a sentence boundary with no space.
   return (
-    /[\d_]/.test(word) ||
+    /[\d_]|\w\.\w{2,}\.\w/.test(word) ||
     (word.includes('.') && !word.split('.').some(isOrdinaryWord))
   );
 }

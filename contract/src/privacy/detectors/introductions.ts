@@ -48,11 +48,11 @@ const NICKNAME_CUE = createAlternation(`
   بيقولولي، بيقولوا لي، يقولولي، يصيحولي، كيعيطو ليا، يعيطولي
   بيندهولي، بينادولي، بنادوني، ينادولي، يناديني، تناديني، بتناديني، بيناديني
   سماني، سمتني، أسماني، أسمتني، بيدلعوني، يدلعوني، دلعي، لقبي، كنيتي
-  يعرفني باسم، يعرفوني باسم، بيعرفوني باسم
+  يعرفني باسم، يعرفوني باسم، بيعرفني باسم، بيعرفوني باسم
 `);
 const SPEAKER_CUE = createAlternation(`
   معكم، معاكم، وياكم، أخوكم، أختكم، خوكم، ختكم، محسوبكم، محسوبتكم، صديقتكم، صديقكم
-  أخوكم في الله، أختكم في الله
+  أخوكم في الله، أختكم في الله، معكن، محبكم، محبتكم، أعرفكم بنفسي
   ma3kom, ma3akom, m3akom, ma3akum, akhokom, okhtkom
 `);
 const GREETING_CUE =
@@ -146,7 +146,7 @@ const RULES: IntroductionRule[] = [
   {cuePattern: createCuePattern(LATIN_NAME_CUE), isName: isNameAfterLatinCue},
   {cuePattern: createCuePattern(ARABIC_NAME_CUE), isName: isNameAfterArabicCue},
   {
-    cuePattern: createCuePattern(`و?${NICKNAME_CUE}`),
+    cuePattern: createCuePattern(`و?${NICKNAME_CUE}|my name,`),
     isName: isNameAfterNicknameCue,
   },
   {

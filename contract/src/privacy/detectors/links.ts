@@ -13,10 +13,10 @@ const UNAMBIGUOUS_SUFFIXES = `
 `;
 // These can start a sentence after a full stop with no space: "tax.Net pay".
 const LOWER_CASE_SUFFIXES =
-  'net, info, app, blog, site, dev, co, eg, ps, ma, om, ye';
+  'net, info, app, blog, site, shop, dev, co, eg, ps, ma, om, ye';
 // These often do, even in lower case: "home.me and my sister".
 const PATH_ONLY_SUFFIXES =
-  'me, be, to, ee, gg, gl, tv, bio, link, page, live, online, store, shop';
+  'me, be, to, ee, gg, gl, tv, bio, link, page, live, online, store';
 const unambiguousSuffixes = new Set(parseTerms(UNAMBIGUOUS_SUFFIXES));
 const lowerCaseSuffixes = new Set(parseTerms(LOWER_CASE_SUFFIXES));
 

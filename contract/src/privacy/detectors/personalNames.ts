@@ -65,13 +65,16 @@ export function isProperNoun(folded: FoldedText, word: Word): boolean {
   );
 }
 
-function isNameContinuation(folded: FoldedText, word: Word): boolean {
-  if (
+export function isKnownNamePart(folded: FoldedText, word: Word): boolean {
+  return (
     isFirstName(word.text) ||
     isNameParticle(word.text) ||
-    isProperNoun(folded, word) ||
-    isSpelledAsAli(folded, word)
-  ) {
+    isProperNoun(folded, word)
+  );
+}
+
+function isPossibleNamePart(folded: FoldedText, word: Word): boolean {
+  if (isKnownNamePart(folded, word) || isSpelledAsAli(folded, word)) {
     return true;
   }
   if (isOrdinaryWord(word.text) || word.text.startsWith('و')) {
@@ -85,14 +88,18 @@ function isNameContinuation(folded: FoldedText, word: Word): boolean {
 }
 
 /** The end offset of the full name that starts with firstWord. */
-export function findNameEnd(folded: FoldedText, firstWord: Word): number {
+export function findNameEnd(
+  folded: FoldedText,
+  firstWord: Word,
+  isNamePart = isPossibleNamePart,
+): number {
   let lastWord = firstWord;
   for (let wordCount = 1; wordCount < MAX_NAME_WORDS; wordCount += 1) {
     const word = readNextWord(folded.text, lastWord.end);
     const isAdjacent = word?.start === lastWord.end + 1;
     if (
       !isAdjacent ||
-      !(isNameParticle(lastWord.text) || isNameContinuation(folded, word))
+      !(isNameParticle(lastWord.text) || isNamePart(folded, word))
     ) {
       break;
     }

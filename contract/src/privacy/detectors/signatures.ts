@@ -12,11 +12,15 @@ import {isFirstName} from '../vocabulary/names';
 import {findNameEnd} from './personalNames';
 
 const CLOSING = createAlternation(`
-  love, yours, regards, sincerely, signed, cheers, with love, written by
+  love, yours, yours truly, regards, sincerely, signed, cheers, with love, written by
   تحياتي، مع حبي، محبتي، مع الشكر، التوقيع، بقلم، مع تحياتي
 `);
 const SENTENCE_START = '(?:^|[.!?؟\\n] ?)';
-const SIGNATURE_START = `\\n ?|${SENTENCE_START}(?:[~—-]{1,2} ?|${CLOSING}[,،:]? )`;
+const SIGNATURE_START = [
+  '\\n ?',
+  `${SENTENCE_START}[~—-]{1,2} ?`,
+  `(?:${SENTENCE_START}|[,،] )${CLOSING}[,،:]? `,
+].join('|');
 const SIGNATURE = new RegExp(
   `(?:${SIGNATURE_START})(${LETTER}{2,20})${WORD_END}`,
   'g',

@@ -1,56 +1,34 @@
 import {parseTerms} from '../patterns';
+import {distinctNames} from './distinctNames';
 
-const firstNames = new Set(
+// First names that are also a word, but rarely one that follows a cue.
+const wordLikeNames = new Set(
   parseTerms(`
-  محمد، أحمد، محمود، مصطفى، إبراهيم، إسماعيل، يوسف، يونس، يحيى، يعقوب، موسى، عيسى
-  سليمان، داود، زكريا، إلياس، إدريس، أيوب، آدم، خالد، عمر، عمرو، عثمان، حسين، حمزة
-  بلال، طارق، زياد، زيد، يزن، ليث، قيس، أنس، أسامة، هشام، هيثم، وائل، مروان، مازن
-  رامي، سامي، سامر، فادي، شادي، هاني، تامر، ياسر، ياسين، فيصل، فهد، سعود، سعد، نواف
-  بندر، سلمان، حمد، جاسم، حيدر، كرار، عباس، جعفر، كاظم، مرتضى، مهدي، مهند، معاذ، عمار
-  إياد، أيمن، إيهاب، حسام، عصام، عماد، غسان، بسام، وسيم، سفيان، نزار، لؤي، قصي، علاء
-  وليد، سمير، مراد، جورج، مينا، شربل، كريم، حسن، فارس، سيف، بدر، أبو، عبد، فلان، فلانة
-  فاطمة، مريم، خديجة، زينب، سارة، سارا، ليلى، سلمى، لينا، لين، ليان، لانا، لارا، لمى
-  دانا، دانة، دينا، رنا، رانيا، رشا، ريم، ريما، رهف، رغد، روان، رزان، رقية، هبة، هدى
-  هند، هالة، هاجر، هديل، نور، نورة، نورا، نورهان، ندى، نادية، نسرين، ياسمين، يارا، تالا
-  تسنيم، جنى، جود، جمانة، شهد، شيماء، إسراء، آلاء، أسماء، أميمة، إيمان، بتول، بشرى
-  غادة، عبير، مها، مي، ميار، مروة، منار، منال، سناء، سمر، سلوى، سمية، زهراء، كوثر، دعاء
-  سامح، حازم، حاتم، معتز، معتصم، مؤيد، مجدي، حمدي، فتحي، صبحي، لطفي، فوزي، رمزي، رائد
-  أنور، أمجد، أدهم، أوس، براء، صهيب، عبيدة، قتيبة، طلال، مشعل، نايف، راكان، بشار، غيث
-  عدنان، رضوان، رياض، زهير، فراس، فؤاد، قاسم، هاشم، همام، سجاد، حمادة، حمادي، حمودي، ميدو
-  سندس، سجى، سهى، سهام، سوسن، سعاد، سميرة، سامية، شذى، شيرين، رنيم، ريتاج، ريهام، رحاب
-  ديما، دلال، داليا، لبنى، لجين، لمياء، ميساء، ميس، مرام، مايا، نجلاء، نجوى، نرمين، نوال
-  هيفاء، وئام، يمنى، أروى، أريج، أفنان، إيناس، تمارا، حفصة، حليمة، خولة
-  سوسو، ميمي، لولو، زوزو، دودو، توتة، نونو، فوفو
-  mohammed, mohammad, mohamed, mohamad, muhammad, ahmed, ahmad, mahmoud, mustafa
-  mostafa, ibrahim, ismail, yousef, youssef, yusuf, younes, yahya, musa, ayoub
-  adam, khaled, khalid, omar, amr, ali, hassan, hasan, hussein, hamza, bilal
-  tariq, tarek, ziad, zaid, yazan, laith, anas, osama, hisham, marwan, rami, sami
-  samir, fadi, hani, tamer, yasser, yassine, faisal, fahad, saad, salman, haider
-  mehdi, ammar, ayman, karim, kareem, walid, amir, amine, faris, nabil, adel, abu
-  fatima, fatma, maryam, mariam, meryem, khadija, zainab, zeinab, aisha, sara
-  sarah, layla, laila, leila, salma, lina, leen, lana, lara, lama, dana, dina
-  rana, rania, rasha, reem, rima, rahaf, rawan, hiba, heba, huda, hind, hala
-  hajar, nour, noor, nora, noura, nada, nadia, yasmin, yasmine, yara, tala, jana
-  shahd, israa, alaa, asma, iman, imane, amal, amina, amira, aya, farah, hana
-  maha, maya, malak, marwa, mona, samar, zahra
-  sameh, hazem, hatem, moaz, muath, adham, amjad, anwar, bashar, firas, fouad
-  ghaith, hashem, jamal, kamal, majd, murad, nasser, qasim, rakan, saif, sufyan
-  talal, wael, wassim, zakaria, mido, arwa, areej, batool, bushra, dalia, dima
-  doaa, ghada, hadeel, hanan, haneen, jood, khawla, layan, lubna, lujain, manal
-  maram, nisreen, raghad, raneem, razan, ruba, saja, shaima, sundus, tasneem
-  john, james, david, daniel, michael, george, peter, paul, joseph, thomas, tom
-  sam, alex, chris, jack, ryan, mary, maria, anna, emma, emily, sophie, sofia
-  hannah, laura, lucy, olivia, julia
+  يحيى، إلياس، عمر، عمرو، زيد، يزن، قيس، أنس، رامي، سامي، هاني، تامر، ياسر، سعد، حمد
+  مهدي، معاذ، عمار، وسيم، قصي، وليد، مراد، مينا، كريم، حسن، فارس، سيف، بدر، أبو، عبد
+  فلان، فلانة، ليلى، سلمى، لينا، لين، لانا، لمى، رنا، رقية، هبة، هدى، هالة، هاجر، نور
+  نورة، ندى، نادية، جنى، جود، شهد، أسماء، إيمان، بشرى، مي، سمر، سمية، دعاء، سامح
+  حازم، معتز، مؤيد، مجدي، حمدي، فتحي، صبحي، لطفي، فوزي، رمزي، رائد، أنور، براء، مشعل
+  غيث، رضوان، رياض، قاسم، همام، سجاد، سجى، سهى، سهام، سامية، شذى، رحاب، ديما، دلال
+  لبنى، ميس، وئام، يمنى، أروى، حليمة، لولو، توتة، نونو، مشاعل، تهاني، تبارك، ضحى
+  عهود، وجدان، وصال، وداد، غدير، تغريد، تيم، بشير، جواد، عفاف، تسابيح، منة، نغم
+  الجوهرة، رؤى، ربى، نهى، جوري، خلود، شوق، أثير، غفران، إكرام، إخلاص، طه، ريان، أنيس
+  خليل، منير، رشيد، وسام، ماجد، سلطان، جودي، بشاير، دينا، دانا، دانة، مدحت، نورا، عوني، إيلي
+  فيروز، رندة
+  amr, hasan, hani, yasser, kareem, abu, lina, lana, lama, rana, hind, hala
+  hajar, nour, noor, nada, asma, iman, amal, aya, farah, hana, malak, sameh, dima
+  tom, sam, jack, anna, sultan, jana, menna, leen
 `),
 );
 
-// First names that are also ordinary words, or fold to one.
+// First names that are an ordinary word even after a cue: «أنا سعيد».
 const ambiguousNames = new Set(
   parseTerms(`
   علي، سعيد، أمين، أمينة، عادل، صالح، سالم، ماهر، باسم، أمير، أميرة، جمال، كمال، رضا
   مالك، مؤمن، شريف، نبيل، ناصر، هادي، تركي، أشرف، أكرم، أمل، آية، منى، فرح، ملك، ملاك
   حنان، حنين، حياة، وفاء، صفاء، هناء، ولاء، وعد، سلام، إسلام، أحلام، بسمة، سحر، عائشة
   مجد، جهاد، نادر، راشد، عامر، باسل، زينة، هيا، رحمة، شروق، أماني، ابتسام، إلهام، بيان
+  حصة، شاكر، منتظر، أصيل، كريمة، فايزة، حبيبة، جميلة، فريدة، لطيفة، سليم، توفيق، محسن
   will, may, hope, mark, grace, faith, joy, rose, bill, said
 `),
 );
@@ -69,11 +47,13 @@ function convertArabiziDigits(word: string): string {
   return word.replace(/7/g, 'h').replace(/5/g, 'kh').replace(/[23]/g, '');
 }
 
+export function isDistinctName(foldedWord: string): boolean {
+  return distinctNames.has(foldedWord) || ABD_COMPOUND.test(foldedWord);
+}
+
 export function isFirstName(foldedWord: string): boolean {
-  return (
-    firstNames.has(convertArabiziDigits(foldedWord)) ||
-    ABD_COMPOUND.test(foldedWord)
-  );
+  const word = convertArabiziDigits(foldedWord);
+  return isDistinctName(word) || wordLikeNames.has(word);
 }
 
 export function isAmbiguousName(foldedWord: string): boolean {

@@ -20,7 +20,7 @@ const commonWords = new Set(
   important, unimportant, irrelevant, empty, full, dead, quiet, safe, open, toxic
   fun, funny, ugly, pretty, stupid, lazy, fat, crazy, loser, slow, broken, blank
   arabic, english, french, muslim, christian, online, offline, story, stories
-  reels, live, block, post, posts, group, mum, mom, dad, miss, sir, please
+  reels, live, block, post, posts, group, mum, mom, dad, miss, sir, please, grade
   monday, tuesday, wednesday, thursday, friday, saturday, sunday
   ana, mesh, mish, msh, mech, machi, mu, ma, fi, men, min, 3ala, kan, howa
   في، من، إلى، على، عن، مع، عند، بين، أمام، قدام، خلف، وراء، فوق، تحت، ضمن، بعد، قبل
