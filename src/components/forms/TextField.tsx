@@ -31,6 +31,8 @@ export type TextBoxProps = TextInputProps & {
 const MIN_HEIGHT = 48;
 const MAX_HEIGHT = 260;
 const VIEWPORT_MARGIN = 16;
+// The input and its backdrop must break their lines at the same words.
+const TEXT_BREAK_STRATEGY = 'simple';
 const LANGUAGE_SAMPLE_LENGTH = 500;
 // A URL's letters would outnumber those of a short Arabic text.
 const MARKDOWN_LINK_TARGET = /\]\([^)]*/g;
@@ -115,7 +117,7 @@ export function TextBox({
         {!isBounded && (
           <Text
             aria-hidden
-            textBreakStrategy="simple"
+            textBreakStrategy={TEXT_BREAK_STRATEGY}
             style={[
               textStyle,
               styles.backdrop,
@@ -132,6 +134,7 @@ export function TextBox({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           scrollEnabled={isBounded}
+          textBreakStrategy={TEXT_BREAK_STRATEGY}
           {...props}
           onFocus={event => {
             setFocused(true);
@@ -196,5 +199,6 @@ const styles = StyleSheet.create({
   },
   outlinedBox: {padding: 0, borderWidth: 2},
   text: {paddingHorizontal: 12, paddingTop: 10, paddingBottom: 10},
-  backdrop: {color: 'transparent'},
+  // On Android, 'transparent' is the integer 0, which means no colour and draws black.
+  backdrop: {color: '#FFFFFF00'},
 });
