@@ -8,10 +8,13 @@ import {
 } from '@halqa/contract';
 import axios, {type AxiosRequestConfig} from 'axios';
 import {parseJson} from '../../utils/parseJson';
+import {startIdleTimeout} from './idleTimeout';
 import {RequestError} from './RequestError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const DOWNLOAD_TIMEOUT_MS = 180_000;
+/** A lost signal raises no error, so an upload with no progress for this long fails. */
+export const UPLOAD_IDLE_TIMEOUT_MS = 120_000;
 const NOT_MODIFIED = 304;
 
 type ApiOptions = {
@@ -28,6 +31,11 @@ type RequestParts = {
   body?: unknown;
 };
 type SendOptions = AxiosRequestConfig & {isGuest?: boolean};
+type UploadOptions = {
+  form: FormData;
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+};
 
 /** Error bodies are ASCII, so each byte is one character. */
 function decodeJson(data: ArrayBuffer): unknown {
@@ -141,27 +149,31 @@ export function createApi({
       return status === NOT_MODIFIED ? null : {...data, ...(etag && {etag})};
     },
 
-    uploadFile: <Name extends 'uploadImage' | 'uploadAlbumMedia'>(
+    async uploadFile<Name extends 'uploadImage' | 'uploadAlbumMedia'>(
       name: Name,
       input: RouteInput<Name>,
-      {
-        form,
-        signal,
-        onProgress,
-      }: {
-        form: FormData;
-        signal?: AbortSignal;
-        onProgress?: (fraction: number) => void;
-      },
-    ): Promise<RouteResponse<Name>> =>
-      sendRequest(name, input, {
-        data: form,
-        // React Native adds the boundary; without the header axios sends a form type.
-        headers: {'Content-Type': 'multipart/form-data'},
-        timeout: 0,
-        signal,
-        onUploadProgress: event => onProgress?.(event.progress ?? 0),
-      }).then(({data}) => data),
+      {form, signal, onProgress}: UploadOptions,
+    ): Promise<RouteResponse<Name>> {
+      const idleTimeout = startIdleTimeout(UPLOAD_IDLE_TIMEOUT_MS, signal);
+      try {
+        const {data} = await sendRequest(name, input, {
+          data: form,
+          // React Native adds the boundary; without the header axios sends a form type.
+          headers: {'Content-Type': 'multipart/form-data'},
+          timeout: 0,
+          signal: idleTimeout.signal,
+          onUploadProgress(event) {
+            idleTimeout.restartTimer();
+            onProgress?.(event.progress ?? 0);
+          },
+        });
+        return data;
+      } catch (error) {
+        throw idleTimeout.hasExpired() ? new RequestError('offline') : error;
+      } finally {
+        idleTimeout.stopTimer();
+      }
+    },
 
     async downloadFile(
       name: 'exportApplications',

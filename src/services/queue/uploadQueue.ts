@@ -24,9 +24,6 @@ export const ALBUM_ROUTES = [
   'listAlbumMedia',
 ] as const;
 
-/** A lost signal raises no error, so an upload with no progress for this long fails. */
-export const UPLOAD_IDLE_TIMEOUT_MS = 120_000;
-
 const PHOTO_FILE_NAME = /\.(jpe?g|png|webp|hei[cf])$/i;
 const PERMANENT_ERROR_CODES = [
   'photoTooLarge',
@@ -89,11 +86,8 @@ export function createUploadQueue({
         controller.abort();
       }
     });
-    let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
     function reportProgress(progress: number) {
-      clearTimeout(idleTimer);
-      idleTimer = setTimeout(() => controller.abort(), UPLOAD_IDLE_TIMEOUT_MS);
       store.dispatch(updateRuntime({activeUpload: {id, progress}}));
     }
 
@@ -109,10 +103,7 @@ export function createUploadQueue({
       store.dispatch(removeUpload(id));
     } catch (error) {
       if (isQueued(id)) {
-        const errorCode = controller.signal.aborted
-          ? 'offline'
-          : getErrorCode(error);
-        store.dispatch(setUploadError({id, errorCode}));
+        store.dispatch(setUploadError({id, errorCode: getErrorCode(error)}));
       } else {
         // The server may have published the file just before it was cancelled.
         api
@@ -122,7 +113,6 @@ export function createUploadQueue({
       }
     } finally {
       unsubscribe();
-      clearTimeout(idleTimer);
       store.dispatch(updateRuntime({activeUpload: null}));
     }
   }
