@@ -19,7 +19,10 @@ type Props = FrameProps & {
   actions?: ReactNode;
 };
 
-/** Keeps content and footer clear of the keyboard, the tab bar and the home bar. */
+/**
+ * Keeps content and footer clear of the keyboard, the tab bar and the home bar.
+ * It misses a keyboard that is open when it mounts, so a screen's steps share one frame.
+ */
 export function ScreenFrame({footer, children}: FrameProps) {
   const {colors} = useAppTheme();
   const bottomInset = useBottomInset();

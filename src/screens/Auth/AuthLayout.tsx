@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText, Column, Mark, Row} from '../../components/basics';
 import {ScrollBody} from '../../components/layout/ScrollBody';
-import {BackButton, ScreenFrame} from '../../components/layout/StackScreen';
+import {BackButton} from '../../components/layout/StackScreen';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -24,7 +24,7 @@ export function AuthLayout({
   const hasLargeMark =
     useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_MARK && !isCompact;
   return (
-    <ScreenFrame>
+    <>
       <Row style={[styles.header, {marginTop: useSafeAreaInsets().top}]}>
         <BackButton isModal background="surface" />
         {headerAction}
@@ -46,7 +46,7 @@ export function AuthLayout({
         </Column>
         {children}
       </ScrollBody>
-    </ScreenFrame>
+    </>
   );
 }
 

@@ -3,20 +3,20 @@ import {useState} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {AppText, Button} from '../../components/basics';
-import {ScrollBody} from '../../components/layout/ScrollBody';
-import {StackScreen} from '../../components/layout/StackScreen';
+import {Button} from '../../components/basics';
+import {ScreenFrame} from '../../components/layout/StackScreen';
 import {useOverlays} from '../../context/overlays';
 import {useAppLanguage, useMember, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
 import {useGoBackIfFocused} from '../../hooks/useGoBackIfFocused';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {AuthLayout} from './AuthLayout';
 import {CodeStep} from './CodeStep';
 import {PasswordField} from './PasswordField';
 
 const schema = z.object({password: newPasswordSchema});
 
-export function SetPasswordScreen() {
+function SetPasswordSteps() {
   const {t} = useTranslation();
   const goBackIfFocused = useGoBackIfFocused();
   const {api} = useServices();
@@ -48,27 +48,32 @@ export function SetPasswordScreen() {
     );
   }
   return (
-    <StackScreen
+    <AuthLayout
+      isCompact
       title={t(
         member?.hasPassword ? 'account.changePassword' : 'account.setPassword',
       )}
-      footer={
-        <Button
-          label={t('auth.emailCode')}
-          isBusy={submit.isRunning}
-          onPress={submit.run}
+      message={t('auth.resetMessage')}>
+      <FormProvider {...form}>
+        <PasswordField
+          isNew
+          label={t('auth.passwordLabels.reset')}
+          onSubmit={submit.run}
         />
-      }>
-      <ScrollBody>
-        <AppText color="inkSoft">{t('auth.resetMessage')}</AppText>
-        <FormProvider {...form}>
-          <PasswordField
-            isNew
-            label={t('auth.passwordLabels.reset')}
-            onSubmit={submit.run}
-          />
-        </FormProvider>
-      </ScrollBody>
-    </StackScreen>
+      </FormProvider>
+      <Button
+        label={t('auth.emailCode')}
+        isBusy={submit.isRunning}
+        onPress={submit.run}
+      />
+    </AuthLayout>
+  );
+}
+
+export function SetPasswordScreen() {
+  return (
+    <ScreenFrame>
+      <SetPasswordSteps />
+    </ScreenFrame>
   );
 }

@@ -12,6 +12,7 @@ import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 import {AppText, Button, Row, TextButton} from '../../components/basics';
 import {TextField} from '../../components/forms/TextField';
+import {ScreenFrame} from '../../components/layout/StackScreen';
 import {useAppLanguage, useServices} from '../../context/services';
 import {useAction} from '../../hooks/useAction';
 import {useRestartDraft} from '../../hooks/useRestartDraft';
@@ -40,7 +41,7 @@ const SCHEMAS: Record<Mode, z.ZodType<AccountDetails>> = {
   reset: z.object({email: emailSchema, password: newPasswordSchema}),
 };
 
-export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
+function SignInSteps({navigation, route}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
   const {api, account} = useServices();
   const locale = useAppLanguage();
@@ -188,6 +189,14 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
         />
       )}
     </AuthLayout>
+  );
+}
+
+export function SignInScreen(props: ScreenProps<'SignIn'>) {
+  return (
+    <ScreenFrame>
+      <SignInSteps {...props} />
+    </ScreenFrame>
   );
 }
 
