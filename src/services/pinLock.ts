@@ -3,9 +3,7 @@ import {updateRuntime} from '../store/runtime';
 import {selectOwnerId} from '../store/selectors';
 import {createTaskQueue} from '../utils/async';
 import type {CoreServices} from './coreServices';
-
-// React Native provides this global, but its type definitions omit it.
-declare const performance: {now(): number};
+import {getMonotonicMs} from './elapsedTime';
 
 export const PIN_LENGTH = 4;
 const ATTEMPTS_BEFORE_DELAY = 3;
@@ -30,7 +28,7 @@ function getRetryDelayMs(wrongTryCount: number): number {
 export function createPinLock({store, platform: {secrets}}: CoreServices) {
   const enqueueAttempt = createTaskQueue();
   // Monotonic, so that changing the phone's clock neither skips nor extends a delay.
-  let delayStartedAt = performance.now();
+  let delayStartedAt = getMonotonicMs();
   const getOwnerId = () => selectOwnerId(store.getState());
   const storePin = (value: StoredPin) =>
     secrets.setItem(getPinKey(getOwnerId()), JSON.stringify(value));
@@ -52,12 +50,9 @@ export function createPinLock({store, platform: {secrets}}: CoreServices) {
     if (!stored) {
       return {isUnlocked: false, retryAt: 0};
     }
-    const remainingMs =
-      delayStartedAt +
-      getRetryDelayMs(stored.wrongTryCount) -
-      performance.now();
-    if (remainingMs > 0) {
-      return {isUnlocked: false, retryAt: Date.now() + remainingMs};
+    const retryAt = delayStartedAt + getRetryDelayMs(stored.wrongTryCount);
+    if (retryAt > getMonotonicMs()) {
+      return {isUnlocked: false, retryAt};
     }
     if (pin === stored.pin) {
       await setPin(pin);
@@ -65,10 +60,10 @@ export function createPinLock({store, platform: {secrets}}: CoreServices) {
     }
     const wrongTryCount = stored.wrongTryCount + 1;
     await storePin({pin: stored.pin, wrongTryCount});
-    delayStartedAt = performance.now();
+    delayStartedAt = getMonotonicMs();
     return {
       isUnlocked: false,
-      retryAt: Date.now() + getRetryDelayMs(wrongTryCount),
+      retryAt: delayStartedAt + getRetryDelayMs(wrongTryCount),
     };
   }
 
