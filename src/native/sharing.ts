@@ -57,6 +57,8 @@ export function createSharing(): Sharing {
       await Share.open({
         url: `file://${encodeURI(SHARE_DIRECTORY)}/${encodeURIComponent(safeName)}`,
         type: mimeType,
+        // Android's calendars open an .ics file, but are not share targets.
+        showAppsToView: true,
         failOnCancel: false,
       });
     },
