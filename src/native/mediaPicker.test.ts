@@ -1,4 +1,5 @@
 import {launchImageLibrary} from 'react-native-image-picker';
+import {files} from '../../test/native/fileSystemMock';
 import {mediaPicker} from './mediaPicker';
 
 const uri = 'file:///caches/picked.jpg';
@@ -43,5 +44,31 @@ test('uploads an untyped file with an Arabic name under valid part headers', asy
     uri,
     name: 'upload',
     type: 'application/octet-stream',
+  });
+});
+
+describe('deleteCopies', () => {
+  beforeEach(() => files.clear());
+
+  test.each(['rn_image_picker_lib_temp_1.heic', 'IMG_0001.MOV'])(
+    'deletes %s',
+    async name => {
+      files.set(`/temporary/${name}`, '');
+      await mediaPicker.deleteCopies([]);
+      expect(files.size).toBe(0);
+    },
+  );
+
+  test('keeps a listed file whose URI is percent-encoded', async () => {
+    const path = '/temporary/ورشة 1.mov';
+    files.set(path, '');
+    await mediaPicker.deleteCopies([{uri: `file://${encodeURI(path)}`}]);
+    expect([...files.keys()]).toEqual([path]);
+  });
+
+  test("keeps another library's file", async () => {
+    files.set('/temporary/journal.db', '');
+    await mediaPicker.deleteCopies([]);
+    expect(files.size).toBe(1);
   });
 });

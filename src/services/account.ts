@@ -8,6 +8,7 @@ import {RequestError} from './api/RequestError';
 import type {CoreServices} from './coreServices';
 import type {NotificationDelivery} from './notifications/delivery';
 import {getPinKey} from './pinLock';
+import {deleteUnqueuedCopies} from './queue/uploadQueue';
 
 export function createAccount(
   services: CoreServices,
@@ -52,6 +53,7 @@ export function createAccount(
       erasePersonalCache(userId),
       platform.secrets.removeItem(getPinKey(userId)),
       notifications.unregister(),
+      deleteUnqueuedCopies(services),
     ]);
   }
 

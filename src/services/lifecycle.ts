@@ -9,20 +9,19 @@ import {prefetchTabs} from './cache/prefetch';
 import type {Services} from './createServices';
 import {hasElapsed} from './elapsedTime';
 import type {Unsubscribe} from './platform';
+import {deleteUnqueuedCopies} from './queue/uploadQueue';
 
 const PROFILE_REFRESH_INTERVAL_MS = 5 * 60_000;
 
 /** Reads what the first screen needs, and no more. */
-export async function restoreState({
-  store,
-  credentials,
-  persistence,
-}: Services) {
+export async function restoreState(services: Services) {
+  const {store, credentials, persistence} = services;
   await Promise.all([
     store.rehydration,
     credentials.loadToken(),
     persistence.restoreFirstScreen(),
   ]);
+  deleteUnqueuedCopies(services).catch(ignoreFailure);
   const {session} = store.getState();
   if (session.user && !credentials.getToken()) {
     store.dispatch(expireSession());

@@ -69,6 +69,8 @@ export type MediaPicker = {
   pickFiles(selection: 'onePhoto' | 'photosAndVideos'): Promise<PickedFile[]>;
   /** A multipart body with the file in its "file" field. */
   createUploadBody(file: PickedFile): Promise<FormData>;
+  /** Deletes the copies that picking made, except those of keptFiles. */
+  deleteCopies(keptFiles: PickedFile[]): Promise<void>;
 };
 
 /** The image fills its parent. */

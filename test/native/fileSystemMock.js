@@ -4,10 +4,11 @@ import {basename, dirname} from 'node:path/posix';
 
 export const CachesDirectoryPath = '/caches';
 export const DocumentDirectoryPath = '/documents';
+export const TemporaryDirectoryPath = '/temporary';
 
 /** File contents by absolute path. */
 export const files = new Map();
-const directories = new Set();
+const directories = new Set([TemporaryDirectoryPath]);
 
 function assertExists(path) {
   if (!files.has(path) && !directories.has(path)) {

@@ -35,13 +35,6 @@ describe('the upload queue', () => {
   beforeEach(async () => {
     album = await createAlbum(backend);
     phone = await createPhone();
-    phone.platform.mediaPicker = {
-      async createUploadBody({uri}) {
-        const form = new FormData();
-        form.append('file', await (await fetch(uri)).blob());
-        return form;
-      },
-    };
     await phone.startServices();
     await phone.signIn(await backend.createMember({isEditor: true}));
   });
@@ -80,6 +73,27 @@ describe('the upload queue', () => {
 
     await waitUntil(() => expect(getUploads()).toEqual([]));
     expect(await listStoredWidths()).toEqual([101, 102]);
+  });
+
+  describe('the picked copy of a failed upload', () => {
+    beforeEach(async () => {
+      phone.goOffline();
+      addFiles(await createPhoto());
+      await waitUntil(() => expect(listErrorCodes()).toEqual(['offline']));
+      await phone.services.store.flush();
+      await phone.startServices();
+    });
+
+    test('is kept at the next start', () => {
+      expect(phone.platform.mediaPicker.keptFiles).toEqual([
+        getUploads()[0].file,
+      ]);
+    });
+
+    test('is deleted at sign-out', async () => {
+      await phone.services.account.signOut();
+      expect(phone.platform.mediaPicker.keptFiles).toEqual([]);
+    });
   });
 
   test('offers no retry for a file of an unsupported kind', async () => {

@@ -43,4 +43,7 @@ export const mediaPicker: MediaPicker = {
     form.append('file', await (await fetch(uri)).blob(), name);
     return form;
   },
+
+  // A browser reads the picked file itself, so there are no copies.
+  async deleteCopies() {},
 };

@@ -47,6 +47,13 @@ export function canRetryUpload({errorCode}: Upload): boolean {
   return errorCode !== null && !PERMANENT_ERROR_CODES.includes(errorCode);
 }
 
+/** A picked copy takes space, and still holds the original's location tags. */
+export function deleteUnqueuedCopies({platform, store}: CoreServices) {
+  return platform.mediaPicker.deleteCopies(
+    store.getState().uploads.map(upload => upload.file),
+  );
+}
+
 /** Sends one file at a time, which keeps the picked order and suits a weak signal. */
 export function createUploadQueue({
   platform,

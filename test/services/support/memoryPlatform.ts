@@ -72,6 +72,17 @@ export function createMemoryPlatform(apiUrl: string) {
       imageCache.pinnedUrls = urls;
     },
   };
+  const mediaPicker = {
+    keptFiles: undefined,
+    async createUploadBody({uri}) {
+      const form = new FormData();
+      form.append('file', await (await fetch(uri)).blob());
+      return form;
+    },
+    async deleteCopies(keptFiles) {
+      mediaPicker.keptFiles = keptFiles;
+    },
+  };
   return {
     apiUrl,
     storage: createMemoryStorage(),
@@ -81,5 +92,6 @@ export function createMemoryPlatform(apiUrl: string) {
     device: {operatingSystem: 'android', language: 'en', timeZone: 'UTC'},
     layout,
     imageCache,
+    mediaPicker,
   };
 }
