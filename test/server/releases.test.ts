@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {cp, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
@@ -67,6 +68,23 @@ describe.each(captureDirectories)('the data in %s', directory => {
         readCapturedFile(url.replace('/media/', 'media/public/')),
       );
     }
+  });
+
+  test('lists a newly approved story before the stored ones', async () => {
+    const {
+      items: [storedStory],
+    } = await backend.guest.call('listStories');
+    const {topic, body} = storedStory;
+    const {id, version} = await createClient('member').call('createStory', {
+      body: {id: randomUUID(), topic, body},
+    });
+    await createClient('editor').call('decideStory', {
+      params: {id},
+      body: {version, status: 'approved'},
+    });
+
+    const {items} = await backend.guest.call('listStories');
+    expect(items.slice(0, 2)).toMatchObject([{id}, {id: storedStory.id}]);
   });
 
   test('keeps a deleted story deleted', async () => {

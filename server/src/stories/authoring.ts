@@ -4,24 +4,23 @@ import {
   type PageQuery,
   type RouteRequest,
 } from '@halqa/contract';
-import {and, eq} from 'drizzle-orm';
+import {and, desc, eq} from 'drizzle-orm';
 import {users} from '../accounts/tables';
 import type {Transaction} from '../database/connection';
 import {acquireLock} from '../database/locks';
 import {equalsAny, requireRow} from '../database/queries';
 import {ApiError} from '../http/ApiError';
-import {createCursor, createOrdering, loadPage} from '../http/pagination';
+import {createCursor, loadPage} from '../http/pagination';
 import {formatDay} from '../runtime/clock';
 import type {Context} from '../runtime/context';
 import {computeTag, type Keys} from '../runtime/keys';
 import {requireTopic} from '../topics/requireTopic';
 import {toStoryWithStatus} from './reading';
 import {eraseStory, isNotDeleted, lockStory, updateStoryRow} from './storyRows';
-import {nextStorySequence, stories} from './tables';
+import {nextQueueSequence, stories} from './tables';
 import {rewriteTombstones} from './tombstones';
 
 const MAX_STORED_EDIT_IDS = 50;
-const ordering = createOrdering(stories.queueSequence, stories.id, 'desc');
 
 /** One tag for each story that a member can ever write. Without the key they are unrelated. */
 function computeAuthorTags(keys: Keys, userId: string): string[] {
@@ -62,30 +61,32 @@ function buildPendingContent({
     body,
     language: detectLanguage(`${title ?? ''} ${body}`, 'ar'),
     status: 'pending' as const,
-    queueSequence: nextStorySequence,
+    queueSequence: nextQueueSequence,
   };
 }
 
+/** The cursor is an offset: a gap in queueSequence would reveal another member's submission. */
 export function listOwnStories(
   {database, keys}: Context,
   userId: string,
   query: PageQuery,
 ) {
   return loadPage(query, {
-    loadRows: ({cursor, rowLimit}) =>
-      database
+    async loadRows({cursor, rowLimit}) {
+      const offset = Math.max(0, cursor?.sortValue ?? 0);
+      const rows = await database
         .select()
         .from(stories)
-        .where(
-          and(
-            isWrittenBy(keys, userId),
-            isNotDeleted,
-            ordering.isAfter(cursor),
-          ),
-        )
-        .orderBy(...ordering.columns)
-        .limit(rowLimit),
-    getCursor: row => createCursor(row.queueSequence, row.id),
+        .where(and(isWrittenBy(keys, userId), isNotDeleted))
+        .orderBy(desc(stories.queueSequence))
+        .offset(offset)
+        .limit(rowLimit);
+      return rows.map((row, index) => ({
+        ...row,
+        nextOffset: offset + index + 1,
+      }));
+    },
+    getCursor: row => createCursor(row.nextOffset, row.id),
     toItem: toStoryWithStatus,
   });
 }

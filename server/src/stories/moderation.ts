@@ -7,12 +7,7 @@ import {formatDay} from '../runtime/clock';
 import type {Context} from '../runtime/context';
 import {toStoryWithStatus} from './reading';
 import {eraseStory, isNotDeleted, lockStory, updateStoryRow} from './storyRows';
-import {
-  nextStorySequence,
-  stories,
-  storyReports,
-  type StoryRow,
-} from './tables';
+import {nextFeedSequence, stories, storyReports, type StoryRow} from './tables';
 
 type ReportsByReason = ModeratedStory['reportsByReason'];
 
@@ -105,7 +100,7 @@ export function decideStory(
           reportCount: 0,
           // Text that was approved before returns to its position in the feed.
           approvedOn: row.approvedOn ?? formatDay(now),
-          feedSequence: row.feedSequence ?? nextStorySequence,
+          feedSequence: row.feedSequence ?? nextFeedSequence,
         },
         now,
       );

@@ -7,7 +7,7 @@ import {formatDay} from '../runtime/clock';
 import type {Context} from '../runtime/context';
 import {computeTag} from '../runtime/keys';
 import {lockStory, updateStoryRow} from './storyRows';
-import {nextStorySequence, stories, storyReports} from './tables';
+import {nextQueueSequence, stories, storyReports} from './tables';
 
 const URGENT_REASONS: ReportReason[] = ['harmful', 'identifying'];
 
@@ -50,7 +50,7 @@ export function reportStory(
         .update(stories)
         .set({
           reportCount,
-          queueSequence: reportCount === 1 ? nextStorySequence : undefined,
+          queueSequence: reportCount === 1 ? nextQueueSequence : undefined,
         })
         .where(eq(stories.id, storyId));
     }

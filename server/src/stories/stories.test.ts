@@ -442,3 +442,37 @@ describe('reporting', () => {
     ).toBe('201');
   });
 });
+
+describe('cursors', () => {
+  const readSortValue = ({nextCursor}) =>
+    JSON.parse(Buffer.from(nextCursor, 'base64url')).sortValue;
+  const listOwnPage = query =>
+    author.call('listMyStories', {query: {limit: 1, ...query}});
+
+  test('page My stories, newest first', async () => {
+    const stories = [await submitStory(), await submitStory()];
+    const firstPage = await listOwnPage();
+    const lastPage = await listOwnPage({cursor: firstPage.nextCursor});
+    expect(getIds([...lastPage.items, ...firstPage.items])).toEqual(
+      getIds(stories),
+    );
+  });
+
+  test("of My stories do not reveal another member's submission", async () => {
+    await submitStory();
+    const story = await submitStory();
+    const {nextCursor} = await listOwnPage();
+    await sendStory({}, readers[0]);
+    await editStory(story);
+    expect(await listOwnPage()).toMatchObject({nextCursor});
+  });
+
+  test('of the feed do not reveal an unpublished story', async () => {
+    await publishStory();
+    await publishStory();
+    const previousValue = readSortValue(await listFeed({limit: 1}));
+    await submitStory();
+    await publishStory();
+    expect(readSortValue(await listFeed({limit: 1}))).toBe(previousValue + 1);
+  });
+});

@@ -21,8 +21,11 @@ import {version} from '../database/columns';
 import {topics} from '../topics/tables';
 
 // Exported for drizzle-kit, which generates migrations from the exports.
-export const storySequence = pgSequence('story_sequence');
-export const nextStorySequence = sql<number>`nextval('story_sequence')`;
+export const queueSequence = pgSequence('story_sequence');
+// Separate, because feed cursors are public: a gap in them would reveal a submission.
+export const feedSequence = pgSequence('story_feed_sequence');
+export const nextQueueSequence = sql<number>`nextval('story_sequence')`;
+export const nextFeedSequence = sql<number>`nextval('story_feed_sequence')`;
 
 /**
  * No column may identify the author, link two stories, or hold a time of day
