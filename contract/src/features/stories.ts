@@ -162,6 +162,8 @@ export const storyRoutes = {
     body: z
       .object({
         version: versionSchema,
+        /** The count that the editor saw. A report does not change the version. */
+        reportCount: z.int().min(0).optional(),
         status: z.enum(['approved', 'rejected']),
         reason: z.enum(rejectionReasons).nullish(),
         contentNote: z.enum(contentNotes).nullish(),

@@ -2,6 +2,7 @@ import type {ModeratedStory, RouteRequest} from '@halqa/contract';
 import {and, eq, getTableColumns, gt, ne, sql} from 'drizzle-orm';
 import type {Executor} from '../database/connection';
 import {requireRow, requireVersion} from '../database/queries';
+import {ApiError} from '../http/ApiError';
 import {createCursor, createOrdering, loadPage} from '../http/pagination';
 import {formatDay} from '../runtime/clock';
 import type {Context} from '../runtime/context';
@@ -87,6 +88,10 @@ export function decideStory(
         now,
       );
     } else {
+      // An approval dismisses every report, so the editor must have seen them all.
+      if (row.reportCount > (decision.reportCount ?? Infinity)) {
+        throw new ApiError('staleVersion');
+      }
       await transaction
         .update(storyReports)
         .set({isDismissed: true})

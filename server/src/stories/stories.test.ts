@@ -416,6 +416,22 @@ describe('reporting', () => {
     expect(reportedStory.reportsByReason).toEqual({harmful: 1, identifying: 1});
   });
 
+  test.each([
+    ['an approval', {}, '409 staleVersion'],
+    ['a rejection', REJECTION, '200'],
+  ])(
+    '%s after a report that the editor has not seen',
+    async (_name, decision, expected) => {
+      const story = await publishStory();
+      await reportStory(story, readers[0]);
+      const [{reportCount}] = await listQueue('reported');
+      await reportStory(story, readers[1], 'identifying');
+      expect(
+        await getOutcome(sendDecision(story, {...decision, reportCount})),
+      ).toBe(expected);
+    },
+  );
+
   test('an edit does not clear reports', async () => {
     const story = await publishStory();
     await reportStory(story, readers[0]);

@@ -17,18 +17,25 @@ import {useOpenStory} from './useOpenStory';
 export type Decision =
   Omit<RouteInput<'decideStory'>['body'], 'version'> | 'delete';
 
-export function getVersionKey({id, version}: ModeratedStory): string {
-  return `${id}:${version}`;
+export function getVersionKey({
+  id,
+  version,
+  reportCount,
+}: ModeratedStory): string {
+  return `${id}:${version}:${reportCount}`;
 }
 
 function sendDecision(
   api: Api,
-  {id, version}: ModeratedStory,
+  {id, version, reportCount}: ModeratedStory,
   decision: Decision,
 ) {
   return decision === 'delete'
     ? api.request('deleteModeratedStory', {params: {id}})
-    : api.request('decideStory', {params: {id}, body: {...decision, version}});
+    : api.request('decideStory', {
+        params: {id},
+        body: {...decision, version, reportCount},
+      });
 }
 
 /** The undecided stories of a queue, and the one that is open. */
@@ -56,12 +63,12 @@ export function useModerationQueue(queue: ModerationQueue) {
     showStory(story);
   }
 
-  async function showLatestVersion({id}: ModeratedStory) {
+  async function showLatestVersion({id, version}: ModeratedStory) {
     const story = await api
       .request('getModeratedStory', {params: {id}})
       .catch(() => undefined);
-    // Any other status means that another editor has decided.
-    if (story?.status === 'pending') {
+    // It was edited or newly reported. Otherwise another editor has decided.
+    if (story?.status === 'pending' || story?.version === version) {
       setEditedStories(earlierStories => [story, ...earlierStories]);
       showStory(story);
     }
