@@ -1,6 +1,7 @@
 import {limits, type accountRoutes} from '@halqa/contract';
 import {eq} from 'drizzle-orm';
 import type {FastifyInstance} from 'fastify';
+import {applications} from '../applications/tables';
 import {buildSearchText, requireRow} from '../database/queries';
 import type {Handlers} from '../http/handlers';
 import {createRateLimit} from '../http/rateLimit';
@@ -87,6 +88,10 @@ export function createAccountHandlers(
           await eraseAllOwnStories(context, transaction, user.id);
         }
         await endSessions(transaction, eq(sessions.userId, user.id));
+        // A decision locks the application and then its user; the cascade would deadlock with it.
+        await transaction
+          .delete(applications)
+          .where(eq(applications.userId, user.id));
         await transaction.delete(users).where(eq(users.id, user.id));
       });
       return {};

@@ -186,3 +186,17 @@ describe("an event's applications", () => {
     ]);
   });
 });
+
+test('an account is deleted even while its application is being decided', async () => {
+  const {applicants} = await createEventWithApplicants({
+    capacity: null,
+    applicantCount: 10,
+  });
+  for (const applicant of applicants) {
+    const [deletion] = await Promise.all([
+      applicant.send('deleteMe', {query: {stories: 'keep'}}),
+      sendDecision(backend, applicant.application, 'accepted'),
+    ]);
+    expect(deletion.status).toBe(200);
+  }
+});
