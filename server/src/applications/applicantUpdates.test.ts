@@ -11,6 +11,7 @@ import {
   waitForMailAttempts,
 } from '../../../test/support/mailJobs';
 import {setUpBackend} from '../../../test/support/setUpBackend';
+import {DAY_MS} from '../runtime/clock';
 
 const backend = await setUpBackend();
 
@@ -184,4 +185,13 @@ describe('while SMTP is down', () => {
     await applicant.call('deleteMe', {query: {stories: 'keep'}});
     expect(await readMail(applicant)).toEqual([]);
   });
+});
+
+test('cancelling an event that is over notifies nobody', async ({
+  onTestFinished,
+}) => {
+  backend.clock.setTime(new Date(Date.now() + 30 * DAY_MS).toISOString());
+  onTestFinished(backend.clock.reset);
+  await cancelEvent();
+  expect(await listUpdates(applicant)).toEqual([]);
 });

@@ -201,7 +201,9 @@ export function cancelEvent({database, clock}: Context, id: string) {
         {id, type: 'event', version: row.version, wasPublic: true},
         now,
       );
-      await notifyApplicants(transaction, row, 'cancelled', now);
+      if (row.endsAt > now) {
+        await notifyApplicants(transaction, row, 'cancelled', now);
+      }
       await sendSignal(transaction, 'events_changed');
     }
   });
