@@ -1,5 +1,5 @@
 import type {RouteRequest} from '@halqa/contract';
-import {eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import {recordChange} from '../changes/recordChange';
 import type {Transaction} from '../database/connection';
 import {insertRowOnce} from '../database/insertRowOnce';
@@ -7,6 +7,7 @@ import {buildSearchText, requireRow, requireVersion} from '../database/queries';
 import {events} from '../events/tables';
 import {createFieldError} from '../http/ApiError';
 import type {Context} from '../runtime/context';
+import {hasReadyItems} from './albumQueries';
 import {albums, mediaItems} from './tables';
 
 type AlbumInput = RouteRequest<'createAlbum'>['body'];
@@ -57,9 +58,13 @@ export function updateAlbum(
       .update(albums)
       .set({...(await buildAlbumValues(transaction, body)), version})
       .where(eq(albums.id, id));
+    const listedCount = await transaction.$count(
+      albums,
+      and(eq(albums.id, id), hasReadyItems),
+    );
     await recordChange(
       transaction,
-      {id, type: 'album', version, wasPublic: true},
+      {id, type: 'album', version, wasPublic: listedCount > 0},
       clock.now(),
     );
   });

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {
   buildStory,
+  createAlbum,
   createApprovedStory,
   createArticle,
   decideStory,
@@ -202,3 +203,12 @@ test.each([
     expect((await getPage()).nextSince).toBe(expected);
   },
 );
+
+test('does not list a renamed album that has nothing for readers yet', async () => {
+  const album = await createAlbum(backend);
+  await editor.call('updateAlbum', {
+    params: album,
+    body: {version: album.version, title: {en: 'Renamed'}},
+  });
+  expect(await listChanges()).toEqual([]);
+});
