@@ -4,7 +4,6 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
 import websocket from '@fastify/websocket';
-import {sql} from 'drizzle-orm';
 import fastify, {type FastifyInstance} from 'fastify';
 import {serializerCompiler} from 'fastify-type-provider-zod';
 import type {z} from 'zod';
@@ -22,6 +21,8 @@ const MAX_SOCKET_MESSAGE_BYTES = 128;
 const SOCKET_CLOSE_TIMEOUT_MS = 1_000;
 const IDLE_CONNECTION_INTERVAL_MS = 100;
 const DRAIN_TIMEOUT_MS = 10_000;
+// A frozen database keeps its connections open, so only a timeout detects it.
+const HEALTH_QUERY = {text: 'select 1', query_timeout: 5_000};
 
 /** "?topic=" means the same as no topic parameter. */
 function omitEmptyValues(query: object) {
@@ -105,7 +106,7 @@ export async function createHttpApp(context: Context, settings: Settings) {
   });
 
   app.get('/health', {config: {access: 'anyone'}}, async (_request, reply) => {
-    await context.database.execute(sql`select 1`);
+    await context.database.$client.query(HEALTH_QUERY);
     return reply.headers(PRIVATE_HEADERS).send({status: 'ok'});
   });
   return app;

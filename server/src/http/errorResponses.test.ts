@@ -8,6 +8,7 @@ test.each([
   [{code: 'ECONNREFUSED'}, 'databaseUnavailable'],
   [{code: 'ENOENT', syscall: 'connect'}, 'databaseUnavailable'],
   [{message: 'Connection terminated unexpectedly'}, 'databaseUnavailable'],
+  [{message: 'Query read timeout'}, 'databaseUnavailable'],
   [{code: 'ENOENT', syscall: 'mkdtemp'}, 'mediaStorageUnavailable'],
   [{code: 'ENOSPC'}, 'mediaStorageUnavailable'],
   [{code: '23503'}, 'notFound'],

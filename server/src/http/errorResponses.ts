@@ -27,7 +27,7 @@ const CODES_BY_CAUSE: [pattern: RegExp, code: ErrorCode][] = [
   ],
   // pg reports these without a code.
   [
-    /^(Connection terminated|timeout exceeded when|Client (has encountered|was closed))/,
+    /^(Connection terminated|timeout exceeded when|Query read timeout|Client (has encountered|was closed))/,
     'databaseUnavailable',
   ],
   [
