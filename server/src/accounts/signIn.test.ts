@@ -78,6 +78,14 @@ describe('sign-in by code', () => {
       expect(mail.subject).toBe('رمز تسجيل الدخول');
     });
 
+    test.each(['text', 'html'])(
+      'has neither the code nor the name Halqa in a preview of its %s',
+      part => {
+        const preview = mail[part].replace(/<[^>]*>/g, '').slice(0, 400);
+        expect(preview).not.toMatch(/\d|Halqa|حلقة/);
+      },
+    );
+
     test('has both languages, the requested one first', () => {
       expect(mail.html).toMatch(
         /lang="ar" dir="rtl".*\d{8}.*lang="en" dir="ltr"/s,

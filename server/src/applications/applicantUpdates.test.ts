@@ -43,7 +43,7 @@ async function readMail({user}) {
 }
 
 async function readMailHeadings(member) {
-  return (await readMail(member)).map(({text}) => text.split('\n')[0]);
+  return (await readMail(member)).map(({text}) => text.split('\n\n')[1]);
 }
 
 async function listUpdates(member) {

@@ -9,6 +9,10 @@ type MailSection = {
   paragraphs: string[];
 };
 
+// Mail apps show the start of a body on the lock screen. They collapse spaces,
+// but not this invisible filler, so the preview ends before the content begins.
+const PREVIEW_TEXT = `التفاصيل داخل الرسالة · Details inside${' \u034F\u200C\u00A0'.repeat(100)}`;
+
 function renderSection({
   language,
   heading,
@@ -30,13 +34,13 @@ function renderSection({
 
 /** The HTML references no remote resource, so opening it sends no request. */
 export function renderMailBody(sections: MailSection[]) {
+  const sectionTexts = sections.map(({heading, highlight, paragraphs}) =>
+    [heading, highlight, ...paragraphs].filter(Boolean).join('\n\n'),
+  );
   return {
-    text: sections
-      .map(({heading, highlight, paragraphs}) =>
-        [heading, highlight, ...paragraphs].filter(Boolean).join('\n\n'),
-      )
-      .join('\n\n---\n\n'),
+    text: `${PREVIEW_TEXT}\n\n${sectionTexts.join('\n\n---\n\n')}`,
     html: `<!doctype html><html><body style="margin:0;padding:24px 12px;background:#E9EEF4;color:#0F172A;font:16px/1.6 Tahoma,Arial,sans-serif">
+<div style="display:none;max-height:0;overflow:hidden">${PREVIEW_TEXT}</div>
 <div style="max-width:480px;margin:auto"><p style="margin:0;color:#0963B5;font-size:22px;font-weight:700;text-align:center">Halqa · حلقة</p>${sections.map(renderSection).join('')}</div></body></html>`,
   };
 }
