@@ -11,12 +11,17 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 async function main() {
   const logger = createLogger(console.log);
+  const database = createDatabase(
+    readVariable(process.env, 'DATABASE_URL'),
+    logger,
+  );
+  const mailer = createSmtpMailer(
+    readVariable(process.env, 'SMTP_URL'),
+    readVariable(process.env, 'MAIL_FROM'),
+  );
   const server = await startServer({
-    database: createDatabase(readVariable(process.env, 'DATABASE_URL'), logger),
-    mailer: createSmtpMailer(
-      readVariable(process.env, 'SMTP_URL'),
-      readVariable(process.env, 'MAIL_FROM'),
-    ),
+    database,
+    mailer,
     settings: readSettings(process.env),
     clock: systemClock,
     logger,
@@ -28,6 +33,10 @@ async function main() {
     await server.close();
   });
   logger.info(`Listening on port ${new URL(server.url).port}`);
+  // This error's message is safe to log, because the check involves no recipient.
+  await mailer
+    .checkConnection()
+    .catch(error => logger.error(`SMTP_URL does not work: ${error.message}`));
 }
 
 await main().catch(exitOnStartupError);

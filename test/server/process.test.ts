@@ -39,6 +39,17 @@ describe('starting', () => {
       ).rejects.toThrow(expected);
     },
   );
+
+  test('logs why SMTP does not work', async ({onTestFinished}) => {
+    backend.mail.setAvailable(false);
+    onTestFinished(() => backend.mail.setAvailable(true));
+    const server = await startServerProcess(backend);
+    onTestFinished(() => server.stop());
+
+    await expect
+      .poll(server.getOutput)
+      .toMatch(/SMTP_URL does not work.*Unavailable/);
+  });
 });
 
 test('SIGTERM finishes the request in progress and exits cleanly despite open sockets', async ({

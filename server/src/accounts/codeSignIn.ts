@@ -4,7 +4,8 @@ import {and, eq, gt, lt, sql} from 'drizzle-orm';
 import type {Transaction} from '../database/connection';
 import {acquireLock} from '../database/locks';
 import {requireRow} from '../database/queries';
-import {ApiError} from '../http/ApiError';
+import {ApiError, createFieldError} from '../http/ApiError';
+import {isUnknownRecipientError} from '../mail/mailer';
 import {addMilliseconds, MINUTE_MS} from '../runtime/clock';
 import type {Context} from '../runtime/context';
 import {computeTag} from '../runtime/keys';
@@ -31,6 +32,9 @@ export async function sendCode(
     // Not a job, because a job's payload would store the code.
     await mailer.send({to: email, ...createCodeMail(code, locale)});
   } catch (error) {
+    if (isUnknownRecipientError(error)) {
+      throw createFieldError('email', 'invalidEmail');
+    }
     logger.error('Sending a sign-in code failed', error);
     await discardAttempt();
     throw new ApiError('mailUnavailable');

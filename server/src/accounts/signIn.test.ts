@@ -97,6 +97,15 @@ describe('sign-in by code', () => {
     });
   });
 
+  test('reports an address that the SMTP server does not know as a field error', async () => {
+    vi.spyOn(backend.context.mailer, 'send').mockRejectedValueOnce({
+      command: 'RCPT TO',
+      response: '550 5.1.1 No such user',
+    });
+    const {body} = await sendCodeRequest();
+    expect(body.error.fields).toEqual({email: {code: 'invalidEmail'}});
+  });
+
   test('accepts a code once, even from concurrent requests', async () => {
     const code = await requestCode();
     expect(await countOutcomes(4, () => verifyCode(code))).toEqual({

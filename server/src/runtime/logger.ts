@@ -31,7 +31,7 @@ function describeError(error: unknown) {
   };
 }
 
-/** message must be a constant: logs hold no addresses, ids or user text. */
+/** message must hold nothing of a user's: no address, id or text. */
 export function createLogger(writeLine: (line: string) => void): Logger {
   const writeEntry = (entry: object) => writeLine(JSON.stringify(entry));
   return {

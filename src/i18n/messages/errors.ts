@@ -73,7 +73,7 @@ export const en = {
     tooSmall: 'Enter {{limit}} or more',
     tooLarge: 'Enter {{limit}} or less',
     duplicate: 'This appears twice',
-    invalidEmail: 'Enter an address like you@example.org',
+    invalidEmail: 'Enter a working address, like you@example.org',
     invalidCode: 'The code has {{limit}} digits',
     invalidPhone: 'Enter one phone number',
     notANumber: 'Enter a number',
