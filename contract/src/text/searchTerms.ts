@@ -1,4 +1,5 @@
 import {getArabicStem, listDocumentStems, listQueryStems} from './arabicStems';
+import {IRREGULAR_FORMS} from './irregularForms';
 import {normalizeDigits, removeInvisibleCharacters} from './normalize';
 
 // Latin accents, Arabic vowel marks, the hamza that NFKD splits off, tatweel.
@@ -70,8 +71,23 @@ export function extractDocumentTerms(text: string) {
   return {english, arabic: [...new Set(arabic.flatMap(listDocumentStems))]};
 }
 
-/** For a full-text query: each Arabic word has several stems, and one must match. */
+let irregularStemGroups: string[][] | undefined;
+
+function addIrregularForms(stems: string[]): string[] {
+  // Built at the first search, to keep it out of the app's start.
+  irregularStemGroups ??=
+    IRREGULAR_FORMS.split(/[,،\n]/).map(extractSearchTerms);
+  const otherStems = irregularStemGroups
+    .filter(group => group.some(stem => stems.includes(stem)))
+    .flat();
+  return [...new Set([...stems, ...otherStems])];
+}
+
+/** For a full-text query: each word has several alternatives, and one must match. */
 export function extractQueryTerms(text: string) {
   const {english, arabic} = splitWordsByScript(text);
-  return {english, arabic: arabic.map(listQueryStems)};
+  return {
+    english: english.map(word => addIrregularForms([word])),
+    arabic: arabic.map(word => addIrregularForms(listQueryStems(word))),
+  };
 }

@@ -29,7 +29,13 @@ export function buildTextVector(text: string) {
 export function buildTextQuery(text: string) {
   const {english, arabic} = extractQueryTerms(text);
   const stemQuery = arabic.map(stems => `(${stems.join('|')})`).join('&');
-  return sql`(plainto_tsquery('english', ${english.join(' ')}) && ${stemQuery}::tsquery)`;
+  const wordQueries = english.map(forms => {
+    const formQueries = forms.map(
+      form => sql`plainto_tsquery('english', ${form})`,
+    );
+    return sql`(${sql.join(formQueries, sql` || `)})`;
+  });
+  return sql`(${sql.join([...wordQueries, sql`${stemQuery}::tsquery`], sql` && `)})`;
 }
 
 export function buildPeriodVector(publishedAt: SQL) {

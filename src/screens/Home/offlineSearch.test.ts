@@ -10,6 +10,8 @@ it.each([
   ['امتحان', 'قبل الامتحانات'],
   ['صحة', 'أهتم بصحتي'],
   ['القلق من النوم', 'نوم وقلق'],
+  ['مشكلة', 'كل المشاكل'],
+  ['child', 'Two children'],
   ['studies', 'Studying at night'],
   ['running', 'She runs'],
   ['stress', 'A stressful week'],

@@ -61,7 +61,7 @@ export function searchCachedResults(
 ): SearchResult[] {
   const {english, arabic} = extractQueryTerms(query);
   const stemsOfEachWord = [
-    ...listEnglishStems(english).map(stem => [stem]),
+    ...english.map(listEnglishStems).filter(stems => stems.length > 0),
     ...arabic,
   ];
   if (stemsOfEachWord.length === 0) {
