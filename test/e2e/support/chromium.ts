@@ -17,5 +17,12 @@ function findChromium() {
 
 export const launchOptions = {
   executablePath: process.env.CHROMIUM_PATH || findChromium(),
-  args: ['--disable-gpu'],
+  args: [
+    '--disable-gpu',
+    // Chromium paints off-screen tiles on a background worker. Under load, a page
+    // can freeze for good when it scrolls to a tile that this worker is painting.
+    // With one tile for each layer, a visible layer has no off-screen tile.
+    '--max-untiled-layer-width=8192',
+    '--max-untiled-layer-height=8192',
+  ],
 };
