@@ -1,11 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native/pure';
-import {DeviceEventEmitter, Platform} from 'react-native';
+import {DeviceEventEmitter, KeyboardAvoidingView, Platform} from 'react-native';
 import {
   flushUpdates,
   getNavigation,
   navigateTo,
   pressButton,
   resetStorage,
+  resetToScreen,
   startApp,
   stopApp,
   t,
@@ -62,6 +63,21 @@ test('a title wraps but takes no line break', async () => {
     multiline: true,
     value: 'Pasted title',
   });
+});
+
+test('the code step keeps the view that has measured the open keyboard', async () => {
+  await resetToScreen('SignIn', {reason: 'general'});
+  const keyboardView = screen.UNSAFE_getByType(KeyboardAvoidingView).instance;
+  fireEvent.changeText(
+    screen.getByLabelText(t('auth.email')),
+    'you@example.org',
+  );
+  await pressButton(t('auth.haveCode'));
+
+  expect(screen.queryByLabelText(t('auth.code'))).not.toBeNull();
+  expect(screen.UNSAFE_getByType(KeyboardAvoidingView).instance).toBe(
+    keyboardView,
+  );
 });
 
 if (Platform.OS === 'android') {

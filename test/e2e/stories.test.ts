@@ -345,6 +345,33 @@ test('approving a story that its author has just edited is refused, and shows th
   expect((await backend.guest.call('listStories')).items).toEqual([]);
 });
 
+test('approving a story that has just got another report is refused, and shows that report', async ({
+  backend,
+  openPhone,
+}) => {
+  const story = await createApprovedStory(backend);
+  const reportStory = async reason =>
+    (await insertMember(backend)).call('reportStory', {
+      params: story,
+      body: {reason},
+    });
+  await reportStory('spam');
+  const editor = await openPhone({account: backend.editor});
+  await openModeration(editor);
+  await editor.tapText('Reported · 1');
+  await expect(
+    editor.getText('Reported, still visible. Spam: 1'),
+  ).toBeVisible();
+
+  await reportStory('harmful');
+  await tapButtons(editor, 'moderation.approve');
+
+  await expect(getMessage(editor, 'moderation.changedMeanwhile')).toBeVisible();
+  await expect(
+    editor.getText('Reported, still visible. Harmful: 1 · Spam: 1'),
+  ).toBeVisible();
+});
+
 test('approving a highlighted story asks once more, and keeps the chosen content note', async ({
   backend,
   openPhone,
