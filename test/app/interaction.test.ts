@@ -1,5 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native/pure';
-import {DeviceEventEmitter, KeyboardAvoidingView, Platform} from 'react-native';
+import {
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+} from 'react-native';
+import {Toast} from '../../src/components/overlays/Toast';
 import {
   flushUpdates,
   getNavigation,
@@ -78,6 +84,19 @@ test('the code step keeps the view that has measured the open keyboard', async (
   expect(screen.UNSAFE_getByType(KeyboardAvoidingView).instance).toBe(
     keyboardView,
   );
+});
+
+test('a toast moves from the bottom to the top when the keyboard opens', async () => {
+  await resetToScreen('TopicEditor', {id: 'new', isNew: true});
+  await pressButton(t('common.save'));
+  const getToastStyle = () =>
+    StyleSheet.flatten(screen.UNSAFE_getByType(Toast).children[0].props.style);
+  expect(getToastStyle()).toHaveProperty('bottom');
+
+  const keyboardEvent = {endCoordinates: {screenY: 500, height: 300}};
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+  expect(getToastStyle()).toHaveProperty('top');
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
 });
 
 if (Platform.OS === 'android') {

@@ -119,6 +119,13 @@ export const catalog = {
     notifications: ['notifications.title'],
     report: ['tabs.StoriesTab', 'stories.options', 'stories.report'],
     composer: writeStory,
+    'composer-name': [
+      ...writeStory,
+      fillField('composer.body', {
+        en: 'The teacher said, "Yousef, stand up", and the whole class turned to look.',
+        ar: 'قالت المعلمة: «قفي يا مريم»، فالتفت الصف كله إليّ ولم أعرف ماذا أقول.',
+      }),
+    ],
     'composer-reminder': [...writeStory, 'composer.send'],
     'my-stories': [more, 'myStories.title'],
     'set-pin': [more, 'myStories.title', 'pin.set'],

@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '../../context/appTheme';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {HEADER_HEIGHT, radius} from '../../theme/metrics';
 import {AppText, Column, Row, TextButton, type Action} from '../basics';
 
@@ -11,11 +12,16 @@ type Props = ToastMessage & {onDismiss: () => void};
 
 const BASE_DURATION_MS = 2_000;
 const DURATION_PER_CHARACTER_MS = 50;
+// Clears the tab bar, and a footer with one row of buttons.
+const BOTTOM_OFFSET = 84;
 
-/** Shown under the header, where the keyboard cannot cover it. */
+/** Shown at the bottom, or under the header while the keyboard would cover it. */
 export function Toast({text, action, onDismiss}: Props) {
   const {colors} = useAppTheme();
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT + 8;
+  const insets = useSafeAreaInsets();
+  const position = useIsKeyboardVisible()
+    ? {top: insets.top + HEADER_HEIGHT + 8}
+    : {bottom: insets.bottom + BOTTOM_OFFSET};
   const durationMs =
     BASE_DURATION_MS * (action ? 3 : 1) +
     text.length * DURATION_PER_CHARACTER_MS;
@@ -31,7 +37,7 @@ export function Toast({text, action, onDismiss}: Props) {
     <Row
       role="alert"
       gap={12}
-      style={[styles.toast, {top, backgroundColor: colors.ink}]}>
+      style={[styles.toast, position, {backgroundColor: colors.ink}]}>
       <Column isFlexible style={styles.text}>
         <AppText color="canvas">{text}</AppText>
       </Column>
